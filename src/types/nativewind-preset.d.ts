@@ -1,0 +1,6 @@
+declare module 'nativewind/preset' {
+  import type { Config } from 'tailwindcss';
+
+  const preset: Partial<Config>;
+  export default preset;
+}
