@@ -1,0 +1,1 @@
+//! The relay between Sunpost cameras and the phones that watch them.

@@ -1,0 +1,1 @@
+//! Integration tests: the relay over HTTP and WebSocket, on a real PostgreSQL.
