@@ -1,0 +1,62 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface ScreenProps extends PropsWithChildren {
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** When false, `children` fill the frame with no margin and do their own scrolling. */
+  scrollable?: boolean;
+  /** The tab bar covers the bottom safe area, so the screen does not. */
+  hasTabBar?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+}
+
+/** The frame of a screen: safe areas, margins, scrolling and keyboard avoidance. */
+export const Screen = ({
+  header,
+  footer,
+  scrollable = true,
+  hasTabBar = false,
+  refreshControl,
+  children,
+}: ScreenProps) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: hasTabBar ? 0 : insets.bottom,
+      }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!hasTabBar}
+        style={{ flex: 1 }}
+      >
+        {header}
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            refreshControl={refreshControl}
+            contentContainerClassName="grow gap-3 px-4 pb-4"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};

@@ -1,0 +1,92 @@
+import type { PropsWithChildren } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IconName } from '@/helpers/icons';
+import type { ColorName } from '@/helpers/theme';
+
+import { IconDisc } from './IconDisc';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  /** Called on a backdrop press and on Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+}
+
+export const Sheet = ({
+  visible,
+  onClose,
+  title,
+  message,
+  icon,
+  iconColor,
+  children,
+}: SheetProps) => {
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          className="absolute inset-0 bg-black/70"
+        />
+        <View
+          className="mt-auto w-full max-w-[480px] shrink self-center"
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <SlideIn>
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              className="rounded-t-sheet bg-surface"
+            >
+              <View
+                className="gap-2 px-4 pt-6"
+                style={{ paddingBottom: insets.bottom + 12 }}
+              >
+                <View className="items-center gap-2 pb-3">
+                  {icon && <IconDisc icon={icon} color={iconColor} size={56} />}
+                  <Text
+                    role="heading"
+                    variant={icon ? 'title' : 'heading'}
+                    className="text-center"
+                  >
+                    {title}
+                  </Text>
+                  {message !== undefined && (
+                    <Text color="muted" className="text-center">
+                      {message}
+                    </Text>
+                  )}
+                </View>
+                {children}
+              </View>
+            </ScrollView>
+          </SlideIn>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};

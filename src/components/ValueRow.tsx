@@ -1,0 +1,41 @@
+import type { IconName } from '@/helpers/icons';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+/** A setting with its current value; a press opens its editor. */
+export const ValueRow = ({
+  label,
+  value,
+  onPress,
+  icon = 'chevron-right',
+  disabled = false,
+}: ValueRowProps) => (
+  <Touchable
+    aria-label={`${label}: ${value}`}
+    disabled={disabled}
+    onPress={onPress}
+    className="min-h-14 flex-row items-center gap-2 px-4 py-2.5"
+  >
+    <Text color="muted" className="max-w-[60%]">
+      {label}
+    </Text>
+    <Text
+      weight="semibold"
+      color={disabled ? 'muted' : 'foreground'}
+      className="flex-1 text-right"
+    >
+      {value}
+    </Text>
+    <Icon name={icon} size={20} color={disabled ? 'inactive' : 'muted'} />
+  </Touchable>
+);

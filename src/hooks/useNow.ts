@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** The time in milliseconds, refreshed every `intervalMs` and on return to the foreground. */
+export const useNow = (intervalMs: number = 10_000): number => {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const updateNow = () => setNow(Date.now());
+    const timer = setInterval(updateNow, intervalMs);
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+  return now;
+};
