@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTransitionValue } from '@/hooks/useTransitionValue';
+import { useTransitionValue } from '@/hooks/use-transition-value';
 
 const SLIDE_DISTANCE = 24;
 

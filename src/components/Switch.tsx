@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTransitionValue } from '@/hooks/useTransitionValue';
+import { useTransitionValue } from '@/hooks/use-transition-value';
 
 import { Touchable } from './Touchable';
 

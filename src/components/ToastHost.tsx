@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hideToast, type Toast, useToastStore } from '@/stores/toast.store';
 
 import { Icon } from './Icon';
