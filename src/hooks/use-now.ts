@@ -1,17 +1,24 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** The time in milliseconds, refreshed every `intervalMs` and on return to the foreground. */
-export const useNow = (intervalMs: number = 10_000): number => {
-  const [now, setNow] = useState(Date.now);
+import { useClockStore } from '@/stores/clock.store';
+
+/** Epoch milliseconds on the relay's clock, updated every `intervalMs` and on return to the foreground. */
+export const useNow = (intervalMs = 30_000): number => {
+  const offsetMs = useClockStore((state) => state.offsetMs);
+  const [phoneTime, setPhoneTime] = useState(Date.now);
+
   useEffect(() => {
-    const updateNow = () => setNow(Date.now());
-    const timer = setInterval(updateNow, intervalMs);
-    const subscription = AppState.addEventListener('change', updateNow);
+    const updateTime = () => setPhoneTime(Date.now());
+    const timer = setInterval(updateTime, intervalMs);
+    const subscription = AppState.addEventListener('change', updateTime);
+    const unsubscribeFromClock = useClockStore.subscribe(updateTime);
     return () => {
       clearInterval(timer);
       subscription.remove();
+      unsubscribeFromClock();
     };
   }, [intervalMs]);
-  return now;
+
+  return phoneTime + offsetMs;
 };

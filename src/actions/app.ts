@@ -1,0 +1,20 @@
+import { useAppStore } from '@/stores/app.store';
+import { getCameras } from '@/stores/cameras.store';
+
+import { reportUnexpectedError } from './background';
+import { loadCameras } from './cameras';
+import { loadClockOffset } from './clock';
+import { startConnection } from './connection';
+import { loadPassageCache } from './passage-cache';
+
+/** Loads the cache, then connects. Resolves with the function that disconnects. */
+export const startApp = async (): Promise<() => void> => {
+  await Promise.all([loadClockOffset(), loadCameras()]);
+  await Promise.all(
+    getCameras().map(({ id }) =>
+      loadPassageCache(id).catch(reportUnexpectedError),
+    ),
+  );
+  useAppStore.setState({ isReady: true });
+  return startConnection();
+};

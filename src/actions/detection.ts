@@ -1,0 +1,33 @@
+import { fetchDetection } from '@/api/detection';
+import type { DetectionSettings } from '@/api/types';
+import { detectionStore } from '@/stores/detection.store';
+
+import { createRefreshAction } from './load-state';
+
+export const receiveDetectionEvent = (
+  cameraId: string,
+  settings: DetectionSettings,
+): void => {
+  const current = detectionStore.getValue(cameraId);
+  if (!current || settings.version >= current.version)
+    detectionStore.setValue(cameraId, settings);
+};
+
+/** Stores the response, unless settings of the same or a later version arrived during the request. */
+const storeResponse = async (
+  cameraId: string,
+  request: Promise<DetectionSettings>,
+): Promise<void> => {
+  const settingsAtRequest = detectionStore.getValue(cameraId);
+  const settings = await request;
+  const current = detectionStore.getValue(cameraId);
+  const isSuperseded =
+    current &&
+    current !== settingsAtRequest &&
+    current.version >= settings.version;
+  if (!isSuperseded) detectionStore.setValue(cameraId, settings);
+};
+
+export const refreshDetection = createRefreshAction('detection', (cameraId) =>
+  storeResponse(cameraId, fetchDetection(cameraId)),
+);

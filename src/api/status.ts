@@ -1,0 +1,6 @@
+import { requestCamera } from './client';
+import type { CameraStatus } from './types';
+
+/** Resolves with `null` until the camera first reports. */
+export const fetchStatus = (cameraId: string): Promise<CameraStatus | null> =>
+  requestCamera(cameraId, { url: '/status' });

@@ -1,0 +1,21 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type CameraStatus = Schemas['CameraStatus'];
+export type SignalQuality = CameraStatus['signal'];
+export type CardState = CameraStatus['card'];
+
+export type DetectionSettings = Schemas['DetectionSettings'];
+export type DetectionLevel = DetectionSettings['level'];
+
+export type Passage = Schemas['Passage'];
+export type PassageCategory = Passage['category'];
+export type PassagePage = Schemas['PassagePage'];
+
+export type LinkRequest = Schemas['LinkRequest'];
+export type LinkResponse = Schemas['LinkResponse'];
+export type LiveSession = Schemas['LiveSession'];
+export type PhoneNotification = Schemas['Notification'];
+export type PushRegistration = Schemas['PushRegistration'];
+export type ErrorBody = Schemas['ErrorBody'];

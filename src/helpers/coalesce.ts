@@ -1,0 +1,27 @@
+type KeyedTask = (key: string) => Promise<void>;
+
+/**
+ * Runs `task` once at a time per key. All calls made during a run share one
+ * further run, so each caller gets a run that started after its call.
+ */
+export const coalesceByKey = (task: KeyedTask): KeyedTask => {
+  const activeRuns = new Map<string, Promise<void>>();
+  const queuedRuns = new Map<string, Promise<void>>();
+
+  const startRun: KeyedTask = (key) => {
+    queuedRuns.delete(key);
+    const run = task(key).finally(() => activeRuns.delete(key));
+    activeRuns.set(key, run);
+    return run;
+  };
+
+  return (key) => {
+    const queuedRun = queuedRuns.get(key);
+    if (queuedRun) return queuedRun;
+    const activeRun = activeRuns.get(key);
+    if (!activeRun) return startRun(key);
+    const nextRun = Promise.allSettled([activeRun]).then(() => startRun(key));
+    queuedRuns.set(key, nextRun);
+    return nextRun;
+  };
+};

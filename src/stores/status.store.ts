@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import type { CameraStatus } from '@/api/types';
+
+import { createCameraStore } from './create-camera-store';
+
+const statusSchema = z.object({
+  cameraId: z.string(),
+  online: z.boolean(),
+  stateSince: z.iso.datetime(),
+  lastSeen: z.iso.datetime(),
+  relayTime: z.iso.datetime(),
+  signal: z.enum(['none', 'weak', 'fair', 'good']),
+  card: z.enum(['ok', 'full', 'missing', 'error']),
+  cardUsedMB: z.number(),
+  cardTotalMB: z.number(),
+  dataMonthMB: z.number(),
+  data30dMB: z.number(),
+  batteryPct: z.number().nullish(),
+  charging: z.boolean().nullish(),
+});
+
+/** `null` for a camera that has never reported. */
+export const statusStore = createCameraStore<CameraStatus | null>(
+  'status',
+  statusSchema.nullable(),
+);
