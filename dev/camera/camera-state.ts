@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+/** The values that the control page and the tests can change on a camera. */
+export const cameraStateSchema = z.strictObject({
+  isPoweredOn: z.boolean(),
+  signal: z.enum(['none', 'weak', 'fair', 'good']),
+  card: z.enum(['ok', 'full', 'missing', 'error']),
+  /** `null` omits `batteryPct` and `charging` from status reports. */
+  batteryPct: z.int().min(0).max(100).nullable(),
+  charging: z.boolean(),
+  dataMonthMB: z.number().nonnegative(),
+  data30dMB: z.number().nonnegative(),
+  /** Suspends media uploads while the socket stays open. */
+  isStreamStalled: z.boolean(),
+});
+
+export type CameraState = z.infer<typeof cameraStateSchema>;
+
+export const DEFAULT_CAMERA_STATE: CameraState = {
+  isPoweredOn: true,
+  signal: 'good',
+  card: 'ok',
+  batteryPct: 82,
+  charging: true,
+  dataMonthMB: 520,
+  data30dMB: 1620,
+  isStreamStalled: false,
+};

@@ -1,0 +1,85 @@
+import express, { type ErrorRequestHandler, type Router } from 'express';
+import { z } from 'zod';
+
+import { cameraStateSchema } from './camera-state';
+import { passageOptionsSchema, type SimulatedCamera } from './simulated-camera';
+
+const historyOptionsSchema = z.strictObject({
+  dayCount: z.int().min(1).max(30),
+  end: z.coerce.date().default(() => new Date()),
+});
+
+class ControlError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const sendError: ErrorRequestHandler = (
+  error: unknown,
+  _request,
+  response,
+  next,
+) => {
+  if (error instanceof z.ZodError) {
+    response.status(400).json({ message: z.prettifyError(error) });
+  } else if (error instanceof ControlError) {
+    response.status(error.status).json({ message: error.message });
+  } else {
+    next(error);
+  }
+};
+
+/** The routes under `/api/cameras`, shared by the control page and the tests. */
+export const createControlApi = (
+  cameras: ReadonlyMap<string, SimulatedCamera>,
+): Router => {
+  const getCamera = (id: string) => {
+    const camera = cameras.get(id);
+    if (!camera) throw new ControlError(404, `No camera has the ID ${id}`);
+    return camera;
+  };
+
+  const getPoweredCamera = (id: string) => {
+    const camera = getCamera(id);
+    if (!camera.getSnapshot().state.isPoweredOn) {
+      throw new ControlError(409, `Camera ${id} is powered off`);
+    }
+    return camera;
+  };
+
+  const router = express.Router().use(express.json());
+
+  router.get('/', (_request, response) => {
+    response.json([...cameras.values()].map((camera) => camera.getSnapshot()));
+  });
+
+  router.get('/:id', ({ params }, response) => {
+    response.json(getCamera(params.id).getSnapshot());
+  });
+
+  router.patch('/:id', ({ params, body }, response) => {
+    const camera = getCamera(params.id);
+    camera.setState(cameraStateSchema.partial().parse(body));
+    response.json(camera.getSnapshot());
+  });
+
+  router.post('/:id/passages', ({ params, body }, response) => {
+    const options = passageOptionsSchema.parse(body);
+    response
+      .status(202)
+      .json(getPoweredCamera(params.id).capturePassage(options));
+  });
+
+  router.post('/:id/history', ({ params, body }, response) => {
+    const { dayCount, end } = historyOptionsSchema.parse(body);
+    response
+      .status(202)
+      .json(getPoweredCamera(params.id).captureHistory(dayCount, end));
+  });
+
+  return router.use(sendError);
+};

@@ -1,0 +1,100 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { z } from 'zod';
+
+import type { Category } from './protocol';
+import { SCENE_DIRECTORY } from './scenes';
+
+export interface CapturedPassage {
+  id: string;
+  at: string;
+  category: Category;
+  sentence: string;
+  /** A file name in `SCENE_DIRECTORY`. */
+  photoFile: string;
+}
+
+const UPLOAD_TIMEOUT_MS = 30_000;
+const MIN_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 5_000;
+
+/** Any other response, such as a proxy's HTML page, leaves the passage queued. */
+const finalResponseSchema = z.union([
+  z.object({ id: z.string() }),
+  z.object({ code: z.literal('invalid_passage') }),
+]);
+
+/** Uploads passages in capture order, and retries each until the relay has it. */
+export class PassageQueue {
+  private readonly passages: CapturedPassage[] = [];
+  private isPaused = true;
+  private isUploading = false;
+
+  constructor(
+    private readonly uplinkUrl: string,
+    private readonly cameraToken: string,
+  ) {}
+
+  get length(): number {
+    return this.passages.length;
+  }
+
+  enqueue(passages: CapturedPassage[]): void {
+    this.passages.push(...passages);
+    void this.uploadAll();
+  }
+
+  resume(): void {
+    this.isPaused = false;
+    void this.uploadAll();
+  }
+
+  pause(): void {
+    this.isPaused = true;
+  }
+
+  private async uploadAll(): Promise<void> {
+    if (this.isUploading) return;
+    this.isUploading = true;
+    let retryDelayMs = MIN_RETRY_DELAY_MS;
+    while (!this.isPaused && this.passages[0]) {
+      try {
+        await this.uploadPassage(this.passages[0]);
+        this.passages.shift();
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+      } catch (error) {
+        console.warn(
+          `Passage upload failed; retry in ${retryDelayMs} ms: ${String(error)}`,
+        );
+        await sleep(retryDelayMs);
+        retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      }
+    }
+    this.isUploading = false;
+  }
+
+  private async uploadPassage({
+    photoFile,
+    ...metadata
+  }: CapturedPassage): Promise<void> {
+    const photo = await readFile(path.join(SCENE_DIRECTORY, photoFile));
+    const form = new FormData();
+    form.append(
+      'metadata',
+      new Blob([JSON.stringify(metadata)], { type: 'application/json' }),
+    );
+    form.append('photo', new Blob([photo], { type: 'image/jpeg' }));
+    const response = await fetch(`${this.uplinkUrl}/passages`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${this.cameraToken}` },
+      body: form,
+      signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
+    });
+    const body: unknown = await response.json();
+    if (!finalResponseSchema.safeParse(body).success) {
+      throw new Error(`HTTP ${response.status} ${JSON.stringify(body)}`);
+    }
+  }
+}

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+import { io } from 'socket.io-client';
+import { z } from 'zod';
+
+import { type CameraState, DEFAULT_CAMERA_STATE } from './camera-state';
+import { generateHistory } from './history';
+import type { Site } from './media/footage';
+import { LiveUploader } from './media/live-uploader';
+import { type CapturedPassage, PassageQueue } from './passage-queue';
+import type {
+  AppliedDetection,
+  CameraCredentials,
+  UplinkSocket,
+} from './protocol';
+import { categorySchema, selectRandomScene } from './scenes';
+import { buildStatusReport } from './status-report';
+
+const REPORT_INTERVAL_MS = 60_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+export const passageOptionsSchema = z.strictObject({
+  category: categorySchema,
+  id: z.uuid().optional(),
+  at: z.iso.datetime({ offset: true }).optional(),
+  sentence: z.string().optional(),
+});
+
+export type PassageOptions = z.infer<typeof passageOptionsSchema>;
+
+export interface CameraOptions {
+  credentials: CameraCredentials;
+  label: string;
+  site: Site;
+  state?: Partial<CameraState>;
+}
+
+export type CameraSnapshot = ReturnType<SimulatedCamera['getSnapshot']>;
+
+/** The firmware of one camera. It reaches the relay only through the camera API. */
+export class SimulatedCamera {
+  private readonly socket: UplinkSocket;
+  private readonly passageQueue: PassageQueue;
+  private readonly liveUploader: LiveUploader;
+  private readonly detection: AppliedDetection = {
+    version: 0,
+    enabled: true,
+    level: 'medium',
+  };
+  private state = DEFAULT_CAMERA_STATE;
+  private reportTimer?: ReturnType<typeof setTimeout>;
+  private pendingReportCount = 0;
+
+  constructor(
+    relayUrl: string,
+    private readonly options: CameraOptions,
+  ) {
+    const { cameraId, cameraToken } = options.credentials;
+    const uplinkPath = `/cameras/${cameraId}/uplink`;
+    const uplinkUrl = relayUrl + uplinkPath;
+    this.passageQueue = new PassageQueue(uplinkUrl, cameraToken);
+    this.liveUploader = new LiveUploader({
+      uplinkUrl,
+      cameraToken,
+      site: options.site,
+    });
+    this.socket = io(relayUrl, {
+      path: `${uplinkPath}/socket.io`,
+      auth: { token: cameraToken },
+      transports: ['websocket'],
+      forceNew: true,
+      autoConnect: false,
+    });
+    this.subscribeToRelay();
+    this.setState(options.state ?? {});
+  }
+
+  getSnapshot() {
+    const { credentials, label, site } = this.options;
+    return {
+      id: credentials.cameraId,
+      activationCode: credentials.activationCode,
+      label,
+      site,
+      state: this.state,
+      isConnected: this.socket.connected,
+      isSynchronized: this.isSynchronized(),
+      isStreaming: this.liveUploader.isStreaming,
+      queuedPassageCount: this.passageQueue.length,
+    };
+  }
+
+  setState(changes: Partial<CameraState>): void {
+    this.state = { ...this.state, ...changes };
+    this.liveUploader.isStalled = this.state.isStreamStalled;
+    if (!this.state.isPoweredOn) {
+      this.socket.disconnect();
+    } else if (this.socket.connected) {
+      this.reportStatus();
+    } else {
+      this.socket.connect();
+    }
+  }
+
+  capturePassage({
+    category,
+    id = randomUUID(),
+    at = new Date().toISOString(),
+    sentence,
+  }: PassageOptions): CapturedPassage {
+    const scene = selectRandomScene(this.options.site, category, new Date(at));
+    const passage = {
+      id,
+      at,
+      category,
+      sentence: sentence ?? scene.sentence,
+      photoFile: scene.file,
+    };
+    this.passageQueue.enqueue([passage]);
+    return passage;
+  }
+
+  captureHistory(dayCount: number, end: Date): CapturedPassage[] {
+    const passages = generateHistory(this.options.site, dayCount, end);
+    this.passageQueue.enqueue(passages);
+    return passages;
+  }
+
+  /** True when the relay has everything that the camera is able to send. */
+  private isSynchronized(): boolean {
+    if (!this.socket.connected) return !this.state.isPoweredOn;
+    return this.pendingReportCount === 0 && this.passageQueue.length === 0;
+  }
+
+  private subscribeToRelay(): void {
+    this.socket.on('connect', () => {
+      this.reportStatus();
+      this.passageQueue.resume();
+    });
+    this.socket.on('disconnect', () => {
+      clearTimeout(this.reportTimer);
+      this.passageQueue.pause();
+      this.liveUploader.stopAll();
+    });
+    this.socket.on('live:start', ({ streamId }) =>
+      this.liveUploader.start(streamId),
+    );
+    this.socket.on('live:stop', ({ streamId }) =>
+      this.liveUploader.stop(streamId),
+    );
+  }
+
+  /** A lost report is not retried: the next one supersedes it. */
+  private reportStatus(): void {
+    clearTimeout(this.reportTimer);
+    this.reportTimer = setTimeout(
+      () => this.reportStatus(),
+      REPORT_INTERVAL_MS,
+    );
+    this.pendingReportCount += 1;
+    this.socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emit(
+        'status:report',
+        buildStatusReport(this.state, this.detection),
+        () => {
+          this.pendingReportCount -= 1;
+        },
+      );
+  }
+}
