@@ -1,0 +1,5 @@
+export { linkCamera, submitActivationCode } from './app';
+export { test } from './fixtures';
+export { countDecodedImages, getNotifications } from './notifications';
+export type { TestCamera } from './test-camera';
+export { expect } from '@playwright/test';
