@@ -20,6 +20,7 @@ export default {
         body: ['16px', { lineHeight: '22px', letterSpacing: '-0.1px' }],
         small: ['14px', '19px'],
         caption: ['12px', '16px'],
+        tab: ['11px', { lineHeight: '14px', letterSpacing: '-0.1px' }],
       },
       borderRadius: {
         card: '20px',

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
 
-interface RowProps {
+export interface RowProps {
   title: string;
   titleColor?: ColorName;
   /** Follows the title on its line. */

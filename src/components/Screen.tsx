@@ -16,6 +16,8 @@ export interface ScreenProps extends PropsWithChildren {
   scrollable?: boolean;
   /** The tab bar covers the bottom safe area, so the screen does not. */
   hasTabBar?: boolean;
+  /** A change remounts the content and resets its scroll position. */
+  contentKey?: string;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
@@ -25,6 +27,7 @@ export const Screen = ({
   footer,
   scrollable = true,
   hasTabBar = false,
+  contentKey,
   refreshControl,
   children,
 }: ScreenProps) => {
@@ -45,6 +48,7 @@ export const Screen = ({
         {header}
         {scrollable ? (
           <ScrollView
+            key={contentKey}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
@@ -53,7 +57,9 @@ export const Screen = ({
             {children}
           </ScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View key={contentKey} className="flex-1">
+            {children}
+          </View>
         )}
         {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
       </KeyboardAvoidingView>

@@ -20,6 +20,7 @@ const VARIANTS = {
   body: { className: 'text-body', weight: 'regular', maxScale: 2 },
   small: { className: 'text-small', weight: 'regular', maxScale: 2 },
   caption: { className: 'text-caption', weight: 'medium', maxScale: 2 },
+  tab: { className: 'text-tab', weight: 'medium', maxScale: 1.2 },
 } as const;
 
 export interface TextProps extends NativeTextProps {

@@ -20,6 +20,12 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Converts a react-hook-form field error to the `error` prop. */
+export const getFieldError = (
+  error: { message?: string } | undefined,
+): InlineMessageProps | undefined =>
+  error?.message === undefined ? undefined : { title: error.message };
+
 export const TextField = ({
   label,
   annotation,

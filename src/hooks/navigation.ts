@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 
+import type { Passage } from '@/api/types';
+
 /** Goes back, or to Home when a link opened the screen and no history exists. */
 export const goBack = (): void => {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 };
+
+export const openPassage = ({ cameraId, id }: Passage): void =>
+  router.push(`/passage/${cameraId}/${id}`);

@@ -1,0 +1,1 @@
+export { PassagesScreen as default } from '@/screens/PassagesScreen';

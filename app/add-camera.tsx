@@ -1,0 +1,1 @@
+export { AddCameraScreen as default } from '@/screens/AddCameraScreen';

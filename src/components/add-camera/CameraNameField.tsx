@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { TextField, type TextFieldProps } from '@/components/TextField';
+import { MAX_NAME_LENGTH } from '@/helpers/link-form';
+
+interface CameraNameFieldProps extends Omit<TextFieldProps, 'label'> {
+  value: string;
+  onChangeText: (name: string) => void;
+  suggestions?: string[];
+}
+
+export const CameraNameField = ({
+  suggestions = [],
+  ...props
+}: CameraNameFieldProps) => (
+  <View className="gap-2.5">
+    <TextField
+      label="Name"
+      annotation={`${[...props.value.trim().normalize('NFC')].length}/${MAX_NAME_LENGTH}`}
+      placeholder="Where the camera stands"
+      autoComplete="off"
+      enterKeyHint="done"
+      {...props}
+    />
+    <View className="flex-row flex-wrap gap-x-2">
+      {suggestions.map((name) => (
+        <Chip
+          key={name}
+          label={name}
+          onPress={() => props.onChangeText(name)}
+        />
+      ))}
+    </View>
+  </View>
+);

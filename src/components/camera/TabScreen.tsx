@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useSelectedCamera } from '@/hooks/use-selected-camera';
+import type { Camera } from '@/stores/cameras.store';
+
+import { CameraPicker } from './CameraPicker';
+import { CameraSwitcher } from './CameraSwitcher';
+
+interface TabScreenProps {
+  /** Without a title, the header is Home's camera switcher. */
+  title?: string;
+  scrollable?: boolean;
+  children: (camera: Camera) => ReactNode;
+}
+
+/** The frame of a tab. Its content remounts for each camera, so no state crosses between cameras. */
+export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
+  const camera = useSelectedCamera();
+  if (!camera) return null;
+
+  const header = (
+    <>
+      <OfflineBanner cameraId={camera.id} />
+      {title === undefined ? (
+        <CameraSwitcher selectedCameraId={camera.id} />
+      ) : (
+        <View className="flex-row items-center justify-between gap-3 px-4 py-2">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <CameraPicker selectedCamera={camera} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      hasTabBar
+      header={header}
+      scrollable={scrollable}
+      contentKey={camera.id}
+      refreshControl={<PullToRefresh cameraId={camera.id} />}
+    >
+      {children(camera)}
+    </Screen>
+  );
+};

@@ -1,0 +1,74 @@
+import { refreshCamera } from '@/actions/refresh';
+import { getErrorMessage } from '@/api/errors';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Row } from '@/components/Row';
+import { useLoadState } from '@/hooks/use-load-state';
+
+import { PassageSkeletons } from './PassageSkeletons';
+
+const EMPTY_TITLE = 'No passages in the last 14 days';
+const EMPTY_MESSAGE =
+  'When something passes the camera, its photo appears here.';
+const ERROR_TITLE = 'Passages could not be loaded';
+
+interface NoPassagesProps {
+  cameraId: string;
+  /** One card, for Home. */
+  compact?: boolean;
+}
+
+/** Replaces a list with no rows: loading, failed or empty. */
+export const NoPassages = ({ cameraId, compact = false }: NoPassagesProps) => {
+  const { isLoading, error } = useLoadState(cameraId, 'passages');
+  const retryLoad = () => refreshCamera(cameraId);
+
+  if (isLoading)
+    return <PassageSkeletons rowCount={compact ? 3 : 8} compact={compact} />;
+  if (compact) {
+    return (
+      <Card className="py-1.5">
+        {error ? (
+          <Row
+            icon="cloud-alert-outline"
+            iconColor="warning"
+            title={ERROR_TITLE}
+            subtitle={getErrorMessage(error)}
+            trailing={
+              <Button
+                label="Retry"
+                variant="secondary"
+                size="small"
+                onPress={retryLoad}
+              />
+            }
+          />
+        ) : (
+          <Row
+            icon="weather-night"
+            iconColor="muted"
+            title={EMPTY_TITLE}
+            subtitle={EMPTY_MESSAGE}
+          />
+        )}
+      </Card>
+    );
+  }
+  if (error)
+    return (
+      <ErrorState
+        title={ERROR_TITLE}
+        message={getErrorMessage(error)}
+        onRetry={retryLoad}
+      />
+    );
+  return (
+    <EmptyState
+      illustration="emptyPassages"
+      title={EMPTY_TITLE}
+      message={EMPTY_MESSAGE}
+    />
+  );
+};

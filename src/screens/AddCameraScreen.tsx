@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { reportUnexpectedError } from '@/actions/background';
+import { linkCamera } from '@/actions/link';
+import { CameraNameField } from '@/components/add-camera/CameraNameField';
+import {
+  getLinkFailure,
+  type LinkFailure,
+} from '@/components/add-camera/link-failures';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { InlineMessage } from '@/components/InlineMessage';
+import { Intro } from '@/components/Intro';
+import { Screen } from '@/components/Screen';
+import { getFieldError, TextField } from '@/components/TextField';
+import { linkFormSchema } from '@/helpers/link-form';
+
+const NAME_SUGGESTIONS = ['Paddock', 'Shelter', 'Gate', 'Meadow'];
+
+export const AddCameraScreen = () => {
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(linkFormSchema),
+    defaultValues: { code: '', name: '' },
+  });
+  const {
+    field: { ref: codeRef, ...codeField },
+    fieldState: codeState,
+  } = useController({ control, name: 'code' });
+  const {
+    field: { ref: nameRef, ...nameField },
+    fieldState: nameState,
+  } = useController({ control, name: 'name' });
+  const [failure, setFailure] = useState<LinkFailure>();
+
+  const submitForm = handleSubmit(async (values) => {
+    setFailure(undefined);
+    try {
+      await linkCamera(values);
+      router.dismissAll();
+      router.replace('/');
+    } catch (error) {
+      reportUnexpectedError(error);
+      setFailure(getLinkFailure(error));
+    }
+  });
+
+  const canRetry = failure !== undefined && !failure.isCodeRefused;
+  return (
+    <Screen
+      header={<Header />}
+      footer={
+        <>
+          {canRetry && <InlineMessage {...failure} />}
+          <Button
+            label={canRetry ? 'Retry' : 'Add camera'}
+            loading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <View className="gap-6">
+        <Intro
+          title="Add a camera"
+          message="Enter the 12-character code from the card in the box."
+        />
+        <TextField
+          ref={codeRef}
+          label="Activation code"
+          variant="code"
+          placeholder="XXXX-XXXX-XXXX"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="next"
+          value={codeField.value}
+          onChangeText={(code) => {
+            setFailure(undefined);
+            codeField.onChange(code);
+          }}
+          onSubmitEditing={() => setFocus('name')}
+          error={
+            failure?.isCodeRefused ? failure : getFieldError(codeState.error)
+          }
+        />
+        <CameraNameField
+          ref={nameRef}
+          value={nameField.value}
+          onChangeText={nameField.onChange}
+          onSubmitEditing={() => submitForm()}
+          suggestions={NAME_SUGGESTIONS}
+          error={getFieldError(nameState.error)}
+        />
+      </View>
+    </Screen>
+  );
+};

@@ -1,0 +1,16 @@
+import { TabScreen } from '@/components/camera/TabScreen';
+import { CameraCard } from '@/components/home/CameraCard';
+import { DetectionCard } from '@/components/home/DetectionCard';
+import { LatestPassages } from '@/components/home/LatestPassages';
+
+export const HomeScreen = () => (
+  <TabScreen>
+    {(camera) => (
+      <>
+        <CameraCard camera={camera} />
+        <DetectionCard cameraId={camera.id} />
+        <LatestPassages cameraId={camera.id} />
+      </>
+    )}
+  </TabScreen>
+);

@@ -1,0 +1,88 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Redirect, router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { colors } from '@/helpers/theme';
+import { useSelectedCamera } from '@/hooks/use-selected-camera';
+
+import logo from '../../assets/brand/icon.png';
+import landscape from '../../assets/illustrations/welcome.jpg';
+
+const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
+
+const BENEFITS = [
+  { icon: 'play-circle-outline', text: 'Watch live and speak to your horse' },
+  { icon: 'bell-ring-outline', text: 'Get a photo when something passes' },
+  {
+    icon: 'solar-power-variant-outline',
+    text: 'Runs on sun and 4G. No Wi-Fi needed',
+  },
+] as const;
+
+export const WelcomeScreen = () => {
+  const insets = useSafeAreaInsets();
+  const camera = useSelectedCamera();
+  if (camera) return <Redirect href="/" />;
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <ScrollView
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View className="min-h-44 grow">
+          <Image
+            source={landscape}
+            accessibilityLabel="A solar camera on a post watches a horse at sunset"
+            contentPosition={{ top: '35%', left: '50%' }}
+            style={StyleSheet.absoluteFill}
+          />
+          <LinearGradient
+            colors={FADE_COLORS}
+            locations={[0.8, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <View className="gap-3 px-6 pb-4">
+          <View className="-ml-1 flex-row items-center gap-1.5">
+            <Image
+              source={logo}
+              accessibilityLabel=""
+              style={{ width: 34, height: 34 }}
+            />
+            <Text variant="heading">Sunpost</Text>
+          </View>
+          <Text role="heading" variant="display" className="pb-1">
+            {'Your field,\nwherever you are.'}
+          </Text>
+          {BENEFITS.map(({ icon, text }) => (
+            <View key={icon} className="flex-row items-center gap-3">
+              <Icon name={icon} color="accent" />
+              <Text color="soft" className="flex-1">
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <View className="gap-2 px-4 pb-3">
+        <Button
+          label="Add a camera"
+          onPress={() => router.push('/add-camera')}
+        />
+        <Text variant="small" color="muted" className="text-center">
+          No account. No password.
+        </Text>
+      </View>
+    </View>
+  );
+};
