@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TestCamera } from './test-camera';
 
@@ -9,8 +9,8 @@ export const submitActivationCode = async (
   name: string,
 ): Promise<void> => {
   await page.getByLabel('Activation code').fill(activationCode);
-  await page.getByLabel('Camera name').fill(name);
-  await page.getByRole('button', { name: 'Link camera' }).click();
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByRole('button', { name: 'Add camera' }).click();
 };
 
 /** Links `camera` through the app's form, and returns on Home with push registered. */
@@ -30,3 +30,12 @@ export const linkCamera = async (
   ]);
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
 };
+
+export const openTab = (page: Page, name: string): Promise<void> =>
+  page.getByRole('tab', { name }).click();
+
+/** The passage rows of the visible screen. */
+export const getPassageRows = (page: Page): Locator =>
+  page.getByRole('button', {
+    name: /\d\d:\d\d.*(Person|Vehicle|Animal|Other): /,
+  });

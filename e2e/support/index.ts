@@ -1,4 +1,9 @@
-export { linkCamera, submitActivationCode } from './app';
+export {
+  getPassageRows,
+  linkCamera,
+  openTab,
+  submitActivationCode,
+} from './app';
 export { test } from './fixtures';
 export { countDecodedImages, getNotifications } from './notifications';
 export type { TestCamera } from './test-camera';
