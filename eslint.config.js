@@ -64,6 +64,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['dev/index.tsx', 'dev/app.config.ts', ...TEST_FILES],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['__mocks__/**'],
+    languageOptions: { globals: { jest: 'readonly' } },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -1,0 +1,4 @@
+export { RootLayout as default } from '@/screens/RootLayout';
+
+/** A screen opened by a link has the tabs under it. */
+export const unstable_settings = { anchor: '(tabs)' };

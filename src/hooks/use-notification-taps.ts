@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { selectCamera } from '@/actions/cameras';
+import {
+  getDeviceServices,
+  type NotificationTarget,
+} from '@/services/device.service';
+import { getCamera } from '@/stores/cameras.store';
+
+const openTarget = ({ cameraId, screen, passageId }: NotificationTarget) => {
+  if (getCamera(cameraId)) selectCamera(cameraId);
+  if (screen === 'passage') router.push(`/passage/${cameraId}/${passageId}`);
+  else router.dismissTo(`/${screen}`);
+};
+
+/** Selects the camera of a tapped notification and opens its screen. */
+export const useNotificationTaps = (): void => {
+  useEffect(() => getDeviceServices().notifier.subscribeToTaps(openTarget), []);
+};

@@ -1,0 +1,44 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppFrame } from '@/components/AppFrame';
+import { ToastHost } from '@/components/ToastHost';
+import { colors } from '@/helpers/theme';
+import { useAppStartup } from '@/hooks/use-app-startup';
+import { useNotificationTaps } from '@/hooks/use-notification-taps';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    primary: colors.accent,
+  },
+};
+
+const RootStack = () => {
+  useNotificationTaps();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen
+        name="live/[cameraId]"
+        options={{ animation: 'slide_from_bottom' }}
+      />
+    </Stack>
+  );
+};
+
+export const RootLayout = () => {
+  const isReady = useAppStartup();
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ThemeProvider value={NAVIGATION_THEME}>
+        <AppFrame>
+          {isReady && <RootStack />}
+          <ToastHost />
+        </AppFrame>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+};
