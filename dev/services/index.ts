@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/services/device.service';
+import { showToast } from '@/stores/toast.store';
 
 import { notifier, pushGateway } from './notifications';
 import { photoFileStore } from './photo-files';
@@ -24,4 +25,9 @@ export const createBrowserServices = (relayUrl: string): DeviceServices => ({
       }).click(),
   },
   crashReporter: { reportError: (error) => console.error(error) },
+  openSystemSettings: async () =>
+    showToast({
+      message: 'A phone opens its system settings here',
+      icon: 'cog',
+    }),
 });

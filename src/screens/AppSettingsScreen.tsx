@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 
 import { runInBackground } from '@/actions/background';
@@ -22,7 +21,7 @@ const openCameraSettings = (cameraId: string) => {
 
 export const AppSettingsScreen = () => {
   const cameras = useCameras();
-  const { notifier } = getDeviceServices();
+  const { notifier, openSystemSettings } = getDeviceServices();
 
   return (
     <Screen header={<Header title="App Settings" />}>
@@ -40,7 +39,7 @@ export const AppSettingsScreen = () => {
           label="Open system settings"
           variant="secondary"
           trailingIcon="open-in-new"
-          onPress={() => runInBackground(openSettings())}
+          onPress={() => runInBackground(openSystemSettings())}
         />
       </Section>
       <Section title={`Cameras · ${cameras.length} of ${MAX_CAMERA_COUNT}`}>

@@ -84,6 +84,7 @@ export interface DeviceServices {
   notifier: Notifier;
   sharing: PhotoSharing;
   crashReporter: CrashReporter;
+  openSystemSettings(): Promise<void>;
 }
 
 let deviceServices: DeviceServices | undefined;

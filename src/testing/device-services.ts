@@ -59,4 +59,5 @@ export const createTestDeviceServices = (): DeviceServices => ({
   },
   sharing: { sharePhoto: jest.fn().mockResolvedValue(undefined) },
   crashReporter: { reportError: jest.fn() },
+  openSystemSettings: jest.fn().mockResolvedValue(undefined),
 });

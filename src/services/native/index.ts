@@ -1,4 +1,5 @@
 import { modelName } from 'expo-device';
+import { openSettings } from 'expo-linking';
 
 import type { DeviceServices } from '@/services/device.service';
 
@@ -26,4 +27,5 @@ export const createNativeServices = ({
   pushGateway: createPushGateway(),
   notifier: createNotifier(),
   sharing: photoSharing,
+  openSystemSettings: openSettings,
 });
