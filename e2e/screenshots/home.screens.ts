@@ -1,0 +1,51 @@
+import { expect, linkCamera, test } from '../support';
+import { captureScreen, openTab } from './capture';
+
+test('Home with two cameras', async ({
+  page,
+  context,
+  camera,
+  createCamera,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/ERR_INTERNET_DISCONNECTED/);
+  const river = await createCamera({
+    site: 'river',
+    state: { signal: 'weak', batteryPct: 6, charging: false },
+  });
+  await camera.uploadHistory(2);
+  await river.uploadHistory(2, new Date(Date.now() - 2 * 3_600_000));
+  await river.goOffline(25);
+  await linkCamera(page, camera, 'North field');
+  await linkCamera(page, river, 'River');
+  await expect(page.getByText(/^Offline since/)).toBeVisible();
+  await captureScreen(page, 'home-camera-offline');
+
+  await page.getByRole('radio', { name: /^North field/ }).click();
+  await camera.emitPassage({
+    category: 'animal',
+    at: new Date(Date.now() - 60_000).toISOString(),
+  });
+  await page.reload();
+  await expect(page.getByText('Online', { exact: true })).toBeVisible();
+  await captureScreen(page, 'home');
+
+  await openTab(page, 'Passages');
+  await page.getByRole('button', { name: /^Switch camera/ }).click();
+  await captureScreen(page, 'camera-picker');
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /^North field/ })
+    .click();
+
+  await openTab(page, 'Home');
+  await context.setOffline(true);
+  await expect(page.getByText(/^Online at/)).toBeVisible();
+  await captureScreen(page, 'home-phone-offline');
+});
+
+test('Home with no passages', async ({ page, camera }) => {
+  await linkCamera(page, camera);
+  await expect(page.getByText('No passages in the last 14 days')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+});

@@ -1,0 +1,21 @@
+import { expect, submitActivationCode, test } from '../support';
+import { captureScreen } from './capture';
+
+test('Welcome and Add Camera', async ({ page, context, allowConsoleError }) => {
+  allowConsoleError(/Failed to load resource/);
+  await page.goto('/');
+  await expect(page.getByText('No account. No password.')).toBeVisible();
+  await captureScreen(page, 'welcome');
+
+  await page.getByRole('button', { name: 'Add a camera' }).click();
+  await captureScreen(page, 'add-camera');
+
+  await submitActivationCode(page, 'AAAA-BBBB-CCCC', 'North field');
+  await expect(page.getByText('Unknown code')).toBeVisible();
+  await captureScreen(page, 'add-camera-unknown-code');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Add camera' }).click();
+  await expect(page.getByText('No network')).toBeVisible();
+  await captureScreen(page, 'add-camera-no-network');
+});
