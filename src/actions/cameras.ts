@@ -11,7 +11,7 @@ import {
 } from '@/stores/cameras.store';
 import { deviceTokensStore } from '@/stores/device-tokens.store';
 
-import { runInBackground } from './background';
+import { reportUnexpectedError, runInBackground } from './background';
 
 const CAMERAS_KEY = 'camera-list';
 const SELECTION_KEY = 'selected-camera';
@@ -23,10 +23,10 @@ const cameraListSchema = z
     entries.flatMap((entry) => cameraSchema.safeParse(entry).data ?? []),
   );
 
-/** A backup restored to another phone holds the camera but not its token. */
+/** A backup restored to another phone holds the camera but no readable token. */
 const loadCamera = async (camera: Camera): Promise<Camera> => {
   const [deviceToken] = await Promise.all([
-    readDeviceToken(camera.id),
+    readDeviceToken(camera.id).catch(reportUnexpectedError),
     loadCameraStores(camera.id),
   ]);
   if (deviceToken) deviceTokensStore.setValue(camera.id, deviceToken);

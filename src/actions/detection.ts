@@ -9,11 +9,11 @@ export const receiveDetectionEvent = (
   settings: DetectionSettings,
 ): void => {
   const current = detectionStore.getValue(cameraId);
-  if (!current || settings.version >= current.version)
+  if (!current || settings.revision >= current.revision)
     detectionStore.setValue(cameraId, settings);
 };
 
-/** Stores the response, unless settings of the same or a later version arrived during the request. */
+/** Stores the response, unless settings of a later revision arrived during the request. */
 const storeResponse = async (
   cameraId: string,
   request: Promise<DetectionSettings>,
@@ -24,7 +24,7 @@ const storeResponse = async (
   const isSuperseded =
     current &&
     current !== settingsAtRequest &&
-    current.version >= settings.version;
+    current.revision > settings.revision;
   if (!isSuperseded) detectionStore.setValue(cameraId, settings);
 };
 

@@ -29,7 +29,10 @@ export const createRefreshAction = (
       reportUnexpectedError(error);
       setLoadState({
         isLoading: false,
-        error: error instanceof RelayError ? error : new RelayError('internal'),
+        error:
+          error instanceof RelayError
+            ? error
+            : new RelayError('internal_error'),
       });
     }
   });

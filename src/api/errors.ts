@@ -33,6 +33,7 @@ const MESSAGES: Partial<Record<RelayErrorCode, string>> = {
   already_added: 'Already added',
   rate_limited: 'Too many attempts. Try again in a minute.',
   link_revoked: 'This phone is no longer linked to the camera',
+  service_unavailable: 'Sunpost is unavailable. Try again in a moment.',
   camera_offline: 'The camera is offline',
   camera_unreachable: 'The camera is not answering',
 };

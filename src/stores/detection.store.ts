@@ -17,6 +17,7 @@ export const detectionStore = createCameraStore<DetectionSettings>(
     updatedAt: z.iso.datetime(),
     pending: z.boolean(),
     version: z.int(),
+    revision: z.int(),
     confirmedSettings: valuesSchema,
   }),
 );

@@ -9,6 +9,7 @@ const statusSchema = z.object({
   online: z.boolean(),
   stateSince: z.iso.datetime(),
   lastSeen: z.iso.datetime(),
+  reportedAt: z.iso.datetime(),
   relayTime: z.iso.datetime(),
   signal: z.enum(['none', 'weak', 'fair', 'good']),
   card: z.enum(['ok', 'full', 'missing', 'error']),
@@ -16,8 +17,8 @@ const statusSchema = z.object({
   cardTotalMB: z.number(),
   dataMonthMB: z.number(),
   data30dMB: z.number(),
-  batteryPct: z.number().nullish(),
-  charging: z.boolean().nullish(),
+  batteryPct: z.number().optional(),
+  charging: z.boolean().optional(),
 });
 
 /** `null` for a camera that has never reported. */

@@ -24,6 +24,7 @@ export const buildStatus = (
   online: true,
   stateSince: getPastTime(3_600_000),
   lastSeen: getPastTime(0),
+  reportedAt: getPastTime(0),
   relayTime: getPastTime(0),
   signal: 'good',
   card: 'ok',
@@ -47,6 +48,7 @@ export const buildDetection = (
     updatedAt: getPastTime(0),
     pending: false,
     version: 0,
+    revision: 0,
     confirmedSettings: { enabled, level },
     ...overrides,
   };

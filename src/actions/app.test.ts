@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { writeValue } from '@/services/storage.service';
+import { useAppStore } from '@/stores/app.store';
+import { getCameras, useCamerasStore } from '@/stores/cameras.store';
+import { detectionStore } from '@/stores/detection.store';
+import { getPassages } from '@/stores/passages.store';
+import { statusStore } from '@/stores/status.store';
+import { restartApp, serveCamera, storeCameras } from '@/testing/app';
+import { buildCamera, buildPassage, CAMERA_ID } from '@/testing/builders';
+import { deferReply, mockRelay } from '@/testing/relay';
+
+import { selectCamera } from './cameras';
+
+jest.mock('socket.io-client', () => jest.requireActual('@/testing/sockets'));
+jest.useFakeTimers();
+
+let relay;
+beforeEach(() => {
+  relay = mockRelay();
+});
+
+it('is ready with no camera on a fresh install', async () => {
+  await restartApp();
+  expect(useAppStore.getState().isReady).toBe(true);
+  expect(getCameras()).toEqual([]);
+});
+
+it('is ready before the relay answers', async () => {
+  const reply = deferReply();
+  relay.on(`GET /cameras/${CAMERA_ID}/status`, reply.handler);
+  await storeCameras(buildCamera());
+
+  await restartApp();
+
+  expect(useAppStore.getState().isReady).toBe(true);
+  reply.resolve('network');
+});
+
+it('restores status, detection and passages with no network', async () => {
+  const passage = buildPassage();
+  serveCamera(relay, CAMERA_ID, [passage]);
+  await storeCameras(buildCamera());
+  await restartApp();
+
+  mockRelay();
+  await restartApp();
+
+  expect(statusStore.getValue(CAMERA_ID)).toMatchObject({
+    online: true,
+    batteryPct: 82,
+  });
+  expect(detectionStore.getValue(CAMERA_ID)).toMatchObject({ level: 'medium' });
+  expect(getPassages(CAMERA_ID)).toEqual([passage]);
+});
+
+it('restores the selected camera', async () => {
+  await storeCameras(buildCamera(), buildCamera({ id: 'river', sortIndex: 1 }));
+  selectCamera('river');
+  await restartApp();
+  expect(useCamerasStore.getState().selectedCameraId).toBe('river');
+});
+
+it('keeps the other cameras when one is invalid', async () => {
+  const camera = buildCamera();
+  await storeCameras(camera);
+  await writeValue('camera-list', [{ id: 7 }, camera]);
+  await restartApp();
+  expect(getCameras()).toEqual([camera]);
+});
+
+it('ignores a status entry that is not JSON', async () => {
+  await storeCameras(buildCamera());
+  await AsyncStorage.setItem(`sunpost/v1/cameras/${CAMERA_ID}/status`, '{"onl');
+  await restartApp();
+  expect(statusStore.getValue(CAMERA_ID)).toBeUndefined();
+});

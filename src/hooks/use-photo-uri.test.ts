@@ -1,0 +1,76 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { getDeviceServices } from '@/services/device.service';
+import { buildPassage, CAMERA_ID } from '@/testing/builders';
+import { JPEG_REPLY, mockRelay } from '@/testing/relay';
+import { seedCamera } from '@/testing/stores';
+
+import { usePhotoUri } from './use-photo-uri';
+
+jest.useFakeTimers();
+
+const passage = buildPassage({ id: 'horse' });
+const ROUTE = `GET ${passage.thumbUrl}`;
+const FILE_URI = `file:///photos/${CAMERA_ID}/horse.thumb.jpg`;
+
+const advanceTime = (durationMs) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+const renderThumbnail = () =>
+  renderHook((item) => usePhotoUri(item, 'thumb'), { initialProps: passage });
+
+let relay;
+beforeEach(() => {
+  relay = mockRelay();
+  seedCamera();
+});
+
+it('downloads a photo once for two views', async () => {
+  relay.on(ROUTE, JPEG_REPLY);
+  const views = [renderThumbnail(), renderThumbnail()];
+  await advanceTime(0);
+
+  expect(views.map(({ result }) => result.current.uri)).toEqual([
+    FILE_URI,
+    FILE_URI,
+  ]);
+  expect(relay.requests).toHaveLength(1);
+});
+
+it('shows a stored file with no network', async () => {
+  await getDeviceServices().photoFiles.writeFile(
+    CAMERA_ID,
+    'horse.thumb.jpg',
+    new ArrayBuffer(4),
+  );
+  const { result } = renderThumbnail();
+  await advanceTime(0);
+  expect(result.current).toEqual({ uri: FILE_URI, hasFailed: false });
+});
+
+it("does not store a proxy's page as the photo", async () => {
+  relay.on(ROUTE, { data: new ArrayBuffer(4), contentType: 'text/html' });
+  const { result } = renderThumbnail();
+  await advanceTime(0);
+
+  expect(result.current).toEqual({ uri: undefined, hasFailed: true });
+  expect(getDeviceServices().photoFiles.writeFile).not.toHaveBeenCalled();
+});
+
+it('fills in a thumbnail that failed for 10 seconds', async () => {
+  const { result } = renderThumbnail();
+  await advanceTime(10_000);
+  relay.on(ROUTE, JPEG_REPLY);
+  await advanceTime(10_000);
+  expect(result.current).toEqual({ uri: FILE_URI, hasFailed: false });
+});
+
+it("never shows the previous passage's photo in a recycled row", async () => {
+  relay.on(ROUTE, JPEG_REPLY);
+  const { result, rerender } = renderThumbnail();
+  await advanceTime(0);
+
+  rerender(buildPassage());
+
+  expect(result.current).toEqual({ uri: undefined, hasFailed: false });
+  await advanceTime(0);
+});
