@@ -1,0 +1,1 @@
+export { MyCameraScreen as default } from '@/screens/MyCameraScreen';

@@ -1,0 +1,1 @@
+export { PassageDetailScreen as default } from '@/screens/PassageDetailScreen';

@@ -1,0 +1,46 @@
+import { expect, linkCamera, test } from '../support';
+import { captureScreen } from './capture';
+
+test('Live', async ({ page, camera, allowConsoleError }) => {
+  allowConsoleError(/status of (404|504)/);
+  await camera.emitPassage({ category: 'animal' });
+  await linkCamera(page, camera);
+  await page.getByRole('button', { name: 'Watch live' }).click();
+  await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
+  await captureScreen(page, 'live');
+
+  const portrait = page.viewportSize()!;
+  await page.getByRole('button', { name: 'Full screen' }).click();
+  await page.setViewportSize({
+    width: portrait.height,
+    height: portrait.width,
+  });
+  await captureScreen(page, 'live-full-screen');
+  await page.getByRole('button', { name: 'Exit full screen' }).click();
+  await page.setViewportSize(portrait);
+
+  await camera.setState({ isStreamStalled: true });
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await captureScreen(page, 'live-reconnecting');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({
+    timeout: 40_000,
+  });
+  await captureScreen(page, 'live-failed');
+
+  await camera.goOffline(25);
+  await page.reload();
+  await expect(page.getByText(/^Camera offline since/)).toBeVisible();
+  await captureScreen(page, 'live-camera-offline');
+});
+
+test('Live after five minutes', async ({ page, camera, allowConsoleError }) => {
+  allowConsoleError(/status of 404/);
+  await camera.emitPassage({ category: 'animal' });
+  await page.clock.install();
+  await linkCamera(page, camera);
+  await page.getByRole('button', { name: 'Watch live' }).click();
+  await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await expect(page.getByText('Continue?')).toBeVisible();
+  await captureScreen(page, 'live-continue');
+});

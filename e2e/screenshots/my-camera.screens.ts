@@ -1,0 +1,29 @@
+import { expect, linkCamera, test } from '../support';
+import { captureScreen, openTab } from './capture';
+
+test('My Camera', async ({ page, camera }) => {
+  await linkCamera(page, camera);
+  await openTab(page, 'My Camera');
+  await expect(page.getByText(/^Online since/)).toBeVisible();
+  await captureScreen(page, 'my-camera');
+
+  await camera.setState({
+    card: 'missing',
+    signal: 'weak',
+    batteryPct: 6,
+    charging: false,
+  });
+  await camera.goOffline(25);
+  await page.reload();
+  await expect(page.getByText(/^Offline since/)).toBeVisible();
+  await captureScreen(page, 'my-camera-offline');
+});
+
+test('My Camera before the first report', async ({ page, createCamera }) => {
+  await linkCamera(page, await createCamera({ state: { isPoweredOn: false } }));
+  await openTab(page, 'My Camera');
+  await expect(
+    page.getByText('The camera has not connected yet'),
+  ).toBeVisible();
+  await captureScreen(page, 'my-camera-never-reported');
+});

@@ -1,0 +1,58 @@
+import { expect, test } from '@playwright/test';
+import {
+  BufferSource,
+  EncodedPacketSink,
+  Input,
+  type InputTrack,
+  MP4,
+} from 'mediabunny';
+
+import { createSegment, type Segment } from '../dev/camera/media/remux';
+
+const SEGMENT_COUNT = 30;
+/** The stream loops twice and changes from the day clip to the dusk clip. */
+const STREAM_START_MS = new Date(2027, 0, 10, 16, 59, 45).getTime();
+
+const createSecond = (sequence: number): Promise<Segment> =>
+  createSegment({
+    site: 'north',
+    start: new Date(STREAM_START_MS + sequence * 1000),
+    streamOffsetSeconds: sequence,
+    durationSeconds: 1,
+  });
+
+const openStream = async (): Promise<Input> => {
+  const parts = [(await createSecond(0)).initSegment];
+  for (let sequence = 0; sequence < SEGMENT_COUNT; sequence++) {
+    parts.push((await createSecond(sequence)).mediaSegment);
+  }
+  return new Input({
+    source: new BufferSource(Buffer.concat(parts)),
+    formats: [MP4],
+  });
+};
+
+const expectContinuousTimestamps = async (track: InputTrack) => {
+  let expectedTimestamp = 0;
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    expect(packet.timestamp).toBeCloseTo(expectedTimestamp, 4);
+    expectedTimestamp = packet.timestamp + packet.duration;
+  }
+  expect(expectedTimestamp).toBeCloseTo(SEGMENT_COUNT, 1);
+};
+
+test('video and audio timestamps are continuous across loops and clips', async () => {
+  const tracks = await (await openStream()).getTracks();
+
+  expect(tracks.map(({ codec }) => codec)).toEqual(['avc', 'aac']);
+  for (const track of tracks) await expectContinuousTimestamps(track);
+});
+
+test('one init segment serves every clip', async () => {
+  const [day, dusk] = [
+    await createSecond(0),
+    await createSecond(SEGMENT_COUNT),
+  ];
+
+  expect(dusk.initSegment).toEqual(day.initSegment);
+});

@@ -1,0 +1,130 @@
+import { createLiveSession, deleteLiveSession } from '@/api/live';
+import type { LiveSession } from '@/api/types';
+import { getNow } from '@/stores/clock.store';
+import type { LivePhase } from '@/stores/live.store';
+import { createLiveStore } from '@/stores/live.store';
+
+import { runInBackground } from './background';
+
+/** Time without a new frame after which the picture no longer counts as live. */
+export const STALL_TIMEOUT_MS = 1500;
+/** Time that a session gets to deliver a frame before it is replaced. */
+export const FRAME_TIMEOUT_MS = 8000;
+export const RECONNECT_DELAY_MS = 2000;
+/** Time without a frame after which reconnecting gives way to the `failed` phase. */
+export const RECONNECT_TIMEOUT_MS = 30_000;
+
+type TimerName = 'stall' | 'reconnect' | 'failure' | 'expiry';
+
+/** Holds a live session for one player: opens it, replaces it when the stream breaks, and ends it. */
+export class LiveController {
+  readonly store = createLiveStore();
+
+  private readonly timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
+  /** Identifies the request whose response is still expected. */
+  private requestId = 0;
+
+  constructor(private readonly cameraId: string) {}
+
+  start = (): void => this.connect('connecting');
+
+  /** Ends the session. An expired view stays expired, so that only `start` spends data again. */
+  suspend = (): void => {
+    const { phase } = this.store.getState();
+    if (phase === 'expired') return;
+    this.reset(
+      phase === 'playing' || phase === 'reconnecting' ? 'suspended' : 'idle',
+    );
+  };
+
+  resume = (): void => {
+    const { phase } = this.store.getState();
+    if (phase === 'idle') this.connect('connecting');
+    if (phase === 'suspended') this.connect('reconnecting');
+  };
+
+  /** Called whenever the playback position has advanced. */
+  handleProgress = (): void => {
+    const { phase, session } = this.store.getState();
+    if (!session) return;
+    if (phase !== 'playing') this.store.setState({ phase: 'playing' });
+    this.setTimer('stall', STALL_TIMEOUT_MS, () =>
+      this.store.setState({ phase: 'reconnecting' }),
+    );
+    this.setTimer('reconnect', FRAME_TIMEOUT_MS, () => void this.openSession());
+    this.setTimer('failure', RECONNECT_TIMEOUT_MS, this.handleTimeout);
+  };
+
+  handlePlayerError = (): void => {
+    if (this.store.getState().session) this.scheduleReconnect();
+  };
+
+  /** After the JavaScript thread was paused, this timer can be overdue together with the expiry, which then wins. */
+  private handleTimeout = (): void => {
+    const { expiresAt = Infinity } = this.store.getState();
+    this.reset(getNow() >= expiresAt ? 'expired' : 'failed');
+  };
+
+  /** A failed request ends `connecting`, and is repeated while `reconnecting`. */
+  private connect(phase: 'connecting' | 'reconnecting'): void {
+    this.reset(phase);
+    this.setTimer('failure', RECONNECT_TIMEOUT_MS, this.handleTimeout);
+    void this.openSession();
+  }
+
+  private async openSession(): Promise<void> {
+    this.closeSession();
+    const requestId = this.requestId;
+    try {
+      const session = await createLiveSession(this.cameraId);
+      if (requestId === this.requestId) this.adoptSession(session);
+      else runInBackground(deleteLiveSession(this.cameraId, session.id));
+    } catch (error) {
+      if (requestId !== this.requestId) return;
+      if (this.store.getState().phase === 'reconnecting')
+        this.scheduleReconnect();
+      else this.reset('failed', error);
+    }
+  }
+
+  private adoptSession(session: LiveSession): void {
+    const expiresAt =
+      this.store.getState().expiresAt ?? Date.parse(session.expiresAt);
+    this.store.setState({ session, expiresAt });
+    this.setTimer('expiry', expiresAt - getNow(), () => this.reset('expired'));
+    this.setTimer('reconnect', FRAME_TIMEOUT_MS, () => void this.openSession());
+  }
+
+  private closeSession(): void {
+    this.requestId++;
+    const { session } = this.store.getState();
+    if (!session) return;
+    this.store.setState({ session: undefined });
+    runInBackground(deleteLiveSession(this.cameraId, session.id));
+  }
+
+  private scheduleReconnect(): void {
+    this.closeSession();
+    this.store.setState({ phase: 'reconnecting' });
+    this.setTimer(
+      'reconnect',
+      RECONNECT_DELAY_MS,
+      () => void this.openSession(),
+    );
+  }
+
+  private reset(phase: LivePhase, error?: unknown): void {
+    this.timers.forEach((timer) => clearTimeout(timer));
+    this.closeSession();
+    this.store.setState({ phase, error }, true);
+  }
+
+  private setTimer(
+    name: TimerName,
+    delayMs: number,
+    callback: () => void,
+  ): void {
+    clearTimeout(this.timers.get(name));
+    this.timers.set(name, setTimeout(callback, delayMs));
+  }
+}

@@ -1,0 +1,71 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface StreamVideoProps {
+  uri: string;
+  isMuted: boolean;
+  onFirstFrame: () => void;
+  /** Called only when the position has advanced. */
+  onProgress: (positionSeconds: number) => void;
+  onError: () => void;
+}
+
+const PROGRESS_INTERVAL_SECONDS = 0.25;
+/** Whatever is buffered has crossed the camera's metered link, watched or not. */
+const BUFFER_OPTIONS = {
+  preferredForwardBufferDuration: 6,
+  minBufferForPlayback: 1,
+};
+
+const setMuted = (player: VideoPlayer, isMuted: boolean) => {
+  player.muted = isMuted;
+};
+
+/** Plays one HLS stream, filling its parent. Give it a new `key` for each stream. */
+export const StreamVideo = ({
+  uri,
+  isMuted,
+  onFirstFrame,
+  onProgress,
+  onError,
+}: StreamVideoProps) => {
+  const player = useVideoPlayer({ uri, contentType: 'hls' }, (newPlayer) => {
+    newPlayer.bufferOptions = BUFFER_OPTIONS;
+    newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+  });
+  const lastPosition = useRef<number>(undefined);
+
+  useEffect(() => setMuted(player, isMuted), [player, isMuted]);
+
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'readyToPlay') player.play();
+    if (status === 'error') onError();
+  });
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    const previousPosition = lastPosition.current ?? currentTime;
+    lastPosition.current = currentTime;
+    if (player.playing && currentTime !== previousPosition)
+      onProgress(currentTime);
+  });
+
+  return (
+    <VideoView
+      player={player}
+      style={styles.video}
+      contentFit="contain"
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      // A surface view cannot be clipped to rounded corners or be covered by a sibling reliably on Android.
+      surfaceType="textureView"
+      playsInline
+      onFirstFrameRender={onFirstFrame}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+});

@@ -1,0 +1,170 @@
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
+
+import { STALL_TIMEOUT_MS } from '@/actions/live';
+import { useConnectionStore } from '@/stores/connection.store';
+import { useFullScreenStore } from '@/stores/full-screen.store';
+import { buildStatus, CAMERA_ID } from '@/testing/builders';
+import {
+  getDeleteRoute,
+  grantLiveSessions,
+  LIVE_ROUTE,
+  SESSION_DURATION_MS,
+} from '@/testing/live';
+import { buildErrorReply, mockRelay } from '@/testing/relay';
+import { seedCamera } from '@/testing/stores';
+import {
+  advancePlayback,
+  getVideoPlayer,
+  queryVideoView,
+  startPlayback,
+} from '@/testing/video';
+
+import { LiveScreen } from './LiveScreen';
+
+let relay;
+
+const advanceTime = (durationMs = 0) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const pressButton = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+};
+
+const openLive = async (seed = {}) => {
+  seedCamera(seed);
+  renderRouter(
+    { index: () => null, 'live/[cameraId]': LiveScreen },
+    { initialUrl: `/live/${CAMERA_ID}` },
+  );
+  await advanceTime();
+};
+
+const queryPoster = () =>
+  screen.queryByTestId('poster', { includeHiddenElements: true });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 10, 17, 48) });
+  relay = mockRelay();
+  grantLiveSessions(relay);
+});
+
+it('keeps the last photo up until the first frame', async () => {
+  await openLive();
+  expect(queryPoster()).not.toBeNull();
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+
+  startPlayback();
+
+  expect(queryPoster()).toBeNull();
+});
+
+it('plays the session’s stream with sound', async () => {
+  await openLive();
+
+  startPlayback();
+
+  expect(getVideoPlayer()).toMatchObject({
+    source: {
+      uri: `https://relay.test/cameras/${CAMERA_ID}/live/session-1/index.m3u8`,
+    },
+    playing: true,
+    muted: false,
+  });
+  expect(screen.getByText('LIVE')).toBeOnTheScreen();
+});
+
+it('replaces "LIVE" when the position stops advancing', async () => {
+  await openLive();
+  startPlayback();
+
+  await advanceTime(STALL_TIMEOUT_MS - 1);
+  advancePlayback(0);
+  await advanceTime(1);
+
+  expect(screen.queryByText('LIVE')).toBeNull();
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+it('mutes the player', async () => {
+  await openLive();
+
+  await pressButton('Mute');
+
+  expect(getVideoPlayer().muted).toBe(true);
+});
+
+it('keeps the same player in full screen', async () => {
+  await openLive();
+  const player = getVideoPlayer();
+
+  await pressButton('Full screen');
+
+  expect(useFullScreenStore.getState().isFullScreen).toBe(true);
+  expect(getVideoPlayer()).toBe(player);
+});
+
+it('ends the session on leaving', async () => {
+  await openLive();
+
+  await pressButton('Close live view');
+
+  expect(relay.getRequests(getDeleteRoute('session-1'))).toHaveLength(1);
+});
+
+it('retries after the camera did not answer', async () => {
+  relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
+  await openLive();
+  expect(screen.getByText('The camera is not answering')).toBeOnTheScreen();
+  grantLiveSessions(relay);
+
+  await pressButton('Retry');
+
+  expect(queryVideoView()).not.toBeNull();
+});
+
+it('asks "Continue?" after five minutes, and then opens a new session', async () => {
+  await openLive();
+  startPlayback();
+  for (
+    let elapsedMs = 0;
+    elapsedMs < SESSION_DURATION_MS;
+    elapsedMs += 20_000
+  ) {
+    startPlayback();
+    await advanceTime(20_000);
+  }
+  expect(screen.getByText('Continue?')).toBeOnTheScreen();
+  expect(queryVideoView()).toBeNull();
+
+  await pressButton('Continue watching');
+
+  expect(screen.getByText('5:00 left')).toBeOnTheScreen();
+  expect(queryVideoView()).not.toBeNull();
+});
+
+it('gives an offline camera no player', async () => {
+  const stateSince = new Date(2027, 0, 10, 17, 23).toISOString();
+
+  await openLive({ status: buildStatus({ online: false, stateSince }) });
+
+  expect(screen.getByText('Camera offline since 17:23')).toBeOnTheScreen();
+  expect(queryVideoView()).toBeNull();
+  expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(0);
+});
+
+it('starts once an offline phone is back online', async () => {
+  useConnectionStore.setState({ hasNetwork: false });
+  await openLive();
+  expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
+
+  act(() => useConnectionStore.setState({ hasNetwork: true }));
+  await advanceTime();
+
+  expect(queryVideoView()).not.toBeNull();
+});

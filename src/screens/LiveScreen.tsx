@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ScrollView } from 'react-native';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { LiveControls } from '@/components/live/LiveControls';
+import { LivePlayer } from '@/components/live/LivePlayer';
+import { LiveRail } from '@/components/live/LiveRail';
+import { LiveStats } from '@/components/live/LiveStats';
+import { PlayerLayout } from '@/components/player/PlayerLayout';
+import { Screen } from '@/components/Screen';
+import { goBack } from '@/hooks/navigation';
+import { useCamera } from '@/hooks/use-camera';
+import { useFullScreen } from '@/hooks/use-full-screen';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useLivePlayback } from '@/hooks/use-live-playback';
+
+export const LiveScreen = () => {
+  const { cameraId } = useLocalSearchParams<{ cameraId: string }>();
+  const camera = useCamera(cameraId);
+  const playback = useLivePlayback(cameraId);
+  const isVisible = useIsScreenVisible();
+  const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
+  const { restriction } = playback;
+  const header = (
+    <Header
+      title={camera?.name}
+      backIcon="chevron-down"
+      backLabel="Close live view"
+    />
+  );
+
+  if (restriction && !isFullScreen) {
+    const { cause, icon, title, message } = restriction;
+    const picture =
+      cause === 'camera-offline'
+        ? ({ illustration: 'cameraOffline' } as const)
+        : { icon };
+    return (
+      <Screen header={header}>
+        <EmptyState title={title} message={message} {...picture} />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      <PlayerLayout
+        isFullScreen={isFullScreen}
+        header={header}
+        picture={
+          <LivePlayer
+            playback={playback}
+            label={isFullScreen ? camera?.name : undefined}
+          />
+        }
+        leftRail={
+          <LiveRail playback={playback} onExitFullScreen={exitFullScreen} />
+        }
+      >
+        <ScrollView
+          contentContainerClassName="grow"
+          alwaysBounceVertical={false}
+        >
+          <LiveStats playback={playback} />
+          <LiveControls
+            playback={playback}
+            onEnterFullScreen={enterFullScreen}
+          />
+        </ScrollView>
+      </PlayerLayout>
+      <ConfirmSheet
+        visible={isVisible && playback.phase === 'expired'}
+        icon="timer-outline"
+        title="Continue?"
+        message="Live view stops after 5 minutes to save the camera’s battery and 4G data."
+        confirmLabel="Continue watching"
+        cancelLabel="Close"
+        onConfirm={playback.controller.start}
+        onClose={goBack}
+      />
+    </>
+  );
+};

@@ -1,0 +1,149 @@
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
+
+import { useConnectionStore } from '@/stores/connection.store';
+import { buildPassage, CAMERA_ID } from '@/testing/builders';
+import { buildErrorReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
+import { seedCamera } from '@/testing/stores';
+
+import { PassageDetailScreen } from './PassageDetailScreen';
+
+const getTimeToday = (hour, minute, second = 0) =>
+  new Date(2027, 0, 10, hour, minute, second).toISOString();
+
+const PICKUP = buildPassage({
+  at: getTimeToday(15, 58),
+  category: 'vehicle',
+  sentence: 'A pickup arrives.',
+});
+const VISITOR = buildPassage({
+  at: getTimeToday(16, 5, 12),
+  category: 'person',
+  sentence: 'Someone walks by.',
+});
+const HORSE = buildPassage({ at: getTimeToday(17, 42) });
+const VISITOR_ROUTE = `GET /cameras/${CAMERA_ID}/passages/${VISITOR.id}`;
+
+let relay;
+
+const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(0));
+
+const pressButton = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushRequests();
+};
+
+const openVisitor = async () => {
+  renderRouter(
+    {
+      index: () => null,
+      replay: () => null,
+      'live/[cameraId]': () => null,
+      'passage/[cameraId]/[passageId]': PassageDetailScreen,
+    },
+    { initialUrl: `/passage/${CAMERA_ID}/${VISITOR.id}` },
+  );
+  await flushRequests();
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 10, 17, 48) });
+  relay = mockRelay();
+  [PICKUP, VISITOR, HORSE].forEach(({ photoUrl, thumbUrl }) => {
+    relay.on(`GET ${photoUrl}`, JPEG_REPLY);
+    relay.on(`GET ${thumbUrl}`, JPEG_REPLY);
+  });
+});
+
+describe('a cached passage', () => {
+  beforeEach(async () => {
+    seedCamera({ passages: [HORSE, VISITOR, PICKUP] });
+    await openVisitor();
+  });
+
+  it('shows its sentence, category and time', () => {
+    expect(
+      screen.getByRole('heading', { name: 'Someone walks by.' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Person')).toBeOnTheScreen();
+    expect(screen.getByText('Today at 16:05:12')).toBeOnTheScreen();
+  });
+
+  it('switches to a neighbour', async () => {
+    await pressButton('15:58, A pickup arrives.');
+
+    expect(
+      screen.getByRole('heading', { name: 'A pickup arrives.' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens Replay 10 s before it', async () => {
+    await pressButton('Watch in replay');
+
+    expect(screen).toHavePathname('/replay');
+    expect(screen).toHaveSearchParams({ at: getTimeToday(16, 5, 2) });
+  });
+
+  it('opens the live view of its camera', async () => {
+    await pressButton('Watch live');
+
+    expect(screen).toHavePathname(`/live/${CAMERA_ID}`);
+  });
+
+  it('disables streaming, and says why, while the phone is offline', async () => {
+    act(() => useConnectionStore.setState({ hasNetwork: false }));
+    await flushRequests();
+
+    expect(
+      screen.getByRole('button', { name: 'Watch in replay' }),
+    ).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Watch live' })).toBeDisabled();
+    expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
+  });
+});
+
+describe('a passage that is not cached', () => {
+  beforeEach(() => void seedCamera());
+
+  it('is fetched', async () => {
+    relay.on(VISITOR_ROUTE, { data: VISITOR });
+
+    await openVisitor();
+
+    expect(
+      screen.getByRole('heading', { name: 'Someone walks by.' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is reported as gone when the relay no longer has it', async () => {
+    relay.on(VISITOR_ROUTE, buildErrorReply(404, 'not_found'));
+
+    await openVisitor();
+
+    expect(
+      screen.getByText('This passage is no longer available'),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be retried after a timeout', async () => {
+    relay.on(VISITOR_ROUTE, 'timeout');
+    await openVisitor();
+    relay.on(VISITOR_ROUTE, { data: VISITOR });
+
+    await pressButton('Retry');
+
+    expect(
+      screen.getByRole('heading', { name: 'Someone walks by.' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('says so when the camera was removed', async () => {
+  await openVisitor();
+
+  expect(screen.getByText('This camera is no longer linked')).toBeOnTheScreen();
+});
