@@ -21,7 +21,7 @@ execFileSync(
     'expo',
     'export',
     '--source-maps',
-    '--no-bytecode',
+    '--no-bytecode', '--no-minify',
     '--output-dir',
     OUTPUT_DIRECTORY,
   ].concat(PLATFORMS.flatMap((platform) => ['--platform', platform])),
