@@ -4,13 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { z } from 'zod';
 
-import type { Category } from './protocol';
+import type { Schemas } from './protocol';
 import { SCENE_DIRECTORY } from './scenes';
 
 export interface CapturedPassage {
   id: string;
   at: string;
-  category: Category;
+  category: Schemas['PassageCategory'];
   sentence: string;
   /** A file name in `SCENE_DIRECTORY`. */
   photoFile: string;

@@ -1,5 +1,10 @@
 import type { Socket } from 'socket.io-client';
 
+import type { components } from '../../src/api/schema';
+
+/** The relay's payload types, generated from its OpenAPI document. */
+export type Schemas = components['schemas'];
+
 /** One line of the output of `sunpost-relay provision`. */
 export interface CameraCredentials {
   cameraId: string;
@@ -7,23 +12,15 @@ export interface CameraCredentials {
   cameraToken: string;
 }
 
-export type Category = 'person' | 'vehicle' | 'animal' | 'other';
-export interface AppliedDetection {
-  version: number;
-  enabled: boolean;
-  level: 'low' | 'medium' | 'high';
-}
-export type StatusReport = Record<string, unknown>;
-
 interface RelayEvents {
-  'live:start': (payload: { streamId: string }) => void;
-  'live:stop': (payload: { streamId: string }) => void;
+  'live:start': (command: Schemas['StreamCommand']) => void;
+  'live:stop': (command: Schemas['StreamCommand']) => void;
 }
 
 interface CameraEvents {
   'status:report': (
-    report: StatusReport,
-    acknowledge: (response: { relayTime: string }) => void,
+    report: Schemas['StatusReport'],
+    acknowledge: (response: Schemas['StatusReportAck']) => void,
   ) => void;
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { getLighting, type Site } from './media/footage';
-import type { Category } from './protocol';
+import type { Schemas } from './protocol';
 
 export const SCENE_DIRECTORY = path.join(__dirname, '../fixtures/scenes');
 
@@ -44,7 +44,7 @@ export const selectScene = (candidates: Scene[], fraction: number): Scene => {
 /** Prefers the lighting at `at`; only daylight has a scene of every category. */
 export const selectRandomScene = (
   site: Site,
-  category: Category,
+  category: Schemas['PassageCategory'],
   at: Date,
 ): Scene => {
   const candidates = scenes.filter(

@@ -8,11 +8,7 @@ import { generateHistory } from './history';
 import type { Site } from './media/footage';
 import { LiveUploader } from './media/live-uploader';
 import { type CapturedPassage, PassageQueue } from './passage-queue';
-import type {
-  AppliedDetection,
-  CameraCredentials,
-  UplinkSocket,
-} from './protocol';
+import type { CameraCredentials, Schemas, UplinkSocket } from './protocol';
 import { categorySchema, selectRandomScene } from './scenes';
 import { buildStatusReport } from './status-report';
 
@@ -42,7 +38,7 @@ export class SimulatedCamera {
   private readonly socket: UplinkSocket;
   private readonly passageQueue: PassageQueue;
   private readonly liveUploader: LiveUploader;
-  private readonly detection: AppliedDetection = {
+  private readonly detection: Schemas['VersionedDetection'] = {
     version: 0,
     enabled: true,
     level: 'medium',

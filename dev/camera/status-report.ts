@@ -1,5 +1,5 @@
 import type { CameraState } from './camera-state';
-import type { AppliedDetection, StatusReport } from './protocol';
+import type { Schemas } from './protocol';
 
 const CARD_CAPACITY_MB = 64 * 1024;
 
@@ -12,8 +12,8 @@ const CARD_USAGE = {
 
 export const buildStatusReport = (
   { signal, card, dataMonthMB, data30dMB, batteryPct, charging }: CameraState,
-  detection: AppliedDetection,
-): StatusReport => ({
+  detection: Schemas['VersionedDetection'],
+): Schemas['StatusReport'] => ({
   signal,
   card,
   ...CARD_USAGE[card],

@@ -1,0 +1,58 @@
+import { expect, getNotifications, linkCamera, test } from './support';
+
+test('the control page emits a passage that reaches the phone', async ({
+  page,
+  camera,
+  createPhone,
+  backend,
+}) => {
+  await linkCamera(page, camera);
+  const controlPage = await createPhone();
+  await controlPage.goto(backend.simulator.url);
+
+  await controlPage.getByRole('button', { name: 'Vehicle' }).click();
+
+  await expect(getNotifications(page)).toContainText(/pickup|tractor/);
+});
+
+test('the control page lists the activation code', async ({
+  page,
+  camera,
+  backend,
+}) => {
+  await page.goto(backend.simulator.url);
+
+  const code = await page.getByRole('code').innerText();
+
+  expect(code.replaceAll('-', '')).toBe(camera.activationCode);
+});
+
+test('the control page powers a camera off', async ({
+  page,
+  camera,
+  backend,
+}) => {
+  await page.goto(backend.simulator.url);
+
+  await page.getByRole('switch', { name: 'Power' }).click();
+
+  await expect
+    .poll(() => camera.getSnapshot())
+    .toMatchObject({ isConnected: false });
+});
+
+test('a repeated history upload adds no passage', async ({
+  camera,
+  database,
+}) => {
+  const end = new Date();
+  const passages = await camera.uploadHistory(3, end);
+
+  await camera.uploadHistory(3, end);
+
+  const { rowCount } = await database.query(
+    'SELECT 1 FROM passages WHERE camera_id = $1',
+    [camera.id],
+  );
+  expect(rowCount).toBe(passages.length);
+});
