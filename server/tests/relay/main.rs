@@ -1,1 +1,7 @@
 //! Integration tests: the relay over HTTP and WebSocket, on a real PostgreSQL.
+
+// `clippy.toml` exempts only `#[test]` functions, not the helpers beside them.
+#![cfg(test)]
+
+mod api;
+mod support;

@@ -1,0 +1,40 @@
+use std::net::TcpListener;
+
+use anyhow::{Context, Result};
+use tokio::signal::unix::{SignalKind, signal};
+
+use crate::state::SharedState;
+use crate::{app, db, live, notifications};
+
+/// How long requests in progress may take to finish after a signal.
+const DRAIN_TIMEOUT_SECONDS: u64 = 10;
+
+pub async fn serve(state: SharedState) -> Result<()> {
+    let config = &state.config;
+    db::apply_migrations(&mut db::connect(&config.database_url)?)?;
+    state.photos.create_root().context("cannot create SUNPOST_PHOTO_DIRECTORY")?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+
+    let listener = TcpListener::bind(config.listen_address)
+        .with_context(|| format!("cannot listen on {}", config.listen_address))?;
+    let address = listener.local_addr()?;
+    let server = app::build_server(listener, &state)?.shutdown_timeout(DRAIN_TIMEOUT_SECONDS).run();
+    let server_handle = server.handle();
+    let mut server_task = tokio::spawn(server);
+    tokio::spawn(notifications::run_dispatcher(state.clone()));
+    tokio::spawn(live::run_sweeper(state.clone()));
+    tracing::info!("listening on {address}");
+
+    tokio::select! {
+        result = &mut server_task => return Ok(result??),
+        _ = terminate.recv() => {}
+        _ = interrupt.recv() => {}
+    }
+    tracing::info!("shutting down");
+    // No connection is accepted from here on, so no client can reconnect to this process.
+    server_handle.pause().await;
+    state.hub.close_all();
+    server_handle.stop(true).await;
+    Ok(server_task.await??)
+}

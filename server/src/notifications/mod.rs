@@ -1,0 +1,18 @@
+//! Notifications: who is told of what, and when.
+//!
+//! A row is stored per phone, in the transaction of its cause. It is released once `deliver_at` has
+//! passed, emitted on the phone's socket, and deleted when it is acknowledged.
+
+mod delivery;
+mod recipient;
+mod registration;
+mod routes;
+mod row;
+mod scheduling;
+mod types;
+
+pub use delivery::{acknowledge, deliver_due, deliver_pending, emit_deliveries, run_dispatcher};
+pub use routes::configure;
+pub use row::Delivery;
+pub use scheduling::schedule_for_passage;
+pub use types::*;

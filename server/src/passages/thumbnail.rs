@@ -1,0 +1,38 @@
+use std::io::Cursor;
+
+use image::codecs::jpeg::JpegEncoder;
+use image::{ImageError, ImageFormat, ImageReader};
+
+const MAX_PHOTO_BYTES: usize = 4 * 1024 * 1024;
+const MAX_PHOTO_PIXELS: u64 = 16_000_000;
+const MAX_THUMBNAIL_SIDE: u32 = 480;
+const THUMBNAIL_QUALITY: u8 = 72;
+
+#[derive(Debug, thiserror::Error)]
+pub enum UndecodablePhoto {
+    #[error("photo exceeds {MAX_PHOTO_BYTES} bytes")]
+    TooManyBytes,
+    #[error("photo exceeds {MAX_PHOTO_PIXELS} pixels")]
+    TooManyPixels,
+    #[error(transparent)]
+    Codec(#[from] ImageError),
+}
+
+/// Returns a JPEG that has the aspect ratio of `photo`.
+pub fn create_thumbnail(photo: &[u8]) -> Result<Vec<u8>, UndecodablePhoto> {
+    if photo.len() > MAX_PHOTO_BYTES {
+        return Err(UndecodablePhoto::TooManyBytes);
+    }
+    let (width, height) =
+        ImageReader::with_format(Cursor::new(photo), ImageFormat::Jpeg).into_dimensions()?;
+    if u64::from(width) * u64::from(height) > MAX_PHOTO_PIXELS {
+        return Err(UndecodablePhoto::TooManyPixels);
+    }
+
+    let side = width.max(height).min(MAX_THUMBNAIL_SIDE);
+    let thumbnail =
+        image::load_from_memory_with_format(photo, ImageFormat::Jpeg)?.thumbnail(side, side);
+    let mut jpeg = Vec::new();
+    thumbnail.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, THUMBNAIL_QUALITY))?;
+    Ok(jpeg)
+}

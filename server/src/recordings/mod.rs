@@ -1,0 +1,5 @@
+//! The index of what each camera's memory card holds.
+
+mod types;
+
+pub use types::*;

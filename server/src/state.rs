@@ -1,0 +1,40 @@
+//! What every handler, socket and job shares.
+
+use actix_web::web;
+
+use crate::auth::TokenKeys;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::db::Database;
+use crate::links::AttemptLimiter;
+use crate::live::LiveStreams;
+use crate::passages::PhotoStore;
+use crate::socketio::Hub;
+
+pub type SharedState = web::Data<AppState>;
+
+pub struct AppState {
+    pub config: Config,
+    pub clock: Clock,
+    pub database: Database,
+    pub token_keys: TokenKeys,
+    pub link_attempts: AttemptLimiter,
+    pub photos: PhotoStore,
+    pub hub: Hub,
+    pub live: LiveStreams,
+}
+
+impl AppState {
+    pub fn new(config: Config, clock: Clock) -> anyhow::Result<SharedState> {
+        Ok(web::Data::new(Self {
+            database: Database::new(&config.database_url, config.database_pool_size),
+            token_keys: TokenKeys::new(&config.token_secret)?,
+            link_attempts: AttemptLimiter::new(clock.clone()),
+            photos: PhotoStore::new(&config.photo_directory),
+            hub: Hub::default(),
+            live: LiveStreams::default(),
+            config,
+            clock,
+        }))
+    }
+}

@@ -1,0 +1,11 @@
+//! Status reports, and the online state that follows from a camera's last contact.
+
+mod online_state;
+mod reports;
+mod routes;
+mod types;
+
+pub use online_state::{is_camera_online, record_contact};
+pub use reports::{emit_status, load_status, record_report};
+pub use routes::configure;
+pub use types::*;

@@ -1,0 +1,11 @@
+mod authentication;
+mod cli;
+mod http;
+mod link_attempts;
+mod linking;
+mod notifications;
+mod openapi;
+mod passage_photos;
+mod passage_sync;
+mod passage_upload;
+mod status;
