@@ -84,3 +84,15 @@ async fn an_expired_passage_and_its_photo_are_not_found() {
     phone.http.get(&path).await.assert_error(404, "not_found");
     phone.http.get(&format!("{path}/photo.jpg")).await.assert_error(404, "not_found");
 }
+
+#[actix_web::test]
+async fn a_photo_that_cannot_be_written_fails_the_upload_and_stores_no_row() {
+    let app = TestApp::start().await;
+    let camera = app.create_camera().await;
+    // A file in place of the directory, since permissions do not bind a test that runs as root.
+    std::fs::write(app.photo_directory.path().join("v1"), "").unwrap();
+
+    camera.upload(&PassageBuilder::at(app.now())).await.assert_error(503, "service_unavailable");
+
+    assert!(camera.link_phone().await.list_passages().await.is_empty());
+}

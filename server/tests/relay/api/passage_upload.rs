@@ -165,3 +165,17 @@ async fn a_truncated_body_does_not_tell_the_camera_to_drop_the_passage() {
 
     TestResponse::receive(request).await.assert_error(400, "invalid_request");
 }
+
+#[actix_web::test]
+async fn the_daily_limit_resets_on_the_next_day() {
+    let app = TestApp::start().await;
+    let camera = app.create_camera().await;
+    camera.store_passage(PassageBuilder::at(app.now())).await;
+    app.database.execute("UPDATE cameras SET quota_count = 10000");
+    let passage = PassageBuilder::at(app.now());
+    camera.upload(&passage).await.assert_error(429, "rate_limited");
+
+    app.advance(TimeDelta::days(1));
+
+    camera.upload(&passage).await.assert_status(201);
+}
