@@ -1,0 +1,34 @@
+//! What live and replay streams share: the camera's uploads, and HLS over fragmented MP4.
+
+mod playlist;
+mod responses;
+mod routes;
+
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+pub use playlist::Playlist;
+pub use responses::{
+    create_media_response, create_playlist_response, create_stream_not_found_error,
+};
+pub use routes::configure;
+
+/// The payload of `live:start` and `live:stop`.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StreamCommand {
+    pub stream_id: Uuid,
+}
+
+/// One file of a stream.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+pub enum SegmentKey {
+    Init,
+    Media(u32),
+}
+
+/// The secret in a stream's URL, which stands in for the header that a player cannot send.
+pub fn generate_stream_token() -> String {
+    hex::encode(rand::random::<[u8; 24]>())
+}
