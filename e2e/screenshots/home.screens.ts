@@ -22,11 +22,6 @@ test('Home with two cameras', async ({
   await captureScreen(page, 'home-camera-offline');
 
   await page.getByRole('radio', { name: /^North field/ }).click();
-  await camera.emitPassage({
-    category: 'animal',
-    at: new Date(Date.now() - 60_000).toISOString(),
-  });
-  await page.reload();
   await expect(page.getByText('Online', { exact: true })).toBeVisible();
   await captureScreen(page, 'home');
 
