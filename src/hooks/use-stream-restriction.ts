@@ -51,7 +51,7 @@ export const useStreamRestriction = (
       cause: 'camera-offline',
       icon: 'cctv-off',
       title: `Camera offline since ${formatDayAndTime(status.stateSince, now)}`,
-      message: 'Its battery may be flat, or it has lost the 4G signal.',
+      message: 'It may be out of battery or 4G signal.',
     };
   }
   return undefined;

@@ -35,7 +35,7 @@ export const LiveOverlay = ({
           message={
             error
               ? getErrorMessage(error)
-              : 'The camera stopped sending. Its signal may be weak.'
+              : 'The camera’s 4G signal may be weak.'
           }
           action={{
             label: 'Retry',

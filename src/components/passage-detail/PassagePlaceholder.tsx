@@ -36,7 +36,7 @@ export const PassagePlaceholder = ({
         <EmptyState
           illustration="emptyPassages"
           title="This passage is no longer available"
-          message="Passages and their photos are kept for 14 days."
+          message="Passages are kept for 14 days."
           action={BACK_ACTION}
         />
       );
