@@ -1,20 +1,23 @@
 import dayjs from 'dayjs';
 import type { Pool } from 'pg';
 
-/** Sets the camera's last contact to `minutes` ago, and returns that instant. */
-export const backdateLastContact = async (
+import type { CameraController } from '../camera/camera-controller';
+
+/** Powers `camera` off, sets its last contact to `minutes` ago, and returns that instant. */
+export const takeCameraOffline = async (
   database: Pool,
-  cameraId: string,
+  camera: CameraController,
   minutes: number,
 ): Promise<Date> => {
+  await camera.setState({ isPoweredOn: false });
   const lastSeen = dayjs().subtract(minutes, 'minute').toDate();
   await database.query(
     'UPDATE cameras SET last_seen = $2, online_since = LEAST(online_since, $2) WHERE id = $1',
-    [cameraId, lastSeen],
+    [camera.id, lastSeen],
   );
   await database.query(
     'UPDATE status_reports SET reported_at = $2 WHERE camera_id = $1',
-    [cameraId, lastSeen],
+    [camera.id, lastSeen],
   );
   return lastSeen;
 };

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import type { Pool } from 'pg';
 
+import type { CameraController } from '../camera/camera-controller';
 import type { CameraCredentials } from '../camera/protocol';
 import type { Simulator } from '../camera/simulator';
 import { CAMERA_FIXTURES, type CameraFixture } from '../fixtures/cameras';
-import { backdateLastContact } from './backdate';
+import { takeCameraOffline } from './backdate';
 import { linkPhone } from './link-phone';
 import type { RelayProcess } from './relay-process';
 
@@ -46,25 +47,35 @@ const provisionFixture = async (
   return credentials;
 };
 
+const seedPast = async (
+  database: Pool,
+  camera: CameraController,
+  { historyDayCount, offlineMinutes = 0 }: CameraFixture,
+) => {
+  if (historyDayCount) {
+    const lastContact = dayjs().subtract(offlineMinutes, 'minute').toDate();
+    await camera.uploadHistory(historyDayCount, lastContact);
+  }
+  if (offlineMinutes) await takeCameraOffline(database, camera, offlineMinutes);
+};
+
 /** Starts every fixture camera. A second run keeps the links and adds the missing passages. */
 export const seedFixtures = async (target: SeedTarget): Promise<void> => {
   await target.database.query(CREATE_CREDENTIALS_TABLE);
+  // Added one by one, because the control page lists cameras in that order.
+  const cameras = new Map<CameraFixture, CameraController>();
   for (const fixture of CAMERA_FIXTURES) {
-    const { historyDayCount, offlineMinutes = 0 } = fixture;
     const credentials = await provisionFixture(target, fixture);
-    const camera = await target.simulator.addCamera({
-      ...fixture,
-      credentials,
-    });
-    if (historyDayCount) {
-      const lastContact = dayjs().subtract(offlineMinutes, 'minute').toDate();
-      await camera.uploadHistory(historyDayCount, lastContact);
-    }
-    if (offlineMinutes) {
-      await camera.setState({ isPoweredOn: false });
-      await backdateLastContact(target.database, camera.id, offlineMinutes);
-    }
+    cameras.set(
+      fixture,
+      await target.simulator.addCamera({ ...fixture, credentials }),
+    );
   }
+  await Promise.all(
+    [...cameras].map(([fixture, camera]) =>
+      seedPast(target.database, camera, fixture),
+    ),
+  );
 };
 
 /** Deletes the fixture cameras with their links and passages. */

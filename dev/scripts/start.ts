@@ -70,6 +70,7 @@ const startSeededSimulator = async (relay: RelayProcess, port: number) => {
       await seedFixtures({ database, relay, simulator });
     },
   });
+  console.log('Seeding the cameras and 14 days of passages…');
   await seedFixtures({ database, relay, simulator });
   return simulator;
 };

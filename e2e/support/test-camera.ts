@@ -1,5 +1,5 @@
 import type { CameraController } from '../../dev/camera/camera-controller';
-import { backdateLastContact } from '../../dev/scripts/backdate';
+import { takeCameraOffline } from '../../dev/scripts/backdate';
 import type {
   TemporaryBackend,
   TemporaryCameraOptions,
@@ -16,9 +16,7 @@ export const createTestCamera = async (
 ): Promise<TestCamera> => {
   const camera = await backend.createCamera(options);
   return Object.assign(camera, {
-    goOffline: async (minutes: number) => {
-      await camera.setState({ isPoweredOn: false });
-      return backdateLastContact(backend.database, camera.id, minutes);
-    },
+    goOffline: (minutes: number) =>
+      takeCameraOffline(backend.database, camera, minutes),
   });
 };
