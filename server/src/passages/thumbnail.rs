@@ -30,8 +30,8 @@ pub fn create_thumbnail(photo: &[u8]) -> Result<Vec<u8>, UndecodablePhoto> {
     }
 
     let side = width.max(height).min(MAX_THUMBNAIL_SIDE);
-    let thumbnail =
-        image::load_from_memory_with_format(photo, ImageFormat::Jpeg)?.thumbnail(side, side);
+    // Not generic, unlike the other entry points, so it is optimized in a debug build too.
+    let thumbnail = image::load_from_memory(photo)?.thumbnail(side, side);
     let mut jpeg = Vec::new();
     thumbnail.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, THUMBNAIL_QUALITY))?;
     Ok(jpeg)
