@@ -46,6 +46,11 @@ export class CameraController {
     return this.sendCommand('/history', { dayCount, end });
   }
 
+  /** Uploads passages of yesterday. A larger count repeats those of a smaller one. */
+  uploadBacklog(passageCount: number): Promise<CapturedPassage[]> {
+    return this.sendCommand('/backlog', { passageCount });
+  }
+
   waitUntilSynchronized(): Promise<void> {
     return waitUntil(
       `camera ${this.id} to synchronize with the relay`,

@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** The values that the control page and the tests can change on a camera. */
 export const cameraStateSchema = z.strictObject({
   isPoweredOn: z.boolean(),
+  /** While false, the camera keeps capturing and queues its passages. */
+  hasNetwork: z.boolean(),
   signal: z.enum(['none', 'weak', 'fair', 'good']),
   card: z.enum(['ok', 'full', 'missing', 'error']),
   /** `null` omits `batteryPct` and `charging` from status reports. */
@@ -18,6 +20,7 @@ export type CameraState = z.infer<typeof cameraStateSchema>;
 
 export const DEFAULT_CAMERA_STATE: CameraState = {
   isPoweredOn: true,
+  hasNetwork: true,
   signal: 'good',
   card: 'ok',
   batteryPct: 82,

@@ -9,6 +9,10 @@ const historyOptionsSchema = z.strictObject({
   end: z.coerce.date().default(() => new Date()),
 });
 
+const backlogOptionsSchema = z.strictObject({
+  passageCount: z.int().min(1).max(1000),
+});
+
 class ControlError extends Error {
   constructor(
     readonly status: number,
@@ -79,6 +83,13 @@ export const createControlApi = (
     response
       .status(202)
       .json(getPoweredCamera(params.id).captureHistory(dayCount, end));
+  });
+
+  router.post('/:id/backlog', ({ params, body }, response) => {
+    const { passageCount } = backlogOptionsSchema.parse(body);
+    response
+      .status(202)
+      .json(getPoweredCamera(params.id).captureBacklog(passageCount));
   });
 
   return router.use(sendError);

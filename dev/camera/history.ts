@@ -74,3 +74,19 @@ export const generateHistory = (
     .filter((passage) => new Date(passage.at) < end)
     .sort((left, right) => left.at.localeCompare(right.at));
 };
+
+/**
+ * Returns `passageCount` passages of the previous local day. A larger count
+ * extends a smaller one, so a second backlog repeats the first one's passages.
+ */
+export const generateBacklog = (
+  site: Site,
+  passageCount: number,
+): CapturedPassage[] => {
+  const yesterday = dayjs().startOf('day').subtract(1, 'day');
+  return Array.from({ length: passageCount }, (_, index) => {
+    const seed = `${site}/${yesterday.format('YYYY-MM-DD')}/backlog/${index}`;
+    const hour = Math.floor(computeFraction(seed) * 24);
+    return generatePassage(site, yesterday.hour(hour), seed);
+  });
+};

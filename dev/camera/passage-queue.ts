@@ -12,8 +12,8 @@ export interface CapturedPassage {
   at: string;
   category: Schemas['PassageCategory'];
   sentence: string;
-  /** A file name in `SCENE_DIRECTORY`. */
-  photoFile: string;
+  /** A file name in `SCENE_DIRECTORY`; `null` uploads an empty photo. */
+  photoFile: string | null;
 }
 
 const UPLOAD_TIMEOUT_MS = 30_000;
@@ -79,7 +79,9 @@ export class PassageQueue {
     photoFile,
     ...metadata
   }: CapturedPassage): Promise<void> {
-    const photo = await readFile(path.join(SCENE_DIRECTORY, photoFile));
+    const photo = photoFile
+      ? await readFile(path.join(SCENE_DIRECTORY, photoFile))
+      : '';
     const form = new FormData();
     form.append(
       'metadata',

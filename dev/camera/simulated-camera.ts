@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 import { z } from 'zod';
 
 import { type CameraState, DEFAULT_CAMERA_STATE } from './camera-state';
-import { generateHistory } from './history';
+import { generateBacklog, generateHistory } from './history';
 import type { Site } from './media/footage';
 import { LiveUploader } from './media/live-uploader';
 import { type CapturedPassage, PassageQueue } from './passage-queue';
@@ -20,6 +20,7 @@ export const passageOptionsSchema = z.strictObject({
   id: z.uuid().optional(),
   at: z.iso.datetime({ offset: true }).optional(),
   sentence: z.string().optional(),
+  hasPhoto: z.boolean().optional(),
 });
 
 export type PassageOptions = z.infer<typeof passageOptionsSchema>;
@@ -89,7 +90,7 @@ export class SimulatedCamera {
   setState(changes: Partial<CameraState>): void {
     this.state = { ...this.state, ...changes };
     this.liveUploader.isStalled = this.state.isStreamStalled;
-    if (!this.state.isPoweredOn) {
+    if (!this.canConnect()) {
       this.socket.disconnect();
     } else if (this.socket.connected) {
       this.reportStatus();
@@ -103,6 +104,7 @@ export class SimulatedCamera {
     id = randomUUID(),
     at = new Date().toISOString(),
     sentence,
+    hasPhoto = true,
   }: PassageOptions): CapturedPassage {
     const scene = selectRandomScene(this.options.site, category, new Date(at));
     const passage = {
@@ -110,7 +112,7 @@ export class SimulatedCamera {
       at,
       category,
       sentence: sentence ?? scene.sentence,
-      photoFile: scene.file,
+      photoFile: hasPhoto ? scene.file : null,
     };
     this.passageQueue.enqueue([passage]);
     return passage;
@@ -122,9 +124,19 @@ export class SimulatedCamera {
     return passages;
   }
 
+  captureBacklog(passageCount: number): CapturedPassage[] {
+    const passages = generateBacklog(this.options.site, passageCount);
+    this.passageQueue.enqueue(passages);
+    return passages;
+  }
+
+  private canConnect(): boolean {
+    return this.state.isPoweredOn && this.state.hasNetwork;
+  }
+
   /** True when the relay has everything that the camera is able to send. */
   private isSynchronized(): boolean {
-    if (!this.socket.connected) return !this.state.isPoweredOn;
+    if (!this.socket.connected) return !this.canConnect();
     return this.pendingReportCount === 0 && this.passageQueue.length === 0;
   }
 

@@ -21,3 +21,18 @@ export const takeCameraOffline = async (
   );
   return lastSeen;
 };
+
+/** Ends the camera's throttle windows, and makes its deferred notifications and summaries due. */
+export const endThrottleWindows = async (
+  database: Pool,
+  cameraId: string,
+): Promise<void> => {
+  await database.query(
+    'UPDATE links SET window_opened_at = NULL WHERE camera_id = $1',
+    [cameraId],
+  );
+  await database.query(
+    'UPDATE notifications SET deliver_at = $2 WHERE camera_id = $1 AND released_at IS NULL',
+    [cameraId, new Date()],
+  );
+};

@@ -5,6 +5,10 @@ export {
   submitActivationCode,
 } from './app';
 export { test } from './fixtures';
-export { countDecodedImages, getNotifications } from './notifications';
+export {
+  countDecodedImages,
+  getNotifications,
+  readSettledNotifications,
+} from './notifications';
 export type { TestCamera } from './test-camera';
 export { expect } from '@playwright/test';

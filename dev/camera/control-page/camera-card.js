@@ -1,5 +1,7 @@
 import { sendRequest, showToast } from './api.js';
 
+const BACKLOG_PASSAGE_COUNT = 40;
+
 const template = document.querySelector('#camera');
 
 const getField = (card, name) => card.querySelector(`[data-field="${name}"]`);
@@ -17,6 +19,7 @@ const writeInput = (input, value) => {
 
 const getStatusText = ({ state, isConnected, isStreaming }) => {
   if (!state.isPoweredOn) return 'Powered off';
+  if (!state.hasNetwork) return 'No network';
   if (!isConnected) return 'Connecting…';
   return isStreaming ? 'Streaming' : 'Connected';
 };
@@ -46,6 +49,12 @@ export const createCard = ({ id, label, site, activationCode }) => {
   getField(card, 'copy').addEventListener('click', async () => {
     await navigator.clipboard.writeText(activationCode);
     showToast('Code copied');
+  });
+  getField(card, 'backlog').addEventListener('click', async () => {
+    await sendRequest('POST', `${path}/backlog`, {
+      passageCount: BACKLOG_PASSAGE_COUNT,
+    });
+    showToast(`Uploading ${BACKLOG_PASSAGE_COUNT} passages from yesterday`);
   });
   card.addEventListener('change', async ({ target }) => {
     const changes = { [target.name]: readInput(target) };

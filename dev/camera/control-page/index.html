@@ -68,9 +68,17 @@
           <details>
             <summary>Faults</summary>
             <label class="row"
+              >4G network
+              <input type="checkbox" role="switch" name="hasNetwork"
+            /></label>
+            <label class="row"
               >Stall the stream
               <input type="checkbox" role="switch" name="isStreamStalled"
             /></label>
+            <div class="row">
+              Yesterday's backlog
+              <button type="button" data-field="backlog">Upload</button>
+            </div>
           </details>
         </form>
       </article>
