@@ -1,8 +1,11 @@
+import { setTimeZone } from '@/testing/time-zone';
+
 import {
   formatAge,
   formatCountdown,
   formatDay,
   formatDayAndTime,
+  formatUnambiguousTime,
 } from './time';
 
 const now = '2027-01-10T17:48:00';
@@ -42,3 +45,18 @@ test.each([
 ])('formatCountdown writes %d ms as "%s"', (remainingMs, expected) => {
   expect(formatCountdown(remainingMs)).toBe(expected);
 });
+
+test.each([
+  ['Europe/Paris', '2026-10-24T23:59:00Z', '01:59'],
+  ['Europe/Paris', '2026-10-25T00:30:00Z', '02:30 summer time'],
+  ['Europe/Paris', '2026-10-25T01:30:00Z', '02:30 winter time'],
+  ['Europe/Paris', '2026-10-25T02:00:00Z', '03:00'],
+  ['Europe/Paris', '2027-03-28T01:30:00Z', '03:30'],
+  ['Australia/Adelaide', '2027-01-10T07:36:00Z', '18:06'],
+])(
+  'formatUnambiguousTime in %s writes %s as "%s"',
+  (timeZone, at, expected) => {
+    setTimeZone(timeZone);
+    expect(formatUnambiguousTime(at)).toBe(expected);
+  },
+);

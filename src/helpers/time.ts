@@ -4,6 +4,8 @@ import dayjs from 'dayjs';
 export type Instant = string | number;
 
 const WEEKDAY_NAME_LIMIT_DAYS = 6;
+/** Longer than any daylight saving shift. */
+const CLOCK_CHANGE_MARGIN_MS = 3 * 3_600_000;
 
 /** Counts calendar days in the phone's time zone, so a 23- or 25-hour day counts as one. */
 const countDaysBetween = (earlier: Instant, later: Instant): number =>
@@ -18,6 +20,27 @@ const getRelativeDayName = (at: Instant, now: Instant): string | undefined =>
 
 export const formatTime = (at: Instant): string => dayjs(at).format('HH:mm');
 
+const getUtcOffsetMs = (time: number): number =>
+  dayjs(time).utcOffset() * 60_000;
+
+/** " summer time" or " winter time" inside the hour that repeats when daylight saving ends; otherwise "". */
+export const getRepeatedHourSuffix = (at: Instant): string => {
+  const time = dayjs(at).valueOf();
+  const shiftMs =
+    getUtcOffsetMs(time - CLOCK_CHANGE_MARGIN_MS) -
+    getUtcOffsetMs(time + CLOCK_CHANGE_MARGIN_MS);
+  if (shiftMs <= 0) return '';
+  if (getUtcOffsetMs(time + shiftMs) !== getUtcOffsetMs(time))
+    return ' summer time';
+  return getUtcOffsetMs(time - shiftMs) !== getUtcOffsetMs(time)
+    ? ' winter time'
+    : '';
+};
+
+/** Like `formatTime`, but the two passes of a repeated hour differ. */
+export const formatUnambiguousTime = (at: Instant): string =>
+  formatTime(at) + getRepeatedHourSuffix(at);
+
 export const formatTimeWithSeconds = (at: Instant): string =>
   dayjs(at).format('HH:mm:ss');
 
@@ -28,11 +51,12 @@ export const formatDay = (at: Instant, now: Instant): string =>
 /** "17:23" today; otherwise "Yesterday 18:50", "Friday 07:12" or "28 Dec 07:12". */
 export const formatDayAndTime = (at: Instant, now: Instant): string => {
   const dayCount = countDaysBetween(at, now);
-  if (dayCount === 0) return formatTime(at);
-  if (dayCount === 1) return `Yesterday ${formatTime(at)}`;
-  if (dayCount === -1) return `Tomorrow ${formatTime(at)}`;
+  const time = formatUnambiguousTime(at);
+  if (dayCount === 0) return time;
+  if (dayCount === 1) return `Yesterday ${time}`;
+  if (dayCount === -1) return `Tomorrow ${time}`;
   const isThisWeek = dayCount > 0 && dayCount <= WEEKDAY_NAME_LIMIT_DAYS;
-  return dayjs(at).format(isThisWeek ? 'dddd HH:mm' : 'D MMM HH:mm');
+  return `${dayjs(at).format(isThisWeek ? 'dddd' : 'D MMM')} ${time}`;
 };
 
 /** "just now", "40 s ago", "6 min ago", "2 h ago" or "3 days ago". */

@@ -5,7 +5,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-const TRANSITION_DURATION_MS = 200;
+export const TRANSITION_DURATION_MS = 200;
 
 /** Eases towards `target`. Reanimated skips the transition under Reduce Motion. */
 export const useTransitionValue = (

@@ -11,6 +11,7 @@ interface PassagePhotoProps {
   size: 'thumb' | 'photo';
   /** Sets the dimensions and the radius. */
   className: string;
+  contentFit?: 'cover' | 'contain';
 }
 
 /** Decorative: the passage's sentence describes it. */
@@ -18,6 +19,7 @@ export const PassagePhoto = ({
   passage,
   size,
   className,
+  contentFit,
 }: PassagePhotoProps) => {
   const thumbnail = usePhotoUri(passage, 'thumb');
   const photo = usePhotoUri(size === 'photo' ? passage : undefined, 'photo');
@@ -35,6 +37,7 @@ export const PassagePhoto = ({
       {uri !== undefined && (
         <Image
           source={uri}
+          contentFit={contentFit}
           recyclingKey={passage?.id}
           cachePolicy="memory"
           accessibilityLabel=""
