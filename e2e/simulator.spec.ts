@@ -56,3 +56,21 @@ test('a repeated history upload adds no passage', async ({
   );
   expect(rowCount).toBe(passages.length);
 });
+
+test('restamps the passages queued under a wrong clock', async ({
+  camera,
+  database,
+}) => {
+  const startTime = Date.now();
+  await camera.setState({ hasNetwork: false });
+  await camera.setClock(new Date(startTime - 3_600_000));
+  await camera.emitPassage({ category: 'person' });
+
+  await camera.setState({ hasNetwork: true });
+
+  const { rows } = await database.query(
+    'SELECT at FROM passages WHERE camera_id = $1',
+    [camera.id],
+  );
+  expect(Math.abs(rows[0].at - startTime)).toBeLessThan(60_000);
+});

@@ -51,6 +51,11 @@ export class CameraController {
     return this.sendCommand('/backlog', { passageCount });
   }
 
+  /** Sets the camera's clock, which its next status report corrects. */
+  setClock(time: Date): Promise<void> {
+    return this.sendCommand('/clock', { time });
+  }
+
   waitUntilSynchronized(): Promise<void> {
     return waitUntil(
       `camera ${this.id} to synchronize with the relay`,

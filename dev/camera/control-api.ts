@@ -13,6 +13,8 @@ const backlogOptionsSchema = z.strictObject({
   passageCount: z.int().min(1).max(1000),
 });
 
+const clockOptionsSchema = z.strictObject({ time: z.coerce.date() });
+
 class ControlError extends Error {
   constructor(
     readonly status: number,
@@ -90,6 +92,11 @@ export const createControlApi = (
     response
       .status(202)
       .json(getPoweredCamera(params.id).captureBacklog(passageCount));
+  });
+
+  router.post('/:id/clock', ({ params, body }, response) => {
+    getCamera(params.id).clock.setTime(clockOptionsSchema.parse(body).time);
+    response.sendStatus(204);
   });
 
   return router.use(sendError);

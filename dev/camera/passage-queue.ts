@@ -46,6 +46,15 @@ export class PassageQueue {
     void this.uploadAll();
   }
 
+  /** Moves the capture time of every queued passage by `correctionMs`. */
+  restamp(correctionMs: number): void {
+    for (const passage of this.passages) {
+      passage.at = new Date(
+        Date.parse(passage.at) + correctionMs,
+      ).toISOString();
+    }
+  }
+
   resume(): void {
     this.isPaused = false;
     void this.uploadAll();

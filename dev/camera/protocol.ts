@@ -20,7 +20,9 @@ interface RelayEvents {
 interface CameraEvents {
   'status:report': (
     report: Schemas['StatusReport'],
-    acknowledge: (response: Schemas['StatusReportAck']) => void,
+    acknowledge: (
+      response: Schemas['StatusReportAck'] | Schemas['ErrorBody'],
+    ) => void,
   ) => void;
 }
 

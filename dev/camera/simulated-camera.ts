@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { z } from 'zod';
 
+import { CameraClock } from './camera-clock';
 import { type CameraState, DEFAULT_CAMERA_STATE } from './camera-state';
 import { generateBacklog, generateHistory } from './history';
 import type { Site } from './media/footage';
@@ -11,9 +12,7 @@ import { type CapturedPassage, PassageQueue } from './passage-queue';
 import type { CameraCredentials, Schemas, UplinkSocket } from './protocol';
 import { categorySchema, selectRandomScene } from './scenes';
 import { buildStatusReport } from './status-report';
-
-const REPORT_INTERVAL_MS = 60_000;
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+import { StatusReporter } from './status-reporter';
 
 export const passageOptionsSchema = z.strictObject({
   category: categorySchema,
@@ -36,6 +35,8 @@ export type CameraSnapshot = ReturnType<SimulatedCamera['getSnapshot']>;
 
 /** The firmware of one camera. It reaches the relay only through the camera API. */
 export class SimulatedCamera {
+  readonly clock = new CameraClock();
+  private readonly statusReporter: StatusReporter;
   private readonly socket: UplinkSocket;
   private readonly passageQueue: PassageQueue;
   private readonly liveUploader: LiveUploader;
@@ -45,8 +46,6 @@ export class SimulatedCamera {
     level: 'medium',
   };
   private state = DEFAULT_CAMERA_STATE;
-  private reportTimer?: ReturnType<typeof setTimeout>;
-  private pendingReportCount = 0;
 
   constructor(
     relayUrl: string,
@@ -67,6 +66,17 @@ export class SimulatedCamera {
       transports: ['websocket'],
       forceNew: true,
       autoConnect: false,
+    });
+    this.statusReporter = new StatusReporter({
+      socket: this.socket,
+      buildReport: () => buildStatusReport(this.state, this.detection),
+      // Uploads start only once the queued passages carry the relay's time.
+      onAcknowledgement: (relayTime, roundTripMs) => {
+        this.passageQueue.restamp(
+          this.clock.synchronize(relayTime, roundTripMs),
+        );
+        this.passageQueue.resume();
+      },
     });
     this.subscribeToRelay();
     this.setState(options.state ?? {});
@@ -93,7 +103,7 @@ export class SimulatedCamera {
     if (!this.canConnect()) {
       this.socket.disconnect();
     } else if (this.socket.connected) {
-      this.reportStatus();
+      this.statusReporter.sendReport();
     } else {
       this.socket.connect();
     }
@@ -102,7 +112,7 @@ export class SimulatedCamera {
   capturePassage({
     category,
     id = randomUUID(),
-    at = new Date().toISOString(),
+    at = this.clock.getTime().toISOString(),
     sentence,
     hasPhoto = true,
   }: PassageOptions): CapturedPassage {
@@ -137,16 +147,11 @@ export class SimulatedCamera {
   /** True when the relay has everything that the camera is able to send. */
   private isSynchronized(): boolean {
     if (!this.socket.connected) return !this.canConnect();
-    return this.pendingReportCount === 0 && this.passageQueue.length === 0;
+    return this.statusReporter.isAcknowledged && this.passageQueue.length === 0;
   }
 
   private subscribeToRelay(): void {
-    this.socket.on('connect', () => {
-      this.reportStatus();
-      this.passageQueue.resume();
-    });
     this.socket.on('disconnect', () => {
-      clearTimeout(this.reportTimer);
       this.passageQueue.pause();
       this.liveUploader.stopAll();
     });
@@ -156,24 +161,5 @@ export class SimulatedCamera {
     this.socket.on('live:stop', ({ streamId }) =>
       this.liveUploader.stop(streamId),
     );
-  }
-
-  /** A lost report is not retried: the next one supersedes it. */
-  private reportStatus(): void {
-    clearTimeout(this.reportTimer);
-    this.reportTimer = setTimeout(
-      () => this.reportStatus(),
-      REPORT_INTERVAL_MS,
-    );
-    this.pendingReportCount += 1;
-    this.socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emit(
-        'status:report',
-        buildStatusReport(this.state, this.detection),
-        () => {
-          this.pendingReportCount -= 1;
-        },
-      );
   }
 }
