@@ -69,6 +69,7 @@ diesel::table! {
         last_used_at -> Timestamptz,
         window_opened_at -> Nullable<Timestamptz>,
         window_category -> Nullable<PassageCategory>,
+        summary_released_at -> Nullable<Timestamptz>,
     }
 }
 

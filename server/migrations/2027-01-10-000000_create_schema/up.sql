@@ -63,6 +63,7 @@ CREATE TABLE links (
   -- The passage notification that opened this phone's latest throttle window.
   window_opened_at timestamptz,
   window_category passage_category,
+  summary_released_at timestamptz,
   UNIQUE (camera_id, installation_id)
 );
 
@@ -108,6 +109,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_by_link ON notifications (link_id);
 CREATE INDEX notifications_scheduled ON notifications (deliver_at) WHERE released_at IS NULL;
+CREATE INDEX notifications_awaiting_webhook ON notifications (released_at) WHERE webhook_enqueued_at IS NULL;
 
 CREATE TABLE recording_segments (
   camera_id uuid NOT NULL REFERENCES cameras ON DELETE CASCADE,

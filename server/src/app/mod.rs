@@ -12,8 +12,8 @@ use actix_server::ServerBuilder;
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceFactory, ServiceRequest, ServiceResponse};
 use actix_web::error::JsonPayloadError;
-use actix_web::http::header::{AUTHORIZATION, CONTENT_TYPE};
-use actix_web::middleware::from_fn;
+use actix_web::http::header::{AUTHORIZATION, CACHE_CONTROL, CONTENT_TYPE};
+use actix_web::middleware::{DefaultHeaders, from_fn};
 use actix_web::{App, HttpResponse, web};
 use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -76,6 +76,8 @@ fn create_app(
         .configure(configure_routes)
         .into_app()
         .default_service(web::to(refuse_unknown_route))
+        // A copy in the HTTP cache of a phone would outlive the removal of its camera.
+        .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
         .wrap(create_cors(&state.config.allowed_origins))
         .wrap(from_fn(request_log::log_request))
 }
@@ -83,7 +85,7 @@ fn create_app(
 fn create_cors(allowed_origins: &[String]) -> Cors {
     let cors = Cors::default()
         .allow_any_method()
-        .allowed_headers([AUTHORIZATION, CONTENT_TYPE])
+        .allowed_headers([AUTHORIZATION, CACHE_CONTROL, CONTENT_TYPE])
         .max_age(CORS_MAX_AGE_SECONDS);
     allowed_origins.iter().fold(cors, |cors, origin| cors.allowed_origin(origin))
 }

@@ -38,6 +38,23 @@ pub async fn acknowledge(state: &SharedState, notification_id: Uuid) -> Result<(
     Ok(())
 }
 
+/// Returns `None` if the notification has been acknowledged or merged into another, or if its
+/// phone no longer accepts it.
+pub fn load_deliverable(
+    connection: &mut PgConnection,
+    notification_id: Uuid,
+    now: DateTime<Utc>,
+) -> Result<Option<Delivery>> {
+    let query = notifications::table.find(notification_id).select(NotificationRow::as_select());
+    let Some(row) = query.first(connection).optional()? else {
+        return Ok(None);
+    };
+    let recipient = find_recipient(connection, row.camera_id, row.link_id)?;
+    Ok(recipient
+        .filter(|recipient| recipient.accepts(&row, now))
+        .map(|recipient| row.into_delivery(&recipient)))
+}
+
 /// Calls `deliver_due` periodically, and never returns.
 pub async fn run_dispatcher(state: SharedState) {
     loop {
@@ -57,11 +74,13 @@ pub async fn deliver_due(state: &SharedState) -> Result<()> {
         .distinct();
     for camera_id in state.database.run(move |connection| Ok(query.load(connection)?)).await? {
         let now = state.clock.now();
-        let deliveries = state
-            .database
-            .run_transaction(move |connection| release_for_camera(connection, camera_id, now))
-            .await?;
-        emit_deliveries(state, deliveries);
+        let release = move |connection: &mut _| release_for_camera(connection, camera_id, now);
+        match state.database.run_transaction(release).await {
+            Ok(deliveries) => emit_deliveries(state, deliveries),
+            Err(error) => {
+                tracing::error!(%camera_id, error = error.format_chain(), "cannot release notifications")
+            }
+        }
     }
     Ok(())
 }

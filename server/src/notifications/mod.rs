@@ -11,7 +11,9 @@ mod row;
 mod scheduling;
 mod types;
 
-pub use delivery::{acknowledge, deliver_due, deliver_pending, emit_deliveries, run_dispatcher};
+pub use delivery::{
+    acknowledge, deliver_due, deliver_pending, emit_deliveries, load_deliverable, run_dispatcher,
+};
 pub use routes::configure;
 pub use row::Delivery;
 pub use scheduling::schedule_for_passage;

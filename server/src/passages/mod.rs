@@ -1,6 +1,7 @@
 //! Passages: their upload by the camera, their photos, and their sync to phones.
 
 mod category;
+mod image_response;
 mod photo_store;
 mod routes;
 mod row;

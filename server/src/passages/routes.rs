@@ -1,24 +1,18 @@
-use std::io::ErrorKind;
-
-use actix_files::NamedFile;
 use actix_multipart::form::MultipartForm;
 use actix_web::http::StatusCode;
-use actix_web::http::header::CACHE_CONTROL;
-use actix_web::web::{self, Json, Path, Query};
-use actix_web::{CustomizeResponder, Responder, get, post};
+use actix_web::web::{Json, Path, Query};
+use actix_web::{HttpRequest, HttpResponse, get, post};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use super::image_response::create_image_response;
 use super::upload::{UploadOutcome, receive_passage};
 use super::upload_form::{PassageUpload, create_form_config};
-use super::{
-    ImageKind, Passage, PassagePage, PassageQuery, PassageReceipt, PassageRow, RETENTION_PERIOD,
-    sync,
-};
+use super::{ImageKind, Passage, PassagePage, PassageQuery, PassageReceipt, PassageRow, sync};
 use crate::auth::{AuthenticatedCamera, AuthenticatedLink};
-use crate::error::{ApiError, ErrorCode, Result};
+use crate::error::Result;
 use crate::state::SharedState;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -97,8 +91,10 @@ async fn get_photo(
     state: SharedState,
     link: AuthenticatedLink,
     path: Path<PassagePath>,
-) -> Result<CustomizeResponder<NamedFile>> {
-    open_image(&state, link, path.passage_id, ImageKind::Photo).await
+    request: HttpRequest,
+) -> Result<HttpResponse> {
+    let passage = find_passage(&state, link, path.passage_id).await?;
+    create_image_response(&state, &request, &passage, ImageKind::Photo).await
 }
 
 /// A passage's thumbnail, at most 480 pixels a side.
@@ -108,8 +104,10 @@ async fn get_thumbnail(
     state: SharedState,
     link: AuthenticatedLink,
     path: Path<PassagePath>,
-) -> Result<CustomizeResponder<NamedFile>> {
-    open_image(&state, link, path.passage_id, ImageKind::Thumbnail).await
+    request: HttpRequest,
+) -> Result<HttpResponse> {
+    let passage = find_passage(&state, link, path.passage_id).await?;
+    create_image_response(&state, &request, &passage, ImageKind::Thumbnail).await
 }
 
 async fn find_passage(
@@ -122,23 +120,4 @@ async fn find_passage(
         .database
         .run(move |connection| sync::load_passage(connection, link.camera_id, passage_id, now))
         .await
-}
-
-async fn open_image(
-    state: &SharedState,
-    link: AuthenticatedLink,
-    passage_id: Uuid,
-    kind: ImageKind,
-) -> Result<CustomizeResponder<NamedFile>> {
-    let passage = find_passage(state, link, passage_id).await?;
-    let path = state.photos.get_path(link.camera_id, passage_id, kind);
-    let file = web::block(|| NamedFile::open(path)).await.map_err(ApiError::internal)?;
-    let file = file.map_err(|error| match error.kind() {
-        ErrorKind::NotFound => ApiError::new(ErrorCode::NotFound, "passage has no photo"),
-        _ => ApiError::unavailable("photo storage", error),
-    })?;
-    let max_age = (passage.at + RETENTION_PERIOD - state.clock.now()).num_seconds().max(0);
-    Ok(file
-        .customize()
-        .insert_header((CACHE_CONTROL, format!("private, max-age={max_age}, immutable"))))
 }

@@ -58,8 +58,9 @@ pub struct PassageMetadata {
     /// Chosen by the camera, and the same on every retry.
     pub id: Uuid,
     pub at: DateTime<Utc>,
-    /// A `PassageCategory`. Any other value is stored as `other`.
-    pub category: String,
+    /// A `PassageCategory`. Any other value, or none, is stored as `other`.
+    #[schema(nullable = false)]
+    pub category: Option<String>,
     #[schema(nullable = false)]
     pub sentence: Option<String>,
 }

@@ -53,7 +53,7 @@ pub async fn receive_passage(
 }
 
 fn build_row(camera_id: Uuid, metadata: PassageMetadata, now: DateTime<Utc>) -> PassageRow {
-    let category = PassageCategory::from_name(&metadata.category);
+    let category = PassageCategory::from_name(&metadata.category.unwrap_or_default());
     let sentence = metadata.sentence.and_then(|text| truncate_text(&text, MAX_SENTENCE_LENGTH));
     let is_plausible = metadata.at <= now && metadata.at.year() >= MIN_PLAUSIBLE_YEAR;
     PassageRow {

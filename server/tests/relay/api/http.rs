@@ -59,3 +59,12 @@ async fn only_a_configured_origin_is_allowed() {
         );
     }
 }
+
+#[actix_web::test]
+async fn a_json_response_must_not_be_stored() {
+    let app = TestApp::start().await;
+
+    let response = app.create_camera().await.request_link(json!({})).await;
+
+    assert_eq!(response.headers["Cache-Control"], "no-store");
+}

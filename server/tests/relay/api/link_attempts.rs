@@ -93,3 +93,27 @@ async fn an_ipv6_prefix_shares_one_limit() {
 
     attempt_link(&app, WRONG_CODE, "2001:db8::2").await.assert_error(429, "rate_limited");
 }
+
+#[actix_web::test]
+async fn failures_spread_over_the_minute_count_together() {
+    let app = TestApp::start().await;
+    fail_attempts(&app, 9, "").await;
+    app.advance(TimeDelta::seconds(59));
+
+    fail_attempts(&app, 1, "").await;
+
+    attempt_link(&app, WRONG_CODE, "").await.assert_error(429, "rate_limited");
+}
+
+#[actix_web::test]
+async fn only_the_failures_of_the_last_minute_count() {
+    let app = TestApp::start().await;
+    for _ in 0..2 {
+        fail_attempts(&app, 5, "").await;
+        app.advance(TimeDelta::seconds(30));
+    }
+
+    fail_attempts(&app, 5, "").await;
+
+    attempt_link(&app, WRONG_CODE, "").await.assert_error(429, "rate_limited");
+}

@@ -1,7 +1,8 @@
 use chrono::TimeDelta;
 use image::GenericImageView;
+use reqwest::Method;
 
-use crate::support::{PassageBuilder, TestApp, TestPhone, create_jpeg};
+use crate::support::{PassageBuilder, TestApp, TestPhone, TestResponse, create_jpeg};
 
 /// Returns a linked phone and the passage's path.
 async fn store_photo(app: &TestApp, photo: Vec<u8>) -> (TestPhone, String) {
@@ -95,4 +96,29 @@ async fn a_photo_that_cannot_be_written_fails_the_upload_and_stores_no_row() {
     camera.upload(&PassageBuilder::at(app.now())).await.assert_error(503, "service_unavailable");
 
     assert!(camera.link_phone().await.list_passages().await.is_empty());
+}
+
+#[actix_web::test]
+async fn an_image_must_not_be_stored_if_the_request_says_so() {
+    let app = TestApp::start().await;
+    let (phone, path) = store_photo(&app, create_jpeg(16, 9)).await;
+
+    let request = phone.http.build_request(Method::GET, &format!("{path}/photo.jpg"));
+    let response = TestResponse::receive(request.header("Cache-Control", "no-store")).await;
+
+    assert_eq!(response.assert_status(200).headers["Cache-Control"], "no-store");
+}
+
+#[actix_web::test]
+async fn the_thumbnail_follows_the_exif_orientation() {
+    // An APP1 segment whose one tag is orientation 6: rotate by 90 degrees.
+    const EXIF_SEGMENT: &[u8] =
+        b"\xFF\xE1\0\x22Exif\0\0MM\0\x2A\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0\x06\0\0\0\0\0\0";
+    let app = TestApp::start().await;
+    let jpeg = create_jpeg(64, 36);
+    let (phone, path) = store_photo(&app, [&jpeg[..2], EXIF_SEGMENT, &jpeg[2..]].concat()).await;
+
+    let response = phone.http.get(&format!("{path}/thumb.jpg")).await;
+
+    assert_eq!(image::load_from_memory(&response.body).unwrap().dimensions(), (36, 64));
 }

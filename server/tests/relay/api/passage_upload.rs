@@ -132,12 +132,14 @@ async fn a_missing_or_blank_sentence_is_supplied_from_the_category() {
 }
 
 #[actix_web::test]
-async fn an_unknown_category_becomes_other() {
+async fn an_unknown_or_missing_category_becomes_other() {
     let app = TestApp::start().await;
 
-    let passage = store_and_fetch(&app, PassageBuilder::at(app.now()).category("drone")).await;
-
-    assert_eq!(passage["category"], "other");
+    for category in [json!("drone"), Value::Null] {
+        let passage =
+            store_and_fetch(&app, PassageBuilder::at(app.now()).field("category", category)).await;
+        assert_eq!(passage["category"], "other");
+    }
 }
 
 #[actix_web::test]
