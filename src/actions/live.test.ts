@@ -125,7 +125,7 @@ describe('a broken stream', () => {
   it('fails, and sends no further request, after the reconnect timeout', async () => {
     await jest.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS);
 
-    expect(getState()).toEqual({ phase: 'failed' });
+    expect(getState()).toMatchObject({ phase: 'failed', session: undefined });
     expect(jest.getTimerCount()).toBe(0);
   });
 });
@@ -136,7 +136,7 @@ describe('expiry', () => {
   it('ends the session after five minutes', async () => {
     await playFor(SESSION_DURATION_MS);
 
-    expect(getState()).toEqual({ phase: 'expired' });
+    expect(getState()).toMatchObject({ phase: 'expired', session: undefined });
   });
 
   it('is not extended by a reconnect', async () => {
@@ -144,6 +144,27 @@ describe('expiry', () => {
     await playFor(SESSION_DURATION_MS - FRAME_TIMEOUT_MS);
 
     expect(getState().phase).toBe('expired');
+  });
+
+  it('is not extended by a loss of connection', async () => {
+    await playFor(SESSION_DURATION_MS / 2);
+
+    controller.suspend();
+    controller.resume();
+    await playFor(SESSION_DURATION_MS / 2);
+
+    expect(getState().phase).toBe('expired');
+  });
+
+  it('opens no session when it passed while suspended', async () => {
+    controller.suspend();
+    await jest.advanceTimersByTimeAsync(SESSION_DURATION_MS);
+
+    controller.resume();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getState().phase).toBe('expired');
+    expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(1);
   });
 
   it('is not undone by a return to the foreground', async () => {

@@ -26,9 +26,12 @@ export class LiveController {
 
   constructor(private readonly cameraId: string) {}
 
-  start = (): void => this.connect('connecting');
+  start = (): void => {
+    this.store.setState({ expiresAt: undefined });
+    this.connect('connecting');
+  };
 
-  /** Ends the session. An expired view stays expired, so that only `start` spends data again. */
+  /** Ends the session and keeps its expiry: only `start` grants another five minutes. */
   suspend = (): void => {
     const { phase } = this.store.getState();
     if (phase === 'expired') return;
@@ -39,8 +42,9 @@ export class LiveController {
 
   resume = (): void => {
     const { phase } = this.store.getState();
-    if (phase === 'idle') this.connect('connecting');
-    if (phase === 'suspended') this.connect('reconnecting');
+    if (this.hasExpired()) this.reset('expired');
+    else if (phase === 'idle') this.connect('connecting');
+    else if (phase === 'suspended') this.connect('reconnecting');
   };
 
   /** Called whenever the playback position has advanced. */
@@ -60,10 +64,12 @@ export class LiveController {
   };
 
   /** After the JavaScript thread was paused, this timer can be overdue together with the expiry, which then wins. */
-  private handleTimeout = (): void => {
-    const { expiresAt = Infinity } = this.store.getState();
-    this.reset(getNow() >= expiresAt ? 'expired' : 'failed');
-  };
+  private handleTimeout = (): void =>
+    this.reset(this.hasExpired() ? 'expired' : 'failed');
+
+  private hasExpired(): boolean {
+    return getNow() >= (this.store.getState().expiresAt ?? Infinity);
+  }
 
   /** A failed request ends `connecting`, and is repeated while `reconnecting`. */
   private connect(phase: 'connecting' | 'reconnecting'): void {
@@ -116,7 +122,7 @@ export class LiveController {
   private reset(phase: LivePhase, error?: unknown): void {
     this.timers.forEach((timer) => clearTimeout(timer));
     this.closeSession();
-    this.store.setState({ phase, error }, true);
+    this.store.setState({ phase, error });
   }
 
   private setTimer(
