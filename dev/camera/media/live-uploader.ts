@@ -1,15 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { HttpStatusCode, isAxiosError } from 'axios';
-
 import type { Site } from './footage';
 import { createSegment } from './remux';
-import type { UploaderOptions } from './stream-client';
-import { StreamClient } from './stream-client';
+import {
+  isStreamGone,
+  StreamClient,
+  type UploaderOptions,
+} from './stream-client';
 
 const SEGMENT_DURATION_MS = 1000;
 const INITIAL_SEGMENT_COUNT = 3;
-const STALL_POLL_INTERVAL_MS = 500;
+/** The length of the relay's playlist. A longer backlog would only keep the viewer behind real time. */
+const MAX_BACKLOG_SEGMENT_COUNT = 6;
+const RETRY_DELAY_MS = 500;
 
 /** Answers `live:start` and `live:stop`. A camera uploads one live stream at a time. */
 export class LiveUploader {
@@ -37,8 +40,8 @@ export class LiveUploader {
     this.uploadStream(streamId, controller.signal).catch((error: unknown) => {
       if (controller.signal.aborted) return;
       this.stopAll();
-      if (isAxiosError(error) && error.status === HttpStatusCode.Gone) return;
-      console.error(`Live stream ${streamId} failed: ${String(error)}`);
+      if (!isStreamGone(error))
+        console.error(`Live stream ${streamId} failed: ${String(error)}`);
     });
   }
 
@@ -51,36 +54,42 @@ export class LiveUploader {
     this.stream = undefined;
   }
 
-  /** Uploads the last three seconds at once, then each further second as it ends. Rejects when `signal` aborts. */
+  /** Uploads the last three seconds at once, then each further second as it ends. Rejects on a 410 or an abort. */
   private async uploadStream(
     streamId: string,
     signal: AbortSignal,
   ): Promise<void> {
     const streamStartMs =
       Date.now() - INITIAL_SEGMENT_COUNT * SEGMENT_DURATION_MS;
-    for (let sequence = 0; ; sequence++) {
+    let hasInitSegment = false;
+    let sequence = 0;
+    for (;;) {
+      const recordedCount = Math.floor(
+        (Date.now() - streamStartMs) / SEGMENT_DURATION_MS,
+      );
+      if (recordedCount - sequence > MAX_BACKLOG_SEGMENT_COUNT)
+        sequence = recordedCount - INITIAL_SEGMENT_COUNT;
       const startMs = streamStartMs + sequence * SEGMENT_DURATION_MS;
       await sleep(
         Math.max(0, startMs + SEGMENT_DURATION_MS - Date.now()),
         undefined,
         { signal },
       );
-      while (this.isStalled)
-        await sleep(STALL_POLL_INTERVAL_MS, undefined, { signal });
+
       const { initSegment, mediaSegment } = await createSegment({
         site: this.site,
         start: new Date(startMs),
         streamOffsetSeconds: sequence,
         durationSeconds: 1,
       });
-      if (sequence === 0)
-        await this.client.uploadInitSegment(streamId, initSegment, signal);
-      await this.client.uploadMediaSegment(
-        streamId,
-        sequence,
-        mediaSegment,
-        signal,
-      );
+      const upload = async (fileName: string, data: Buffer) =>
+        !this.isStalled &&
+        this.client.uploadFile(streamId, fileName, data, signal);
+
+      hasInitSegment ||= await upload('init.mp4', initSegment);
+      if (hasInitSegment && (await upload(`${sequence}.m4s`, mediaSegment)))
+        sequence++;
+      else await sleep(RETRY_DELAY_MS, undefined, { signal });
     }
   }
 }
