@@ -1,5 +1,6 @@
 import { expect, linkCamera, test } from '../support';
 import { captureScreen } from './capture';
+import { captureFullScreen } from './full-screen';
 
 test('Live', async ({ page, camera, allowConsoleError }) => {
   allowConsoleError(/status of (404|504)/);
@@ -9,15 +10,7 @@ test('Live', async ({ page, camera, allowConsoleError }) => {
   await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
   await captureScreen(page, 'live');
 
-  const portrait = page.viewportSize()!;
-  await page.getByRole('button', { name: 'Full screen' }).click();
-  await page.setViewportSize({
-    width: portrait.height,
-    height: portrait.width,
-  });
-  await captureScreen(page, 'live-full-screen');
-  await page.getByRole('button', { name: 'Exit full screen' }).click();
-  await page.setViewportSize(portrait);
+  await captureFullScreen(page, 'live-full-screen');
 
   await camera.setState({ isStreamStalled: true });
   await expect(page.getByText('Reconnecting…')).toBeVisible();

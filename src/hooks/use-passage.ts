@@ -8,7 +8,7 @@ import { useIsOffline } from './use-is-offline';
 import { usePassages } from './use-passages';
 
 export type PassageLookup =
-  | { state: 'found'; passage: Passage }
+  | { state: 'found'; passage: Passage; passages: readonly Passage[] }
   | { state: 'loading' }
   | { state: 'missing' }
   | { state: 'failed'; error: unknown; retry: () => void };
@@ -18,7 +18,8 @@ export const usePassage = (
   cameraId: string,
   passageId: string,
 ): PassageLookup => {
-  const passage = usePassages(cameraId).find(({ id }) => id === passageId);
+  const passages = usePassages(cameraId);
+  const passage = passages.find(({ id }) => id === passageId);
   const isOffline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<{
@@ -45,7 +46,7 @@ export const usePassage = (
     };
   }, [cameraId, passageId, requestKey, isCached, isOffline]);
 
-  if (passage) return { state: 'found', passage };
+  if (passage) return { state: 'found', passage, passages };
   if (outcome?.requestKey !== requestKey) return { state: 'loading' };
   return outcome.error
     ? { state: 'failed', error: outcome.error, retry }

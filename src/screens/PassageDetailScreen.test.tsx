@@ -4,8 +4,15 @@ import {
   renderRouter,
   screen,
 } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
+import { getDeviceServices } from '@/services/device.service';
 import { useConnectionStore } from '@/stores/connection.store';
+import { useToastStore } from '@/stores/toast.store';
 import { buildPassage, CAMERA_ID } from '@/testing/builders';
 import { buildErrorReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
@@ -34,6 +41,19 @@ const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 const pressButton = async (name) => {
   fireEvent.press(screen.getByRole('button', { name }));
+  await flushRequests();
+};
+
+const swipePhoto = async (translationX) => {
+  fireEvent(screen.getByTestId('photo-viewer'), 'layout', {
+    nativeEvent: { layout: { width: 320, height: 180 } },
+  });
+  await flushRequests();
+  fireGestureHandler(getByGestureTestId('photo-pan'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationX },
+    { state: State.END, translationX, velocityX: 0 },
+  ]);
   await flushRequests();
 };
 
@@ -79,6 +99,34 @@ describe('a cached passage', () => {
     expect(
       screen.getByRole('heading', { name: 'A pickup arrives.' }),
     ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the later passage after a swipe to the left', -200, HORSE],
+    ['the earlier passage after a swipe to the right', 200, PICKUP],
+    ['the same passage after a short drag', 30, VISITOR],
+  ])('shows %s', async (_, translationX, { sentence }) => {
+    await swipePhoto(translationX);
+
+    expect(screen.getByRole('heading', { name: sentence })).toBeOnTheScreen();
+  });
+
+  it('steps to the last passage, and no further, in full screen', async () => {
+    await pressButton('Full screen');
+
+    await pressButton('Next passage');
+
+    expect(screen.getByText('17:42')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next passage' })).toBeDisabled();
+  });
+
+  it('shares its photo file, named by camera and time', async () => {
+    await pressButton('Share photo');
+
+    expect(getDeviceServices().sharing.sharePhoto).toHaveBeenCalledWith(
+      expect.stringMatching(new RegExp(`^file:.*${VISITOR.id}.photo`)),
+      'North field 2027-01-10 16.05.12.jpg',
+    );
   });
 
   it('opens Replay 10 s before it', async () => {
@@ -146,4 +194,16 @@ it('says so when the camera was removed', async () => {
   await openVisitor();
 
   expect(screen.getByText('This camera is no longer linked')).toBeOnTheScreen();
+});
+
+it('says so when a missing photo cannot be shared', async () => {
+  relay.on(`GET ${VISITOR.photoUrl}`, buildErrorReply(404, 'not_found'));
+  seedCamera({ passages: [VISITOR] });
+  await openVisitor();
+
+  await pressButton('Share photo');
+
+  expect(useToastStore.getState().toast.message).toBe(
+    'The photo could not be shared',
+  );
 });

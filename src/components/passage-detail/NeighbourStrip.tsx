@@ -10,23 +10,20 @@ import { formatDayAndTime } from '@/helpers/time';
 import { useNow } from '@/hooks/use-now';
 
 interface NeighbourStripProps {
-  /** Newest first. */
+  /** Oldest first. */
   passages: readonly Passage[];
   current: Passage;
   onSelect: (passage: Passage) => void;
 }
 
-/** The current passage with those just before and after it, oldest on the left. */
+/** The current passage with those just before and after it. */
 export const NeighbourStrip = ({
   passages,
   current,
   onSelect,
 }: NeighbourStripProps) => {
   const now = useNow();
-  const neighbours = getNeighbourWindow(
-    passages,
-    passages.indexOf(current),
-  ).reverse();
+  const neighbours = getNeighbourWindow(passages, passages.indexOf(current));
   if (neighbours.length < 2) return null;
 
   return (

@@ -24,7 +24,7 @@ export const PassageActions = ({ passage }: PassageActionsProps) => {
   };
 
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
+    <View className="gap-2">
       {restriction && (
         <Text variant="small" color="muted" className="text-center">
           {restriction.title}

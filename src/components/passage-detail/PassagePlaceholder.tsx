@@ -8,7 +8,7 @@ import { goBack } from '@/hooks/navigation';
 import type { PassageLookup } from '@/hooks/use-passage';
 
 interface PassagePlaceholderProps {
-  lookup: Exclude<PassageLookup, { state: 'found' }>;
+  lookup: PassageLookup;
   isCameraLinked: boolean;
 }
 
@@ -48,7 +48,7 @@ export const PassagePlaceholder = ({
           onRetry={lookup.retry}
         />
       );
-    case 'loading':
+    default:
       return (
         <View
           accessible

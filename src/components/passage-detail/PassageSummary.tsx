@@ -4,7 +4,11 @@ import type { Passage } from '@/api/types';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { CATEGORY_DISPLAY } from '@/helpers/categories';
-import { formatDay, formatTimeWithSeconds } from '@/helpers/time';
+import {
+  formatDay,
+  formatTimeWithSeconds,
+  getRepeatedHourSuffix,
+} from '@/helpers/time';
 import { useNow } from '@/hooks/use-now';
 
 interface PassageSummaryProps {
@@ -23,7 +27,7 @@ export const PassageSummary = ({
         {sentence}
       </Text>
       <Text color="muted" tabular>
-        {`${formatDay(at, now)} at ${formatTimeWithSeconds(at)}`}
+        {`${formatDay(at, now)} at ${formatTimeWithSeconds(at)}${getRepeatedHourSuffix(at)}`}
       </Text>
     </View>
   );
