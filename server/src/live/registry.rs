@@ -6,12 +6,14 @@ use std::time::Duration;
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
 use parking_lot::Mutex;
+use tokio::sync::oneshot;
 use uuid::Uuid;
 
 use super::stream::LiveStream;
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
 use crate::error::{ApiError, ErrorCode, Result};
+use crate::links::lock_link;
 use crate::state::SharedState;
 use crate::streams::{SegmentKey, StreamCommand};
 
@@ -23,31 +25,36 @@ pub struct LiveStreams(Mutex<HashMap<Uuid, LiveStream>>);
 
 /// Joins the camera's stream or starts one, and waits until it can be played.
 pub async fn start_session(state: &SharedState, link: AuthenticatedLink) -> Result<LiveSession> {
-    let (session, ready_receiver) = {
-        let (camera_id, now) = (link.camera_id, state.clock.now());
-        let mut streams = state.live.0.lock();
-        let active_stream = streams.remove(&camera_id).and_then(|mut stream| {
-            if stream.is_stalled(now) {
-                stream.remove_sessions(|_| true);
-            }
-            sweep_stream(state, camera_id, &mut stream, now).then_some(stream)
-        });
-        let mut stream = active_stream.unwrap_or_else(|| {
-            let stream = LiveStream::new(now);
-            emit_command(state, camera_id, "live:start", &stream);
-            stream
-        });
-        let pending_session = stream.add_session(link, now);
-        streams.insert(camera_id, stream);
-        pending_session
-    };
+    let (session, ready_receiver) = add_session(state, link);
     ready_receiver.await.map_err(|_| {
         ApiError::new(
             ErrorCode::CameraUnreachable,
             "camera did not upload the first segments in time",
         )
     })?;
+    // A revocation between the authentication and `add_session` found no session to end.
+    let link_check = state.database.run(move |connection| lock_link(connection, link)).await;
+    link_check.inspect_err(|_| end_session(state, link, session.id))?;
     Ok(session)
+}
+
+fn add_session(
+    state: &SharedState,
+    link: AuthenticatedLink,
+) -> (LiveSession, oneshot::Receiver<()>) {
+    let (camera_id, now) = (link.camera_id, state.clock.now());
+    let mut streams = state.live.0.lock();
+    let stream = streams.entry(camera_id).or_insert_with(|| {
+        let stream = LiveStream::new(now);
+        emit_command(state, camera_id, "live:start", &stream);
+        stream
+    });
+    if stream.is_stalled(now) {
+        emit_command(state, camera_id, "live:stop", stream);
+        stream.restart(now);
+        emit_command(state, camera_id, "live:start", stream);
+    }
+    stream.add_session(link, now)
 }
 
 pub fn end_session(state: &SharedState, link: AuthenticatedLink, session_id: Uuid) {

@@ -57,7 +57,14 @@ impl LiveStream {
     }
 
     pub fn is_stalled(&self, now: DateTime<Utc>) -> bool {
-        self.is_playable() && now - self.last_upload_at >= STALL_TIMEOUT
+        now - self.last_upload_at >= STALL_TIMEOUT
+    }
+
+    /// Begins again under a new ID. Only the sessions that still wait for their first segments are
+    /// kept, because a player cannot follow a playlist whose sequence numbers start over.
+    pub fn restart(&mut self, now: DateTime<Utc>) {
+        self.remove_sessions(|session| session.ready_sender.is_none());
+        *self = Self { sessions: std::mem::take(&mut self.sessions), ..Self::new(now) };
     }
 
     pub fn has_sessions(&self) -> bool {

@@ -113,3 +113,28 @@ async fn replacing_a_link_ends_its_session() {
 
     scenario.fetch_playlist(&session).await.assert_error(404, "stream_not_found");
 }
+
+#[actix_web::test]
+async fn a_new_session_restarts_a_stream_that_never_began_for_every_waiting_session() {
+    let mut scenario = Scenario::start().await;
+    let first_request = scenario.spawn_live_request();
+    scenario.receive_stream_id("live:start").await;
+    scenario.advance_seconds(3);
+
+    scenario.start_live().await;
+
+    first_request.await.unwrap().assert_status(200);
+}
+
+#[actix_web::test]
+async fn a_link_deleted_during_the_start_gets_no_session() {
+    let mut scenario = Scenario::start().await;
+    let request = scenario.spawn_live_request();
+    let stream_id = scenario.receive_stream_id("live:start").await;
+
+    scenario.app.database.execute("DELETE FROM links");
+    scenario.upload_first_segments(&stream_id).await;
+
+    request.await.unwrap().assert_error(401, "link_revoked");
+    assert_eq!(scenario.receive_stream_id("live:stop").await, stream_id);
+}
