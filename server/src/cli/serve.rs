@@ -4,7 +4,7 @@ use anyhow::{Context, Result};
 use tokio::signal::unix::{SignalKind, signal};
 
 use crate::state::SharedState;
-use crate::{app, db, live, notifications};
+use crate::{app, db, jobs, live, notifications};
 
 /// How long requests in progress may take to finish after a signal.
 const DRAIN_TIMEOUT_SECONDS: u64 = 10;
@@ -16,6 +16,7 @@ pub async fn serve(state: SharedState) -> Result<()> {
     let mut terminate = signal(SignalKind::terminate())?;
     let mut interrupt = signal(SignalKind::interrupt())?;
 
+    let jobs = jobs::start(&state).await?;
     let listener = TcpListener::bind(config.listen_address)
         .with_context(|| format!("cannot listen on {}", config.listen_address))?;
     let address = listener.local_addr()?;
@@ -35,6 +36,7 @@ pub async fn serve(state: SharedState) -> Result<()> {
     // No connection is accepted from here on, so no client can reconnect to this process.
     server_handle.pause().await;
     state.hub.close_all();
-    server_handle.stop(true).await;
+    let ((), jobs_result) = tokio::join!(server_handle.stop(true), jobs.stop());
+    jobs_result?;
     Ok(server_task.await??)
 }

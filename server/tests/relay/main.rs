@@ -4,5 +4,6 @@
 #![cfg(test)]
 
 mod api;
+mod jobs;
 mod realtime;
 mod support;

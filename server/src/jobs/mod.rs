@@ -1,0 +1,67 @@
+//! Background work: tasks on a schedule (tokio-cron-scheduler), and a durable queue (apalis).
+
+mod queue;
+mod retention;
+mod schedule;
+mod webhook;
+mod worker;
+
+use tokio::sync::watch;
+use tokio::task::JoinHandle;
+
+use crate::state::SharedState;
+pub use queue::JobQueue;
+pub use retention::delete_expired_data;
+use schedule::Schedule;
+pub use webhook::enqueue_webhooks;
+pub use worker::run_worker;
+
+// Second, minute, hour, day, month and weekday, in UTC.
+const EVERY_SECOND: &str = "* * * * * *";
+const EVERY_HOUR: &str = "0 17 * * * *";
+
+pub struct RunningJobs {
+    schedule: Schedule,
+    shutdown_sender: watch::Sender<bool>,
+    worker: Option<JoinHandle<()>>,
+}
+
+/// The queue and its database connections exist only where a job could be enqueued.
+pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
+    let schedule = Schedule::start().await?;
+    schedule
+        .add_task("retention", EVERY_HOUR, state.clone(), |state| async move {
+            Ok(delete_expired_data(&state).await?)
+        })
+        .await?;
+
+    let (shutdown_sender, shutdown_receiver) = watch::channel(false);
+    let mut worker = None;
+    if state.config.webhook.is_some() {
+        let queue = JobQueue::connect(state).await?;
+        schedule
+            .add_task("webhook sweep", EVERY_SECOND, queue.clone(), |queue| async move {
+                enqueue_webhooks(&queue).await
+            })
+            .await?;
+        schedule
+            .add_task("job cleanup", EVERY_HOUR, queue.clone(), |queue| async move {
+                queue.delete_finished_jobs().await
+            })
+            .await?;
+        worker = Some(tokio::spawn(run_worker(queue, shutdown_receiver)));
+    }
+    Ok(RunningJobs { schedule, shutdown_sender, worker })
+}
+
+impl RunningJobs {
+    /// Waits for the queued jobs in progress. A scheduled task can be interrupted at any point.
+    pub async fn stop(self) -> anyhow::Result<()> {
+        self.schedule.stop().await?;
+        self.shutdown_sender.send_replace(true);
+        if let Some(worker) = self.worker {
+            worker.await?;
+        }
+        Ok(())
+    }
+}
