@@ -6,8 +6,9 @@ import { loadCameras } from './cameras';
 import { loadClockOffset } from './clock';
 import { startConnection } from './connection';
 import { loadPassageCache } from './passage-cache';
+import { startPassageExpiry } from './passage-expiry';
 
-/** Loads the cache, then connects. Resolves with the function that disconnects. */
+/** Loads the cache, then connects. Resolves with the function that stops the app's timers and sockets. */
 export const startApp = async (): Promise<() => void> => {
   await Promise.all([loadClockOffset(), loadCameras()]);
   await Promise.all(
@@ -16,5 +17,6 @@ export const startApp = async (): Promise<() => void> => {
     ),
   );
   useAppStore.setState({ isReady: true });
-  return startConnection();
+  const stopFunctions = [startPassageExpiry(), startConnection()];
+  return () => stopFunctions.forEach((stop) => stop());
 };

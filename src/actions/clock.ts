@@ -4,8 +4,7 @@ import { readValue, writeValue } from '@/services/storage.service';
 import { useClockStore } from '@/stores/clock.store';
 
 const OFFSET_KEY = 'clock-offset';
-/** Smaller differences are network latency. */
-const TOLERANCE_MS = 2000;
+const TOLERANCE_MS = 1000;
 
 export const loadClockOffset = async (): Promise<void> => {
   useClockStore.setState({
@@ -13,10 +12,23 @@ export const loadClockOffset = async (): Promise<void> => {
   });
 };
 
-export const synchronizeClock = async (relayTime: string): Promise<void> => {
-  const offsetMs = Date.parse(relayTime) - Date.now();
-  if (Math.abs(offsetMs - useClockStore.getState().offsetMs) <= TOLERANCE_MS)
+/**
+ * The relay read `relayTime` between `requestedAt` (on the phone's clock) and now.
+ * The offset changes only when it contradicts that, so latency never moves it.
+ */
+export const synchronizeClock = async (
+  relayTime: string,
+  requestedAt: number,
+): Promise<void> => {
+  const minOffsetMs = Date.parse(relayTime) - Date.now();
+  const maxOffsetMs = Date.parse(relayTime) - requestedAt;
+  const currentOffsetMs = useClockStore.getState().offsetMs;
+  if (
+    currentOffsetMs >= minOffsetMs - TOLERANCE_MS &&
+    currentOffsetMs <= maxOffsetMs + TOLERANCE_MS
+  )
     return;
+  const offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
   useClockStore.setState({ offsetMs });
   await writeValue(OFFSET_KEY, offsetMs);
 };

@@ -1,13 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 
 import { subscribeToReachability } from '@/api/client';
+import { subscribeToForeground } from '@/services/foreground.service';
 import {
   closeAllSockets,
   getSocket,
   subscribeToSocketEvent,
 } from '@/services/socket.service';
 import { getLinkedCameraIds } from '@/stores/cameras.store';
+import { useClockStore } from '@/stores/clock.store';
 import { useConnectionStore } from '@/stores/connection.store';
 import { getDeviceToken } from '@/stores/device-tokens.store';
 import { loadStateStores } from '@/stores/load-state.store';
@@ -15,7 +16,7 @@ import { statusStore } from '@/stores/status.store';
 
 import { runInBackground } from './background';
 import { receiveDetectionEvent } from './detection';
-import { storePassages } from './passage-cache';
+import { receivePassageEvent, syncPassages } from './passages';
 import { refreshAllCameras, refreshCamera } from './refresh';
 import { refreshStatus } from './status';
 
@@ -52,10 +53,12 @@ export const startConnection = (): (() => void) => {
   // The relay's own responses show whether it is reachable, so NetInfo probes no host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const retryTimer = setInterval(retryFailedCameras, RETRY_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') runInBackground(refreshAllCameras());
-  });
   const unsubscribeFunctions = [
+    subscribeToForeground(() => runInBackground(refreshAllCameras())),
+    // A wrong clock may have expired passages that the relay still has.
+    useClockStore.subscribe(() =>
+      runInBackground(Promise.all(getLinkedCameraIds().map(syncPassages))),
+    ),
     NetInfo.addEventListener(({ isConnected }) =>
       handleNetworkChange(isConnected !== false),
     ),
@@ -71,14 +74,14 @@ export const startConnection = (): (() => void) => {
     subscribeToSocketEvent('detection:requested', receiveDetectionEvent),
     subscribeToSocketEvent('detection:confirmed', receiveDetectionEvent),
     subscribeToSocketEvent('passage', (cameraId, passage) =>
-      runInBackground(storePassages(cameraId, [passage])),
+      runInBackground(receivePassageEvent(cameraId, passage)),
     ),
   ];
   runInBackground(refreshAllCameras());
 
   return () => {
     clearInterval(retryTimer);
-    appStateSubscription.remove();
+
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     closeAllSockets();
   };

@@ -3,9 +3,11 @@ import { getUtcDay, mergePassages } from '@/helpers/passage-list';
 import {
   listCachedDays,
   readCachedDay,
+  removeCachedDay,
   writeCachedDays,
 } from '@/services/passage-cache.service';
 import { getCamera } from '@/stores/cameras.store';
+import { passageSyncStore } from '@/stores/passage-sync.store';
 import { getPassages, passagesStore } from '@/stores/passages.store';
 
 /** Enough rows to fill the first screen. */
@@ -21,23 +23,37 @@ const mergeIntoStore = (cameraId: string, passages: readonly Passage[]) => {
     );
 };
 
-const loadDays = async (cameraId: string, days: string[]) => {
+/** An invalid entry is dropped and resets the sync, which then refetches it. */
+const readDay = async (cameraId: string, day: string): Promise<Passage[]> => {
+  const passages = await readCachedDay(cameraId, day);
+  if (passages) return passages;
+  if (getCamera(cameraId)) passageSyncStore.setValue(cameraId, {});
+  await removeCachedDay(cameraId, day);
+  return [];
+};
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Parses one day per task, so that rendering and touches are not delayed. */
+const loadOlderDays = async (cameraId: string, days: string[]) => {
   const passages: Passage[] = [];
-  for (const day of days)
-    passages.push(...(await readCachedDay(cameraId, day)));
+  for (const day of days) {
+    await yieldToEventLoop();
+    passages.push(...(await readDay(cameraId, day)));
+  }
   mergeIntoStore(cameraId, passages);
 };
 
 /** Resolves once the newest days are in the store. The older days load behind them. */
 export const loadPassageCache = async (cameraId: string): Promise<void> => {
-  const remainingDays = await listCachedDays(cameraId);
-  while (
-    remainingDays.length > 0 &&
-    getPassages(cameraId).length < FIRST_ROW_COUNT
-  ) {
-    await loadDays(cameraId, remainingDays.splice(0, 1));
+  const days = await listCachedDays(cameraId);
+  let loadedDayCount = 0;
+  for (const day of days) {
+    if (getPassages(cameraId).length >= FIRST_ROW_COUNT) break;
+    mergeIntoStore(cameraId, await readDay(cameraId, day));
+    loadedDayCount += 1;
   }
-  cacheLoads.set(cameraId, loadDays(cameraId, remainingDays));
+  cacheLoads.set(cameraId, loadOlderDays(cameraId, days.slice(loadedDayCount)));
 };
 
 export const waitForPassageCache = async (cameraId: string): Promise<void> => {

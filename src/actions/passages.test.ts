@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { readSince } from '@/services/passage-cache.service';
+import { passageSyncStore } from '@/stores/passage-sync.store';
 import { getPassages } from '@/stores/passages.store';
 import { flushPromises } from '@/testing/app';
-import { buildPassage, CAMERA_ID, getPastTime } from '@/testing/builders';
+import {
+  buildPassage,
+  CAMERA_ID,
+  DAY_MS,
+  getPastTime,
+} from '@/testing/builders';
 import { buildErrorReply, deferReply, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
 
@@ -13,7 +18,6 @@ import { loadPassage, syncPassages } from './passages';
 jest.useFakeTimers();
 
 const ROUTE = `GET /cameras/${CAMERA_ID}/passages`;
-const DAY_MS = 86_400_000;
 const newer = buildPassage({ at: getPastTime(1000) });
 const older = buildPassage({ at: getPastTime(2 * DAY_MS) });
 const FIRST_PAGE = {
@@ -65,14 +69,14 @@ describe('syncPassages', () => {
   it('does not advance when a page fails', async () => {
     servePages(() => 'timeout');
     await syncPassages(CAMERA_ID);
-    expect(await readSince(CAMERA_ID)).toBeUndefined();
+    expect(passageSyncStore.getValue(CAMERA_ID)).toBeUndefined();
   });
 
   it('does not advance when the rows cannot be written', async () => {
     servePages();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
     await syncPassages(CAMERA_ID);
-    expect(await readSince(CAMERA_ID)).toBeUndefined();
+    expect(passageSyncStore.getValue(CAMERA_ID)).toBeUndefined();
   });
 });
 
@@ -118,6 +122,12 @@ describe('loadPassage', () => {
 
   it('resolves with null for a camera that is not on this phone', async () => {
     expect(await loadPassage('removed', newer.id)).toBeNull();
+  });
+
+  it('resolves with null for a cached passage that has expired', async () => {
+    const expired = buildPassage({ at: getPastTime(15 * DAY_MS) });
+    await storePassages(CAMERA_ID, [expired]);
+    expect(await loadPassage(CAMERA_ID, expired.id)).toBeNull();
   });
 
   it('rejects with no network', async () => {

@@ -1,6 +1,8 @@
 import { fetchPhoto } from '@/api/photos';
+import type { Passage } from '@/api/types';
 import { getDeviceServices } from '@/services/device.service';
-import { usePhotosStore } from '@/stores/photos.store';
+import { photoIndexStore } from '@/stores/photo-index.store';
+import { removePhotoUris, usePhotosStore } from '@/stores/photos.store';
 
 export interface PhotoSource {
   cameraId: string;
@@ -8,34 +10,74 @@ export interface PhotoSource {
   url: string;
 }
 
-const activeLoads = new Map<string, Promise<string>>();
+const activeDownloads = new Map<string, Promise<string>>();
 
 /** `…/passages/{passageId}/thumb.jpg` becomes `{passageId}.thumb.jpg`. */
 export const getPhotoFileName = (url: string): string =>
   url.split('/').slice(-2).join('.');
 
-const findOrDownloadFile = async ({
+export const getPhotoIndex = (cameraId: string): Promise<Set<string>> => {
+  const existingIndex = photoIndexStore.getValue(cameraId);
+  if (existingIndex) return existingIndex;
+  const index = getDeviceServices()
+    .photoFiles.listFileNames(cameraId)
+    .then((fileNames) => new Set(fileNames));
+  photoIndexStore.setValue(cameraId, index);
+  index.catch(() => photoIndexStore.clearValue(cameraId));
+  return index;
+};
+
+const downloadFile = async ({
   cameraId,
   url,
 }: PhotoSource): Promise<string> => {
-  const { photoFiles } = getDeviceServices();
   const fileName = getPhotoFileName(url);
-  const uri =
-    (await photoFiles.findFile(cameraId, fileName)) ??
-    (await photoFiles.writeFile(
-      cameraId,
-      fileName,
-      await fetchPhoto(cameraId, url),
-    ));
-  usePhotosStore.setState({ [url]: uri });
+  const index = await getPhotoIndex(cameraId);
+  const uri = await getDeviceServices().photoFiles.writeFile(
+    cameraId,
+    fileName,
+    await fetchPhoto(cameraId, url),
+  );
+  index.add(fileName);
   return uri;
 };
 
-/** Resolves with the URI of the photo's file, which is downloaded once. */
-export const loadPhoto = (source: PhotoSource): Promise<string> => {
-  const load =
-    activeLoads.get(source.url) ??
-    findOrDownloadFile(source).finally(() => activeLoads.delete(source.url));
-  activeLoads.set(source.url, load);
-  return load;
+/** Concurrent calls for one URL share a request. Resolves with the file's URI. */
+export const downloadPhoto = (source: PhotoSource): Promise<string> => {
+  const download =
+    activeDownloads.get(source.url) ??
+    downloadFile(source).finally(() => activeDownloads.delete(source.url));
+  activeDownloads.set(source.url, download);
+  return download;
+};
+
+/** Resolves with the URI of the photo's file, and downloads the file if it is missing. */
+export const loadPhoto = async (source: PhotoSource): Promise<string> => {
+  const uri =
+    (await getDeviceServices().photoFiles.findFile(
+      source.cameraId,
+      getPhotoFileName(source.url),
+    )) ?? (await downloadPhoto(source));
+  usePhotosStore.setState({ [source.url]: uri });
+  return uri;
+};
+
+/** Deletes each of the camera's files that belongs to none of `passages`. */
+export const deleteOtherPhotos = async (
+  cameraId: string,
+  passages: readonly Passage[],
+): Promise<void> => {
+  const retainedNames = new Set(
+    passages
+      .flatMap(({ photoUrl, thumbUrl }) => [photoUrl, thumbUrl])
+      .map(getPhotoFileName),
+  );
+  const index = await getPhotoIndex(cameraId);
+  const deletedNames = new Set(
+    [...index].filter((fileName) => !retainedNames.has(fileName)),
+  );
+  if (deletedNames.size === 0) return;
+  await getDeviceServices().photoFiles.deleteFiles(cameraId, [...deletedNames]);
+  deletedNames.forEach((fileName) => index.delete(fileName));
+  removePhotoUris(cameraId, (url) => deletedNames.has(getPhotoFileName(url)));
 };

@@ -2,11 +2,12 @@ import { getSocket, openSocket } from '@/services/socket.service';
 import { getLinkedCameraIds } from '@/stores/cameras.store';
 import { getDeviceToken } from '@/stores/device-tokens.store';
 
-import { reportUnexpectedError } from './background';
+import { reportUnexpectedError, runInBackground } from './background';
 import { refreshDetection } from './detection';
 import { syncPassages } from './passages';
 import { syncPushRegistration } from './push';
 import { refreshStatus } from './status';
+import { prefetchThumbnails } from './thumbnail-prefetch';
 
 /** Also reopens a disconnected socket without waiting for its backoff. Never rejects: see `useLoadState`. */
 export const refreshCamera = async (cameraId: string): Promise<void> => {
@@ -19,6 +20,7 @@ export const refreshCamera = async (cameraId: string): Promise<void> => {
     syncPassages(cameraId),
     syncPushRegistration(cameraId).catch(reportUnexpectedError),
   ]);
+  runInBackground(prefetchThumbnails(cameraId));
 };
 
 export const refreshAllCameras = async (): Promise<void> => {

@@ -6,6 +6,7 @@ import { createRefreshAction } from './load-state';
 
 export const refreshStatus = createRefreshAction('status', async (cameraId) => {
   const statusAtRequest = statusStore.getValue(cameraId);
+  const requestedAt = Date.now();
   const status = await fetchStatus(cameraId);
   const currentStatus = statusStore.getValue(cameraId);
   const hasNewerEvent =
@@ -14,5 +15,5 @@ export const refreshStatus = createRefreshAction('status', async (cameraId) => {
     (!status ||
       Date.parse(currentStatus.relayTime) > Date.parse(status.relayTime));
   if (!hasNewerEvent) statusStore.setValue(cameraId, status);
-  if (status) await synchronizeClock(status.relayTime);
+  if (status) await synchronizeClock(status.relayTime, requestedAt);
 });

@@ -25,18 +25,6 @@ const daySchema: z.ZodType<Passage[]> = z.array(
 
 const getDayKey = (cameraId: string, day: string) =>
   getCameraKey(cameraId, `passages/${day}`);
-const getSinceKey = (cameraId: string) =>
-  getCameraKey(cameraId, 'passages-since');
-
-/** The `since` value up to which the cache is complete. */
-export const readSince = (cameraId: string): Promise<number | undefined> =>
-  readValue(getSinceKey(cameraId), z.number());
-
-export const writeSince = (cameraId: string, since: number): Promise<void> =>
-  writeValue(getSinceKey(cameraId), since);
-
-export const resetSince = (cameraId: string): Promise<void> =>
-  removeValues([getSinceKey(cameraId)]);
 
 /** The UTC days that have an entry, newest first. */
 export const listCachedDays = async (cameraId: string): Promise<string[]> => {
@@ -47,18 +35,15 @@ export const listCachedDays = async (cameraId: string): Promise<string[]> => {
     .reverse();
 };
 
-/** An invalid or unreadable entry is dropped and resets `since`, so the next sync refetches it. */
-export const readCachedDay = async (
+/** Resolves with `undefined` for an entry that is invalid or that the platform cannot read. */
+export const readCachedDay = (
   cameraId: string,
   day: string,
-): Promise<Passage[]> => {
-  const key = getDayKey(cameraId, day);
-  const passages = await readValue(key, daySchema).catch(() => undefined);
-  if (passages) return passages;
-  await resetSince(cameraId);
-  await removeValues([key]);
-  return [];
-};
+): Promise<Passage[] | undefined> =>
+  readValue(getDayKey(cameraId, day), daySchema).catch(() => undefined);
+
+export const removeCachedDay = (cameraId: string, day: string): Promise<void> =>
+  removeValues([getDayKey(cameraId, day)]);
 
 /** Rewrites the entries of `days` from the camera's complete list, and removes those left empty. */
 export const writeCachedDays = async (
@@ -68,11 +53,10 @@ export const writeCachedDays = async (
 ): Promise<void> => {
   await Promise.all(
     [...new Set(days)].map((day) => {
-      const key = getDayKey(cameraId, day);
       const dayPassages = passages.filter(({ at }) => getUtcDay(at) === day);
       return dayPassages.length > 0
-        ? writeValue(key, dayPassages)
-        : removeValues([key]);
+        ? writeValue(getDayKey(cameraId, day), dayPassages)
+        : removeCachedDay(cameraId, day);
     }),
   );
 };

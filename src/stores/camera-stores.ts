@@ -1,14 +1,23 @@
 import { detectionStore } from './detection.store';
 import { deviceTokensStore } from './device-tokens.store';
 import { loadStateStores } from './load-state.store';
+import { passageSyncStore } from './passage-sync.store';
 import { passagesStore } from './passages.store';
-import { clearPhotoUris } from './photos.store';
+import { photoIndexStore } from './photo-index.store';
+import { removePhotoUris } from './photos.store';
+import { shownNotificationsStore } from './shown-notifications.store';
 import { statusStore } from './status.store';
 
-const PERSISTED_STORES = [statusStore, detectionStore];
+const PERSISTED_STORES = [
+  statusStore,
+  detectionStore,
+  passageSyncStore,
+  shownNotificationsStore,
+];
 const MEMORY_STORES = [
   deviceTokensStore,
   passagesStore,
+  photoIndexStore,
   ...Object.values(loadStateStores),
 ];
 
@@ -20,5 +29,5 @@ export const clearCameraStores = (cameraId: string): void => {
   [...PERSISTED_STORES, ...MEMORY_STORES].forEach((store) =>
     store.clearValue(cameraId),
   );
-  clearPhotoUris(cameraId);
+  removePhotoUris(cameraId);
 };

@@ -3,10 +3,12 @@ import { create } from 'zustand';
 /** The file URI of each photo loaded since the app started, by relay URL. */
 export const usePhotosStore = create<Record<string, string>>(() => ({}));
 
-export const clearPhotoUris = (cameraId: string): void => {
-  const entries = Object.entries(usePhotosStore.getState());
-  const otherEntries = entries.filter(
-    ([url]) => !url.startsWith(`/cameras/${cameraId}/`),
+export const removePhotoUris = (
+  cameraId: string,
+  shouldRemove: (url: string) => boolean = () => true,
+): void => {
+  const retainedEntries = Object.entries(usePhotosStore.getState()).filter(
+    ([url]) => !(url.startsWith(`/cameras/${cameraId}/`) && shouldRemove(url)),
   );
-  usePhotosStore.setState(Object.fromEntries(otherEntries), true);
+  usePhotosStore.setState(Object.fromEntries(retainedEntries), true);
 };

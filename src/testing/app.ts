@@ -1,3 +1,5 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
 import { startApp } from '@/actions/app';
 import { saveCameras } from '@/actions/cameras';
 import type { Passage } from '@/api/types';
@@ -7,6 +9,9 @@ import type { Camera } from '@/stores/cameras.store';
 import { buildDetection, buildStatus, CAMERA_ID } from './builders';
 import type { MockRelay } from './relay';
 import { resetStores } from './stores';
+
+/** The cache loads one day per timer. */
+const CACHE_LOAD_DURATION_MS = 50;
 
 let stopApp: (() => void) | undefined;
 
@@ -29,8 +34,14 @@ export const restartApp = async (): Promise<void> => {
   stopApp?.();
   resetStores();
   stopApp = await startApp();
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(CACHE_LOAD_DURATION_MS);
 };
+
+/** Reports a change of `AppState` to every listener added in this test. */
+export const changeAppState = (state: AppStateStatus): void =>
+  jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.forEach(([, listener]) => listener(state));
 
 /** Answers every request of a camera's refresh. */
 export const serveCamera = (

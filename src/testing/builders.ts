@@ -2,6 +2,7 @@ import type { CameraStatus, DetectionSettings, Passage } from '@/api/types';
 import type { Camera } from '@/stores/cameras.store';
 
 export const CAMERA_ID = 'camera-1';
+export const DAY_MS = 86_400_000;
 
 export const getPastTime = (ageMs: number): string =>
   new Date(Date.now() - ageMs).toISOString();
@@ -10,7 +11,7 @@ export const buildCamera = (overrides: Partial<Camera> = {}): Camera => ({
   id: CAMERA_ID,
   name: 'North field',
   model: 'Sunpost S1',
-  linkedAt: getPastTime(86_400_000),
+  linkedAt: getPastTime(DAY_MS),
   notifyEnabled: true,
   sortIndex: 0,
   isRevoked: false,

@@ -1,0 +1,67 @@
+import {
+  dropExpiredPassages,
+  getRetentionCutoff,
+  getUtcDay,
+} from '@/helpers/passage-list';
+import { subscribeToForeground } from '@/services/foreground.service';
+import { writeCachedDays } from '@/services/passage-cache.service';
+import { getCamera, getCameras } from '@/stores/cameras.store';
+import { getNow } from '@/stores/clock.store';
+import { passageSyncStore } from '@/stores/passage-sync.store';
+import { getPassages, passagesStore } from '@/stores/passages.store';
+
+import { runInBackground } from './background';
+import { waitForPassageCache } from './passage-cache';
+import { deleteOtherPhotos } from './photos';
+
+export const EXPIRY_INTERVAL_MS = 3_600_000;
+
+const deleteExpiredRows = async (cameraId: string) => {
+  const passages = getPassages(cameraId);
+  const retainedPassages = dropExpiredPassages(
+    passages,
+    getRetentionCutoff(getNow()),
+  );
+  const expiredPassages = passages.slice(retainedPassages.length);
+  const [newestExpired] = expiredPassages;
+  if (!newestExpired) return;
+
+  const syncState = passageSyncStore.getValue(cameraId);
+  const newestDeletedAt = Math.max(
+    Date.parse(newestExpired.at),
+    syncState?.newestDeletedAt ?? 0,
+  );
+  passageSyncStore.setValue(cameraId, { ...syncState, newestDeletedAt });
+  passagesStore.setValue(cameraId, retainedPassages);
+  await writeCachedDays(
+    cameraId,
+    expiredPassages.map(({ at }) => getUtcDay(at)),
+    retainedPassages,
+  );
+};
+
+const deleteExpiredPassages = async (cameraId: string) => {
+  await waitForPassageCache(cameraId);
+  await deleteExpiredRows(cameraId);
+  if (getCamera(cameraId))
+    await deleteOtherPhotos(cameraId, getPassages(cameraId));
+};
+
+const deleteAllExpiredPassages = () =>
+  getCameras().forEach(({ id }) => runInBackground(deleteExpiredPassages(id)));
+
+/**
+ * Deletes expired passages and their photos now, hourly and on return to the
+ * foreground. It needs no network. Returns the function that stops it.
+ */
+export const startPassageExpiry = (): (() => void) => {
+  deleteAllExpiredPassages();
+  const timer = setInterval(deleteAllExpiredPassages, EXPIRY_INTERVAL_MS);
+  const unsubscribeFromForeground = subscribeToForeground(
+    deleteAllExpiredPassages,
+  );
+  return () => {
+    clearInterval(timer);
+    unsubscribeFromForeground();
+  };
+};
