@@ -28,7 +28,7 @@ test('lists a passage of 3 days under its day, and not one of 20 days', async ({
   const recentTime = dayjs().subtract(3, 'day');
   const recent = await camera.emitPassage({
     category: 'animal',
-    at: recentTime.toDate(),
+    at: recentTime.toISOString(),
   });
   const old = await camera.emitPassage({ category: 'person' });
   await database.query(

@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { getDeviceServices } from '@/services/device.service';
 import { writeValue } from '@/services/storage.service';
 import { useAppStore } from '@/stores/app.store';
 import { getCameras, useCamerasStore } from '@/stores/cameras.store';
 import { detectionStore } from '@/stores/detection.store';
 import { getPassages } from '@/stores/passages.store';
 import { statusStore } from '@/stores/status.store';
-import { restartApp, serveCamera, storeCameras } from '@/testing/app';
+import {
+  changeAppState,
+  flushPromises,
+  restartApp,
+  serveCamera,
+  storeCameras,
+} from '@/testing/app';
 import { buildCamera, buildPassage, CAMERA_ID } from '@/testing/builders';
 import { deferReply, mockRelay } from '@/testing/relay';
 
@@ -74,4 +81,25 @@ it('ignores a status entry that is not JSON', async () => {
   await AsyncStorage.setItem(`sunpost/v1/cameras/${CAMERA_ID}/status`, '{"onl');
   await restartApp();
   expect(statusStore.getValue(CAMERA_ID)).toBeUndefined();
+});
+
+it('starts when a cache entry cannot be read', async () => {
+  await storeCameras(buildCamera());
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('row too big'));
+  await restartApp();
+  expect(getCameras()).toHaveLength(1);
+});
+
+it('recovers a token that was unreadable at start', async () => {
+  await storeCameras(buildCamera());
+  const { secrets } = getDeviceServices();
+  const getSecret = secrets.getSecret.getMockImplementation();
+  secrets.getSecret.mockRejectedValue(new Error('locked'));
+  await restartApp();
+
+  secrets.getSecret.mockImplementation(getSecret);
+  changeAppState('active');
+  await flushPromises();
+
+  expect(getCameras()).toMatchObject([{ isRevoked: false }]);
 });

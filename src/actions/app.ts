@@ -1,7 +1,6 @@
 import { useAppStore } from '@/stores/app.store';
 import { getCameras } from '@/stores/cameras.store';
 
-import { reportUnexpectedError } from './background';
 import { loadCameras } from './cameras';
 import { loadClockOffset } from './clock';
 import { startConnection } from './connection';
@@ -11,12 +10,9 @@ import { startPassageExpiry } from './passage-expiry';
 /** Loads the cache, then connects. Resolves with the function that stops the app's timers and sockets. */
 export const startApp = async (): Promise<() => void> => {
   await Promise.all([loadClockOffset(), loadCameras()]);
-  await Promise.all(
-    getCameras().map(({ id }) =>
-      loadPassageCache(id).catch(reportUnexpectedError),
-    ),
-  );
-  useAppStore.setState({ isReady: true });
+  await Promise.all(getCameras().map(({ id }) => loadPassageCache(id)));
+
   const stopFunctions = [startPassageExpiry(), startConnection()];
+  useAppStore.setState({ isReady: true });
   return () => stopFunctions.forEach((stop) => stop());
 };

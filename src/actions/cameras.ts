@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { readDeviceToken } from '@/services/credentials.service';
-import { readValue, writeValue } from '@/services/storage.service';
+import {
+  readOptionalValue,
+  readValue,
+  writeValue,
+} from '@/services/storage.service';
 import { loadCameraStores } from '@/stores/camera-stores';
 import {
   type Camera,
@@ -23,20 +27,27 @@ const cameraListSchema = z
     entries.flatMap((entry) => cameraSchema.safeParse(entry).data ?? []),
   );
 
-/** A backup restored to another phone holds the camera but no readable token. */
+/** Resolves with whether there is a token. A backup restored to another phone holds none. */
+const loadDeviceToken = async (cameraId: string): Promise<boolean> => {
+  const deviceToken = await readDeviceToken(cameraId).catch(
+    reportUnexpectedError,
+  );
+  if (deviceToken) deviceTokensStore.setValue(cameraId, deviceToken);
+  return !!deviceToken;
+};
+
 const loadCamera = async (camera: Camera): Promise<Camera> => {
-  const [deviceToken] = await Promise.all([
-    readDeviceToken(camera.id).catch(reportUnexpectedError),
+  const [hasToken] = await Promise.all([
+    loadDeviceToken(camera.id),
     loadCameraStores(camera.id),
   ]);
-  if (deviceToken) deviceTokensStore.setValue(camera.id, deviceToken);
-  return { ...camera, isRevoked: !deviceToken };
+  return { ...camera, isRevoked: !hasToken };
 };
 
 export const loadCameras = async (): Promise<void> => {
   const [cameras = [], selectedCameraId] = await Promise.all([
     readValue(CAMERAS_KEY, cameraListSchema),
-    readValue(SELECTION_KEY, z.string()),
+    readOptionalValue(SELECTION_KEY, z.string()),
   ]);
   useCamerasStore.setState({
     cameras: await Promise.all(cameras.map(loadCamera)),
@@ -62,4 +73,12 @@ export const updateCamera = (
 export const selectCamera = (cameraId: string): void => {
   useCamerasStore.setState({ selectedCameraId: cameraId });
   runInBackground(writeValue(SELECTION_KEY, cameraId));
+};
+
+/** Secret storage can fail for a while, for example before the phone is first unlocked. */
+export const reloadMissingTokens = async (): Promise<void> => {
+  for (const { id, isRevoked } of getCameras()) {
+    if (isRevoked && (await loadDeviceToken(id)))
+      await updateCamera(id, { isRevoked: false });
+  }
 };

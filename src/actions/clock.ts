@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readValue, writeValue } from '@/services/storage.service';
+import { readOptionalValue, writeValue } from '@/services/storage.service';
 import { useClockStore } from '@/stores/clock.store';
 
 const OFFSET_KEY = 'clock-offset';
@@ -8,7 +8,7 @@ const TOLERANCE_MS = 1000;
 
 export const loadClockOffset = async (): Promise<void> => {
   useClockStore.setState({
-    offsetMs: (await readValue(OFFSET_KEY, z.number())) ?? 0,
+    offsetMs: (await readOptionalValue(OFFSET_KEY, z.number())) ?? 0,
   });
 };
 

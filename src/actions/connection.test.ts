@@ -19,8 +19,8 @@ import {
 import { deferReply, mockRelay } from '@/testing/relay';
 import { getFakeSocket } from '@/testing/sockets';
 
-import { RETRY_INTERVAL_MS } from './connection';
 import { refreshCamera } from './refresh';
+import { RETRY_INTERVAL_MS } from './retry';
 
 jest.mock('socket.io-client', () => jest.requireActual('@/testing/sockets'));
 jest.useFakeTimers();
@@ -98,6 +98,25 @@ it('treats a timeout as an error to retry, not as offline', async () => {
   await refreshCamera(CAMERA_ID);
   expect(loadStateStores.status.getValue(CAMERA_ID).error.code).toBe('timeout');
   expect(getIsOffline()).toBe(false);
+});
+
+it('repeats a push registration that timed out', async () => {
+  const route = `PUT /cameras/${CAMERA_ID}/push`;
+  relay.on(route, 'timeout');
+  await refreshCamera(CAMERA_ID);
+  const requestCount = relay.getRequests(route).length;
+
+  await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+  expect(relay.getRequests(route)).toHaveLength(requestCount + 1);
+});
+
+it('sends one request per interval during an outage', async () => {
+  mockRelay();
+  await refreshCamera(CAMERA_ID);
+  relay = mockRelay();
+  await jest.advanceTimersByTimeAsync(4 * RETRY_INTERVAL_MS);
+  expect(relay.requests).toHaveLength(4);
 });
 
 it('reopens a socket that the relay closed', async () => {

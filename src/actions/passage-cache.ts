@@ -10,6 +10,8 @@ import { getCamera } from '@/stores/cameras.store';
 import { passageSyncStore } from '@/stores/passage-sync.store';
 import { getPassages, passagesStore } from '@/stores/passages.store';
 
+import { reportUnexpectedError } from './background';
+
 /** Enough rows to fill the first screen. */
 const FIRST_ROW_COUNT = 20;
 
@@ -23,12 +25,17 @@ const mergeIntoStore = (cameraId: string, passages: readonly Passage[]) => {
     );
 };
 
+/** The next sync then fetches all 14 days. */
+export const resetSync = (cameraId: string): void => {
+  if (getCamera(cameraId)) passageSyncStore.setValue(cameraId, {});
+};
+
 /** An invalid entry is dropped and resets the sync, which then refetches it. */
 const readDay = async (cameraId: string, day: string): Promise<Passage[]> => {
   const passages = await readCachedDay(cameraId, day);
   if (passages) return passages;
-  if (getCamera(cameraId)) passageSyncStore.setValue(cameraId, {});
-  await removeCachedDay(cameraId, day);
+  resetSync(cameraId);
+  await removeCachedDay(cameraId, day).catch(reportUnexpectedError);
   return [];
 };
 
@@ -46,7 +53,11 @@ const loadOlderDays = async (cameraId: string, days: string[]) => {
 
 /** Resolves once the newest days are in the store. The older days load behind them. */
 export const loadPassageCache = async (cameraId: string): Promise<void> => {
-  const days = await listCachedDays(cameraId);
+  const days = await listCachedDays(cameraId).catch((error: unknown) => {
+    reportUnexpectedError(error);
+    resetSync(cameraId);
+    return [];
+  });
   let loadedDayCount = 0;
   for (const day of days) {
     if (getPassages(cameraId).length >= FIRST_ROW_COUNT) break;

@@ -8,7 +8,7 @@ import { passageSyncStore } from '@/stores/passage-sync.store';
 import { getPassages } from '@/stores/passages.store';
 
 import { createRefreshAction } from './load-state';
-import { storePassages, waitForPassageCache } from './passage-cache';
+import { resetSync, storePassages, waitForPassageCache } from './passage-cache';
 import { prefetchThumbnails } from './thumbnail-prefetch';
 
 const isExpired = (time: number) => time < getRetentionCutoff(getNow());
@@ -17,7 +17,7 @@ const isExpired = (time: number) => time < getRetentionCutoff(getNow());
 const resolveSince = (cameraId: string): number | undefined => {
   const { since, newestDeletedAt } = passageSyncStore.getValue(cameraId) ?? {};
   if (newestDeletedAt === undefined || isExpired(newestDeletedAt)) return since;
-  passageSyncStore.setValue(cameraId, {});
+  resetSync(cameraId);
   return undefined;
 };
 

@@ -2,25 +2,35 @@ import { getSocket, openSocket } from '@/services/socket.service';
 import { getLinkedCameraIds } from '@/stores/cameras.store';
 import { getDeviceToken } from '@/stores/device-tokens.store';
 
-import { reportUnexpectedError, runInBackground } from './background';
+import { runInBackground } from './background';
 import { refreshDetection } from './detection';
 import { syncPassages } from './passages';
 import { syncPushRegistration } from './push';
 import { refreshStatus } from './status';
 import { prefetchThumbnails } from './thumbnail-prefetch';
 
-/** Also reopens a disconnected socket without waiting for its backoff. Never rejects: see `useLoadState`. */
-export const refreshCamera = async (cameraId: string): Promise<void> => {
+/** Replaces a disconnected socket, without waiting for its backoff. */
+export const reopenSocket = (cameraId: string): void => {
   const deviceToken = getDeviceToken(cameraId);
-  if (!deviceToken) return;
-  if (!getSocket(cameraId)?.connected) openSocket(cameraId, deviceToken);
+  if (deviceToken && !getSocket(cameraId)?.connected)
+    openSocket(cameraId, deviceToken);
+};
+
+/** Never rejects: `useLoadState` tells what failed. */
+export const refreshCameraData = async (cameraId: string): Promise<void> => {
+  if (!getDeviceToken(cameraId)) return;
   await Promise.all([
     refreshStatus(cameraId),
     refreshDetection(cameraId),
     syncPassages(cameraId),
-    syncPushRegistration(cameraId).catch(reportUnexpectedError),
+    syncPushRegistration(cameraId),
   ]);
   runInBackground(prefetchThumbnails(cameraId));
+};
+
+export const refreshCamera = (cameraId: string): Promise<void> => {
+  reopenSocket(cameraId);
+  return refreshCameraData(cameraId);
 };
 
 export const refreshAllCameras = async (): Promise<void> => {

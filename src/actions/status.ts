@@ -1,8 +1,20 @@
 import { fetchStatus } from '@/api/status';
-import { statusStore } from '@/stores/status.store';
+import type { CameraStatus } from '@/api/types';
+import { statusStore, unconfirmedStatusStore } from '@/stores/status.store';
 
 import { synchronizeClock } from './clock';
 import { createRefreshAction } from './load-state';
+
+export const markStatusUnconfirmed = (cameraId: string): void =>
+  unconfirmedStatusStore.setValue(cameraId, true);
+
+export const storeStatus = (
+  cameraId: string,
+  status: CameraStatus | null,
+): void => {
+  statusStore.setValue(cameraId, status);
+  unconfirmedStatusStore.setValue(cameraId, false);
+};
 
 export const refreshStatus = createRefreshAction('status', async (cameraId) => {
   const statusAtRequest = statusStore.getValue(cameraId);
@@ -14,6 +26,6 @@ export const refreshStatus = createRefreshAction('status', async (cameraId) => {
     currentStatus !== statusAtRequest &&
     (!status ||
       Date.parse(currentStatus.relayTime) > Date.parse(status.relayTime));
-  if (!hasNewerEvent) statusStore.setValue(cameraId, status);
+  if (!hasNewerEvent) storeStatus(cameraId, status);
   if (status) await synchronizeClock(status.relayTime, requestedAt);
 });

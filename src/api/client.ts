@@ -52,7 +52,10 @@ export const sendRequest = async (
       ...config,
       baseURL: getDeviceServices().relayUrl,
       allowAbsoluteUrls: false,
-      headers: deviceToken ? { Authorization: `Bearer ${deviceToken}` } : {},
+      headers: {
+        ...config.headers,
+        Authorization: deviceToken && `Bearer ${deviceToken}`,
+      },
     });
   } catch (error) {
     throw convertTransportError(error);

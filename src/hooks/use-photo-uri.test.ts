@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { getDeviceServices } from '@/services/device.service';
 import { buildPassage, CAMERA_ID } from '@/testing/builders';
-import { JPEG_REPLY, mockRelay } from '@/testing/relay';
+import { buildErrorReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
 
 import { usePhotoUri } from './use-photo-uri';
@@ -54,6 +54,13 @@ it("does not store a proxy's page as the photo", async () => {
 
   expect(result.current).toEqual({ uri: undefined, hasFailed: true });
   expect(getDeviceServices().photoFiles.writeFile).not.toHaveBeenCalled();
+});
+
+it('does not retry a photo that the relay lacks', async () => {
+  relay.on(ROUTE, buildErrorReply(404, 'not_found'));
+  renderThumbnail();
+  await advanceTime(60_000);
+  expect(relay.requests).toHaveLength(1);
 });
 
 it('fills in a thumbnail that failed for 10 seconds', async () => {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { reportUnexpectedError } from '@/actions/background';
 import { loadPhoto } from '@/actions/photos';
+import { hasErrorCode } from '@/api/errors';
 import type { Passage } from '@/api/types';
 import { usePhotosStore } from '@/stores/photos.store';
 
@@ -36,7 +37,7 @@ export const usePhotoUri = (
         reportUnexpectedError(error);
         if (!isActive) return;
         setFailedUrl(url);
-        if (isOffline) return;
+        if (isOffline || hasErrorCode(error, 'not_found')) return;
         const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
         retryTimer = setTimeout(() => attemptLoad(nextDelayMs), retryDelayMs);
       });

@@ -6,7 +6,7 @@ import { getUtcDay } from '@/helpers/passage-list';
 import {
   getCameraKey,
   listKeys,
-  readValue,
+  readOptionalValue,
   removeValues,
   writeValue,
 } from './storage.service';
@@ -40,7 +40,7 @@ export const readCachedDay = (
   cameraId: string,
   day: string,
 ): Promise<Passage[] | undefined> =>
-  readValue(getDayKey(cameraId, day), daySchema).catch(() => undefined);
+  readOptionalValue(getDayKey(cameraId, day), daySchema);
 
 export const removeCachedDay = (cameraId: string, day: string): Promise<void> =>
   removeValues([getDayKey(cameraId, day)]);

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
+import { getDeviceServices } from './device.service';
+
 /** Raise the version, and migrate the entries, when a stored shape changes incompatibly. */
 const KEY_PREFIX = 'sunpost/v1/';
 
@@ -24,6 +26,16 @@ export const readValue = async <Value>(
   const text = await AsyncStorage.getItem(KEY_PREFIX + key);
   return text === null ? undefined : schema.safeParse(parseJson(text)).data;
 };
+
+/** As `readValue`, but an entry that the platform cannot read also counts as missing. */
+export const readOptionalValue = <Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> =>
+  readValue(key, schema).catch((error: unknown) => {
+    getDeviceServices().crashReporter.reportError(error);
+    return undefined;
+  });
 
 export const writeValue = (key: string, value: unknown): Promise<void> =>
   AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));

@@ -5,19 +5,22 @@ import { passageSyncStore } from './passage-sync.store';
 import { passagesStore } from './passages.store';
 import { photoIndexStore } from './photo-index.store';
 import { removePhotoUris } from './photos.store';
+import { seenPassagesStore } from './seen-passages.store';
 import { shownNotificationsStore } from './shown-notifications.store';
-import { statusStore } from './status.store';
+import { statusStore, unconfirmedStatusStore } from './status.store';
 
 const PERSISTED_STORES = [
   statusStore,
   detectionStore,
   passageSyncStore,
+  seenPassagesStore,
   shownNotificationsStore,
 ];
 const MEMORY_STORES = [
   deviceTokensStore,
   passagesStore,
   photoIndexStore,
+  unconfirmedStatusStore,
   ...Object.values(loadStateStores),
 ];
 

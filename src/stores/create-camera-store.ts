@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { getDeviceServices } from '@/services/device.service';
 import {
   getCameraKey,
-  readValue,
+  readOptionalValue,
   writeValue,
 } from '@/services/storage.service';
 
@@ -46,7 +46,10 @@ export const createCameraStore = <Value>(
       );
     },
     loadValue: async (cameraId) => {
-      const value = await readValue(getCameraKey(cameraId, name), schema);
+      const value = await readOptionalValue(
+        getCameraKey(cameraId, name),
+        schema,
+      );
       if (value !== undefined) store.setValue(cameraId, value);
     },
   };

@@ -12,6 +12,7 @@ export const loadStateStores = {
   status: createMemoryCameraStore<LoadState>(),
   detection: createMemoryCameraStore<LoadState>(),
   passages: createMemoryCameraStore<LoadState>(),
+  push: createMemoryCameraStore<LoadState>(),
 };
 
 export type LoadSubject = keyof typeof loadStateStores;

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { CameraStatus } from '@/api/types';
 
-import { createCameraStore } from './create-camera-store';
+import {
+  createCameraStore,
+  createMemoryCameraStore,
+} from './create-camera-store';
 
 const statusSchema = z.object({
   cameraId: z.string(),
@@ -26,3 +29,6 @@ export const statusStore = createCameraStore<CameraStatus | null>(
   'status',
   statusSchema.nullable(),
 );
+
+/** True from a launch, a return to the foreground or a lost socket, until the relay states the status again. */
+export const unconfirmedStatusStore = createMemoryCameraStore<boolean>();
