@@ -1,5 +1,6 @@
 import { getDeviceServices } from '@/services/device.service';
 import { closeAllSockets, openSocket } from '@/services/socket.service';
+import { loadCameraStores } from '@/stores/camera-stores';
 import { buildCamera, CAMERA_ID } from '@/testing/builders';
 import { buildNotification, THUMBNAIL_URL } from '@/testing/notifications';
 import { deferReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
@@ -114,4 +115,37 @@ test('shows nothing for a camera whose notifications are off', async () => {
   await receiveNotification();
 
   expect(getShowNotification()).not.toHaveBeenCalled();
+});
+
+test('shows a notification once when it arrives twice', async () => {
+  await Promise.all([receiveNotification(), receiveNotification()]);
+
+  expect(getShowNotification()).toHaveBeenCalledTimes(1);
+});
+
+test('acknowledges a repeat', async () => {
+  await receiveNotification();
+
+  expect(await receiveNotification()).toHaveBeenCalledTimes(1);
+});
+
+test('does not repeat a notification after an app restart', async () => {
+  await receiveNotification();
+  resetStores();
+  seedCamera();
+  await loadCameraStores(CAMERA_ID);
+
+  await receiveNotification();
+
+  expect(getShowNotification()).toHaveBeenCalledTimes(1);
+});
+
+test('shows a notification again when the relay has merged more passages into it', async () => {
+  await receiveNotification();
+
+  await receiveNotification({
+    body: 'Someone is standing at the gate. And 2 more passages.',
+  });
+
+  expect(getShowNotification()).toHaveBeenCalledTimes(2);
 });

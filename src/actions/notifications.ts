@@ -1,3 +1,5 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
 import type { PhoneNotification } from '@/api/types';
 import {
   getDeviceServices,
@@ -6,12 +8,14 @@ import {
 } from '@/services/device.service';
 import { subscribeToSocketEvent } from '@/services/socket.service';
 import { getCamera } from '@/stores/cameras.store';
+import { shownNotificationsStore } from '@/stores/shown-notifications.store';
 
 import { runInBackground } from './background';
 import { loadPhoto } from './photos';
 
 /** Leaves time to acknowledge within the 10 s after which the relay calls its webhook. */
 export const THUMBNAIL_TIMEOUT_MS = 5_000;
+const SHOWN_KEY_COUNT = 20;
 
 /** Resolves with `null` when the download fails or is slow; the notification is then text only. */
 const loadThumbnail = ({
@@ -41,11 +45,20 @@ const getTarget = ({
     ? { cameraId, screen: 'passage', passageId }
     : { cameraId, screen: 'my-camera' };
 
-const showNotification = async (
+/** The body is part of the key: on reconnect the relay merges later passages into a row that it already sent. */
+const getDeliveryKey = ({ id, body }: PhoneNotification): string =>
+  `${id} ${body}`;
+
+const showNotificationOnce = async (
   notification: PhoneNotification,
 ): Promise<void> => {
+  const { cameraId } = notification;
+  const key = getDeliveryKey(notification);
+  const shownKeys = shownNotificationsStore.getValue(cameraId) ?? [];
+  if (shownKeys.includes(key)) return;
+
   const photoUri = await loadThumbnail(notification);
-  const camera = getCamera(notification.cameraId);
+  const camera = getCamera(cameraId);
   if (!camera?.notifyEnabled) return;
   await getDeviceServices().notifier.showNotification({
     id: notification.id,
@@ -56,12 +69,24 @@ const showNotification = async (
     photoUri,
     target: getTarget(notification),
   });
+  shownNotificationsStore.setValue(
+    cameraId,
+    [key, ...shownKeys].slice(0, SHOWN_KEY_COUNT),
+  );
 };
 
 /** Shows each notification from the relay, then acknowledges it. Returns the function that stops it. */
-export const startNotifications = (): (() => void) =>
-  subscribeToSocketEvent(
+export const startNotifications = (): (() => void) => {
+  // One at a time per camera, so that they appear in order and a repeat finds the first one recorded.
+  const queues = new Map<string, LimitFunction>();
+  return subscribeToSocketEvent(
     'notification',
-    (_cameraId, notification, acknowledge) =>
-      runInBackground(showNotification(notification).then(() => acknowledge())),
+    (cameraId, notification, acknowledge) => {
+      const enqueue = queues.get(cameraId) ?? pLimit(1);
+      queues.set(cameraId, enqueue);
+      runInBackground(
+        enqueue(showNotificationOnce, notification).then(() => acknowledge()),
+      );
+    },
   );
+};

@@ -50,10 +50,10 @@ const buildAndroidContent = async (
 };
 
 /** iOS moves an attachment into its own store, and accepts only an absolute path. */
-const copyAttachment = async (photoUri: string, notificationId: string) => {
+const copyAttachments = async (photoUri: string, notificationId: string) => {
   const copy = new File(Paths.cache, `notification-${notificationId}.jpg`);
   await new File(photoUri).copy(copy, { overwrite: true });
-  return { url: decodeURIComponent(new URL(copy.uri).pathname) };
+  return [{ url: decodeURIComponent(new URL(copy.uri).pathname) }];
 };
 
 const buildIosContent = async (
@@ -65,7 +65,10 @@ const buildIosContent = async (
     body,
     ios: {
       threadId: target.cameraId,
-      attachments: photoUri ? [await copyAttachment(photoUri, id)] : [],
+      // A failed copy costs only the photo.
+      attachments: photoUri
+        ? await copyAttachments(photoUri, id).catch(() => [])
+        : [],
       ...(channel !== 'activity' && { sound: 'default' }),
     },
   };

@@ -2,7 +2,7 @@ import notifee from '@notifee/react-native';
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 
-import type { PushGateway } from '@/services/device.service';
+import { getDeviceServices, type PushGateway } from '@/services/device.service';
 
 import { prepareAndroidOptions } from './notification-channels';
 
@@ -41,7 +41,9 @@ export const createPushGateway = (): PushGateway => {
 
   // The task never settles, so the service runs until stopForegroundService.
   notifee.registerForegroundService(() => new Promise(() => {}));
-  AppState.addEventListener('change', enqueueUpdate);
+  AppState.addEventListener('change', () =>
+    enqueueUpdate().catch(getDeviceServices().crashReporter.reportError),
+  );
 
   return {
     register: (cameraId) => {

@@ -1,0 +1,116 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import { createNotifier } from './notifier.service';
+
+const TARGET = {
+  cameraId: 'camera-1',
+  screen: 'passage',
+  passageId: 'passage-1',
+};
+const NOTIFICATION = { id: 'notification-1', data: { target: TARGET } };
+
+const emitEvent = (subscribe, type = EventType.PRESS) =>
+  jest
+    .mocked(subscribe)
+    .mock.lastCall[0]({ type, detail: { notification: NOTIFICATION } });
+
+const collectTaps = async (notifier) => {
+  const taps = [];
+  notifier.subscribeToTaps((target) => taps.push(target));
+  await new Promise(process.nextTick);
+  return taps;
+};
+
+beforeEach(() =>
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null),
+);
+
+test.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  'reports a tap from %s',
+  async (method) => {
+    const taps = await collectTaps(createNotifier());
+
+    await emitEvent(notifee[method]);
+
+    expect(taps).toEqual([TARGET]);
+  },
+);
+
+test('reports the tap that launched the app', async () => {
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({ notification: NOTIFICATION });
+
+  expect(await collectTaps(createNotifier())).toEqual([TARGET]);
+});
+
+test('holds a tap until navigation subscribes', async () => {
+  const notifier = createNotifier();
+
+  await emitEvent(notifee.onBackgroundEvent);
+
+  expect(await collectTaps(notifier)).toEqual([TARGET]);
+});
+
+test('reports once a tap that a cold start delivers twice', async () => {
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({ notification: NOTIFICATION });
+  const notifier = createNotifier();
+
+  await emitEvent(notifee.onBackgroundEvent);
+
+  expect(await collectTaps(notifier)).toEqual([TARGET]);
+});
+
+test('ignores a dismissal', async () => {
+  const taps = await collectTaps(createNotifier());
+
+  await emitEvent(notifee.onForegroundEvent, EventType.DISMISSED);
+
+  expect(taps).toEqual([]);
+});
+
+test("cancels only the given camera's notifications", async () => {
+  jest.mocked(notifee.getDisplayedNotifications).mockResolvedValue([
+    { id: 'notification-1', notification: NOTIFICATION },
+    {
+      id: 'notification-2',
+      notification: { data: { target: { cameraId: 'camera-2' } } },
+    },
+    { id: 'connection', notification: {} },
+  ]);
+
+  await createNotifier().cancelNotifications('camera-1');
+
+  expect(jest.mocked(notifee.cancelDisplayedNotification).mock.calls).toEqual([
+    ['notification-1'],
+  ]);
+});
+
+test('displays a notification whose photo file is gone', async () => {
+  await createNotifier().showNotification({
+    id: 'notification-1',
+    channel: 'visitors',
+    title: 'North field',
+    body: 'A fox.',
+    timestamp: 1,
+    photoUri: 'file:///missing.jpg',
+    target: TARGET,
+  });
+
+  expect(notifee.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ body: 'A fox.' }),
+  );
+});
+
+test('can prompt after a denial only on Android', async () => {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  expect(await createNotifier().getPermission()).toBe(
+    Platform.select({ android: 'denied', ios: 'blocked' }),
+  );
+});
