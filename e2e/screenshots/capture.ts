@@ -7,13 +7,18 @@ import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 /** Longer than the app's transitions and a thumbnail's load. */
 const SETTLE_DELAY_MS = 700;
 
+const HIDE_NOTIFICATIONS_STYLE =
+  '[data-testid=notification-banner] { display: none }';
+
 /** Writes `screenshots/{viewport}/{name}.png`. */
 export const captureScreen = async (
   page: Page,
   name: string,
+  { showNotifications = false } = {},
 ): Promise<void> => {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({
+    style: showNotifications ? undefined : HIDE_NOTIFICATIONS_STYLE,
     path: path.join(
       PROJECT_DIRECTORY,
       'screenshots',
@@ -23,5 +28,4 @@ export const captureScreen = async (
   });
 };
 
-export const openTab = (page: Page, name: string): Promise<void> =>
-  page.getByRole('tab', { name }).click();
+export { openTab } from '../support';

@@ -1,5 +1,5 @@
-import { expect, linkCamera, test } from '../support';
-import { captureScreen, openTab } from './capture';
+import { expect, linkCamera, openTab, test } from '../support';
+import { captureScreen } from './capture';
 
 test('Home with two cameras', async ({
   page,

@@ -1,13 +1,65 @@
-import { expect, linkCamera, test } from '../support';
-import { captureScreen, openTab } from './capture';
+import { expect, getPassageRows, linkCamera, openTab, test } from '../support';
+import { captureScreen } from './capture';
 
-test('Passages', async ({ page, camera }) => {
+const LONGEST_SENTENCE =
+  'Someone in a long red raincoat walks slowly along the northern fence with two buckets, then stops at the gate and looks towards the shelter.';
+
+test('Passages', async ({ page, context, camera, allowConsoleError }) => {
+  allowConsoleError(/Failed to load resource|ERR_INTERNET_DISCONNECTED/);
+  await camera.uploadHistory(14);
   await linkCamera(page, camera);
   await openTab(page, 'Passages');
-  await captureScreen(page, 'passages-empty');
-
-  await camera.uploadHistory(14);
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'Passages' })).toBeVisible();
+  await expect(getPassageRows(page).first()).toBeVisible();
   await captureScreen(page, 'passages');
+
+  await page.getByRole('button', { name: /^Yesterday, / }).click();
+  await captureScreen(page, 'passages-yesterday');
+
+  await camera.emitPassage({ category: 'other', hasPhoto: false });
+  await camera.emitPassage({ category: 'person', sentence: LONGEST_SENTENCE });
+  await expect(page.getByText('2 new passages')).toBeVisible();
+  await captureScreen(page, 'passages-new');
+
+  await page.getByText('2 new passages').click();
+  await context.setOffline(true);
+  await expect(page.getByText(/^Last updated/).last()).toBeVisible();
+  await captureScreen(page, 'passages-offline');
+});
+
+test('Passages with no rows', async ({ page, camera, allowConsoleError }) => {
+  allowConsoleError(/Failed to load resource/);
+
+  let releaseResponse = () => {};
+  const responseRelease = new Promise<void>((resolve) => {
+    releaseResponse = resolve;
+  });
+  await page.route(/\/cameras\/.*\/passages(\?|$)/, async (route) => {
+    await responseRelease;
+    await route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: 'Internal error' },
+    });
+  });
+  await linkCamera(page, camera);
+  await captureScreen(page, 'home-loading');
+  await page.goto('/passages');
+  await expect(page.getByLabel('Loading passages')).toBeVisible();
+  await captureScreen(page, 'passages-loading');
+
+  releaseResponse();
+  await expect(page.getByText('Passages could not be loaded')).toBeVisible();
+  await captureScreen(page, 'passages-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No passages in the last 14 days')).toBeVisible();
+  await captureScreen(page, 'passages-empty');
+});
+
+test('Passages with no match', async ({ page, camera }) => {
+  await camera.emitPassage({ category: 'animal' });
+  await linkCamera(page, camera);
+  await openTab(page, 'Passages');
+  await page.getByRole('radio', { name: /^People/ }).click();
+  await captureScreen(page, 'passages-no-match');
 });

@@ -13,20 +13,21 @@ interface OnlineDisplayInput {
     | null
     | undefined;
   isRevoked: boolean;
-  isPhoneOffline: boolean;
+  /** The status comes from the cache, and the relay has not confirmed it. */
+  isOutdated: boolean;
   now: number;
 }
 
 export const getOnlineDisplay = ({
   status,
   isRevoked,
-  isPhoneOffline,
+  isOutdated,
   now,
 }: OnlineDisplayInput): OnlineDisplay => {
   if (isRevoked) return { label: 'No longer linked', dotColor: 'warning' };
   if (status === undefined)
     return {
-      label: isPhoneOffline ? 'State unknown' : 'Checking…',
+      label: 'Checking…',
       dotColor: 'muted',
     };
   if (status === null)
@@ -37,7 +38,7 @@ export const getOnlineDisplay = ({
       dotColor: 'danger',
     };
   }
-  if (isPhoneOffline) {
+  if (isOutdated) {
     return {
       label: `Online at ${formatDayAndTime(status.relayTime, now)}`,
       dotColor: 'muted',

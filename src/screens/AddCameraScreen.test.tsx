@@ -86,7 +86,7 @@ test('refuses an eleventh camera', async () => {
   for (let index = 0; index < 10; index += 1)
     seedCamera({ camera: buildCamera({ id: `other-${index}` }) });
 
-  submitForm(LINK_REPLY);
+  render(<AddCameraScreen />);
 
   expect(await screen.findByText(/already has 10 cameras/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -12,16 +12,19 @@ import {
   type LinkFailure,
 } from '@/components/add-camera/link-failures';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { InlineMessage } from '@/components/InlineMessage';
 import { Intro } from '@/components/Intro';
 import { Screen } from '@/components/Screen';
 import { getFieldError, TextField } from '@/components/TextField';
-import { linkFormSchema } from '@/helpers/link-form';
+import { linkFormSchema, MAX_CAMERA_COUNT } from '@/helpers/link-form';
+import { getLinkedCameraIds } from '@/stores/cameras.store';
 
 const NAME_SUGGESTIONS = ['Paddock', 'Shelter', 'Gate', 'Meadow'];
 
-export const AddCameraScreen = () => {
+const AddCameraForm = () => {
+  const navigation = useNavigation();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(linkFormSchema),
     defaultValues: { code: '', name: '' },
@@ -40,6 +43,7 @@ export const AddCameraScreen = () => {
     setFailure(undefined);
     try {
       await linkCamera(values);
+      if (!navigation.isFocused()) return;
       router.dismissAll();
       router.replace('/');
     } catch (error) {
@@ -95,6 +99,23 @@ export const AddCameraScreen = () => {
           error={getFieldError(nameState.error)}
         />
       </View>
+    </Screen>
+  );
+};
+
+export const AddCameraScreen = () => {
+  // Read once, so that the form stays while the last free slot is being filled.
+  const [isAtLimit] = useState(
+    () => getLinkedCameraIds().length >= MAX_CAMERA_COUNT,
+  );
+  if (!isAtLimit) return <AddCameraForm />;
+  return (
+    <Screen header={<Header />}>
+      <EmptyState
+        icon="cctv"
+        title={`This phone already has ${MAX_CAMERA_COUNT} cameras`}
+        message="Remove one in its Settings tab to add another."
+      />
     </Screen>
   );
 };

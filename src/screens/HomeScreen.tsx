@@ -9,7 +9,7 @@ export const HomeScreen = () => (
       <>
         <CameraCard camera={camera} />
         <DetectionCard cameraId={camera.id} />
-        <LatestPassages cameraId={camera.id} />
+        <LatestPassages camera={camera} />
       </>
     )}
   </TabScreen>

@@ -17,6 +17,7 @@ export const router = {
 
 export const useLocalSearchParams = jest.fn(() => ({}));
 export const useIsFocused = jest.fn(() => true);
+export const useNavigation = jest.fn(() => ({ isFocused: () => true }));
 export const useScrollToTop = jest.fn();
 
 export const useFocusEffect = (effect: () => void | (() => void)): void =>

@@ -11,10 +11,10 @@ import { Text } from '@/components/Text';
 import { colors } from '@/helpers/theme';
 import { formatAge } from '@/helpers/time';
 import { useCameraStatus } from '@/hooks/use-camera-status';
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useOnlineDisplay } from '@/hooks/use-online-display';
 import { usePassages } from '@/hooks/use-passages';
+import { useStreamRestriction } from '@/hooks/use-stream-restriction';
 import type { Camera } from '@/stores/cameras.store';
 
 import { HealthStrip } from './HealthStrip';
@@ -32,10 +32,9 @@ interface CameraCardProps {
 export const CameraCard = ({ camera }: CameraCardProps) => {
   const status = useCameraStatus(camera.id);
   const onlineDisplay = useOnlineDisplay(camera);
-  const isPhoneOffline = useIsOffline();
+  const restriction = useStreamRestriction(camera.id);
   const [lastPassage] = usePassages(camera.id);
   const now = useNow();
-  const canWatch = status?.online === true && !isPhoneOffline;
 
   return (
     <Card>
@@ -74,12 +73,8 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
             label="Watch live"
             icon="play"
             size="pill"
-            disabled={!canWatch}
-            accessibilityHint={
-              canWatch
-                ? undefined
-                : 'The camera and this phone must both be online.'
-            }
+            disabled={restriction !== undefined}
+            accessibilityHint={restriction?.title}
             onPress={() => router.push(`/live/${camera.id}`)}
           />
         </View>

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Row } from '@/components/Row';
+import { useHasSyncedPassages } from '@/hooks/use-has-synced-passages';
 import { useLoadState } from '@/hooks/use-load-state';
 
 import { PassageSkeletons } from './PassageSkeletons';
@@ -22,11 +23,14 @@ interface NoPassagesProps {
 
 /** Replaces a list with no rows: loading, failed or empty. */
 export const NoPassages = ({ cameraId, compact = false }: NoPassagesProps) => {
-  const { isLoading, error } = useLoadState(cameraId, 'passages');
+  const loadState = useLoadState(cameraId, 'passages');
+  // After one complete sync the empty list is true, whatever becomes of later refreshes.
+  const hasSynced = useHasSyncedPassages(cameraId);
+  const isLoading = !hasSynced && loadState.isLoading;
+  const error = hasSynced ? undefined : loadState.error;
   const retryLoad = () => refreshCamera(cameraId);
 
-  if (isLoading)
-    return <PassageSkeletons rowCount={compact ? 3 : 8} compact={compact} />;
+  if (isLoading) return <PassageSkeletons compact={compact} />;
   if (compact) {
     return (
       <Card className="py-1.5">

@@ -1,0 +1,99 @@
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { refreshCamera } from '@/actions/refresh';
+import type { Passage, PassageCategory } from '@/api/types';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { CATEGORY_DISPLAY } from '@/helpers/categories';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useLoadState } from '@/hooks/use-load-state';
+import { useMarkSeenOnLeave } from '@/hooks/use-mark-seen-on-leave';
+import type { Camera } from '@/stores/cameras.store';
+
+import { CategoryFilter } from './CategoryFilter';
+import { PassageList } from './PassageList';
+
+const getNewestTime = ([newest]: readonly Passage[]): number =>
+  newest ? Date.parse(newest.at) : 0;
+
+interface PassageBrowserProps {
+  camera: Camera;
+  passages: readonly Passage[];
+}
+
+/** The category filter, and the list of the passages that match it. */
+export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
+  const { error } = useLoadState(camera.id, 'passages');
+  const isOffline = useIsOffline();
+  const [category, setCategory] = useState<PassageCategory | null>(null);
+  const matches = useMemo(
+    () =>
+      category
+        ? passages.filter((passage) => passage.category === category)
+        : passages,
+    [passages, category],
+  );
+
+  // The newest passage's time when the owner scrolled away from the top; `null` while at the top.
+  const [newestTimeAtScroll, setNewestTimeAtScroll] = useState<number | null>(
+    null,
+  );
+  const shownUntil = newestTimeAtScroll ?? getNewestTime(passages);
+  const firstShownIndex = matches.findIndex(
+    ({ at }) => Date.parse(at) <= shownUntil,
+  );
+  useMarkSeenOnLeave(camera.id, shownUntil);
+
+  const selectCategory = (nextCategory: PassageCategory | null) => {
+    if (nextCategory === category) return;
+    setCategory(nextCategory);
+    setNewestTimeAtScroll(null);
+  };
+
+  return (
+    <>
+      {error && !isOffline && (
+        <Banner
+          icon="cloud-alert-outline"
+          title="Could not update"
+          action={{ label: 'Retry', onPress: () => refreshCamera(camera.id) }}
+          className="mx-4 mb-2"
+        />
+      )}
+      <CategoryFilter
+        passages={passages}
+        selectedCategory={category}
+        onSelect={selectCategory}
+      />
+      {category && matches.length === 0 ? (
+        <ScrollView contentContainerClassName="grow px-4">
+          <EmptyState
+            icon={CATEGORY_DISPLAY[category].icon}
+            iconColor={category}
+            title={
+              category === 'other'
+                ? 'Nothing else passed'
+                : `No ${CATEGORY_DISPLAY[category].pluralLabel.toLowerCase()} passed`
+            }
+            message="The camera saw none in the last 14 days."
+            action={{
+              label: 'Show all passages',
+              onPress: () => selectCategory(null),
+            }}
+          />
+        </ScrollView>
+      ) : (
+        <PassageList
+          key={category}
+          camera={camera}
+          passages={matches}
+          newCount={Math.max(0, firstShownIndex)}
+          onScrolledChange={(isScrolled) =>
+            setNewestTimeAtScroll(isScrolled ? shownUntil : null)
+          }
+        />
+      )}
+    </>
+  );
+};
