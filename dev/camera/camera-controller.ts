@@ -56,6 +56,10 @@ export class CameraController {
     return this.sendCommand('/clock', { time });
   }
 
+  reboot(): Promise<void> {
+    return this.sendCommand('/reboot');
+  }
+
   waitUntilSynchronized(): Promise<void> {
     return waitUntil(
       `camera ${this.id} to synchronize with the relay`,

@@ -12,6 +12,8 @@ export const cameraStateSchema = z.strictObject({
   charging: z.boolean(),
   dataMonthMB: z.number().nonnegative(),
   data30dMB: z.number().nonnegative(),
+  /** Leaves detection changes unapplied and unconfirmed until it is cleared. */
+  isConfirmationHeld: z.boolean(),
   /** Suspends media uploads while the socket stays open. */
   isStreamStalled: z.boolean(),
 });
@@ -27,5 +29,6 @@ export const DEFAULT_CAMERA_STATE: CameraState = {
   charging: true,
   dataMonthMB: 520,
   data30dMB: 1620,
+  isConfirmationHeld: false,
   isStreamStalled: false,
 };

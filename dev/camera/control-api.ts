@@ -75,9 +75,14 @@ export const createControlApi = (
 
   router.post('/:id/passages', ({ params, body }, response) => {
     const options = passageOptionsSchema.parse(body);
-    response
-      .status(202)
-      .json(getPoweredCamera(params.id).capturePassage(options));
+    const camera = getPoweredCamera(params.id);
+    if (!camera.getSnapshot().detection.enabled && !options.force) {
+      throw new ControlError(
+        409,
+        'Detection is off, so the camera captures nothing',
+      );
+    }
+    response.status(202).json(camera.capturePassage(options));
   });
 
   router.post('/:id/history', ({ params, body }, response) => {
@@ -96,6 +101,11 @@ export const createControlApi = (
 
   router.post('/:id/clock', ({ params, body }, response) => {
     getCamera(params.id).clock.setTime(clockOptionsSchema.parse(body).time);
+    response.sendStatus(204);
+  });
+
+  router.post('/:id/reboot', ({ params }, response) => {
+    getPoweredCamera(params.id).reboot();
     response.sendStatus(204);
   });
 

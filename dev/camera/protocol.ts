@@ -13,6 +13,10 @@ export interface CameraCredentials {
 }
 
 interface RelayEvents {
+  'detection:apply': (
+    settings: Schemas['VersionedDetection'],
+    acknowledge: (response: Schemas['DetectionAck']) => void,
+  ) => void;
   'live:start': (command: Schemas['StreamCommand']) => void;
   'live:stop': (command: Schemas['StreamCommand']) => void;
 }

@@ -5,11 +5,12 @@ import { z } from 'zod';
 
 import { CameraClock } from './camera-clock';
 import { type CameraState, DEFAULT_CAMERA_STATE } from './camera-state';
+import { DetectionSettings } from './detection-settings';
 import { generateBacklog, generateHistory } from './history';
 import type { Site } from './media/footage';
 import { LiveUploader } from './media/live-uploader';
 import { type CapturedPassage, PassageQueue } from './passage-queue';
-import type { CameraCredentials, Schemas, UplinkSocket } from './protocol';
+import type { CameraCredentials, UplinkSocket } from './protocol';
 import { categorySchema, selectRandomScene } from './scenes';
 import { buildStatusReport } from './status-report';
 import { StatusReporter } from './status-reporter';
@@ -20,6 +21,8 @@ export const passageOptionsSchema = z.strictObject({
   at: z.iso.datetime({ offset: true }).optional(),
   sentence: z.string().optional(),
   hasPhoto: z.boolean().optional(),
+  /** Captures even while detection is off, as faulty firmware would. */
+  force: z.boolean().optional(),
 });
 
 export type PassageOptions = z.infer<typeof passageOptionsSchema>;
@@ -40,11 +43,7 @@ export class SimulatedCamera {
   private readonly socket: UplinkSocket;
   private readonly passageQueue: PassageQueue;
   private readonly liveUploader: LiveUploader;
-  private readonly detection: Schemas['VersionedDetection'] = {
-    version: 0,
-    enabled: true,
-    level: 'medium',
-  };
+  private readonly detection: DetectionSettings;
   private state = DEFAULT_CAMERA_STATE;
 
   constructor(
@@ -67,9 +66,10 @@ export class SimulatedCamera {
       forceNew: true,
       autoConnect: false,
     });
+    this.detection = new DetectionSettings(this.socket);
     this.statusReporter = new StatusReporter({
       socket: this.socket,
-      buildReport: () => buildStatusReport(this.state, this.detection),
+      buildReport: () => buildStatusReport(this.state, this.detection.applied),
       // Uploads start only once the queued passages carry the relay's time.
       onAcknowledgement: (relayTime, roundTripMs) => {
         this.passageQueue.restamp(
@@ -90,6 +90,7 @@ export class SimulatedCamera {
       label,
       site,
       state: this.state,
+      detection: this.detection.applied,
       isConnected: this.socket.connected,
       isSynchronized: this.isSynchronized(),
       isStreaming: this.liveUploader.isStreaming,
@@ -100,13 +101,17 @@ export class SimulatedCamera {
   setState(changes: Partial<CameraState>): void {
     this.state = { ...this.state, ...changes };
     this.liveUploader.isStalled = this.state.isStreamStalled;
-    if (!this.canConnect()) {
-      this.socket.disconnect();
-    } else if (this.socket.connected) {
-      this.statusReporter.sendReport();
-    } else {
-      this.socket.connect();
-    }
+    if (!this.canConnect()) this.socket.disconnect();
+    this.detection.setHeld(this.state.isConfirmationHeld);
+    if (this.socket.connected) this.statusReporter.sendReport();
+    else if (this.canConnect()) this.socket.connect();
+  }
+
+  /** Reconnects with the factory detection settings. */
+  reboot(): void {
+    this.socket.disconnect();
+    this.detection.restoreDefaults();
+    this.setState({});
   }
 
   capturePassage({

@@ -25,11 +25,13 @@ const getStatusText = ({ state, isConnected, isStreaming }) => {
 };
 
 export const updateCard = (card, camera) => {
-  const { state, queuedPassageCount } = camera;
+  const { state, detection, queuedPassageCount } = camera;
   const queueText = queuedPassageCount ? ` · ${queuedPassageCount} queued` : '';
   card.classList.toggle('connected', camera.isConnected);
   card.querySelector('.actions').disabled = !state.isPoweredOn;
   getField(card, 'status').textContent = getStatusText(camera) + queueText;
+  getField(card, 'detection').textContent =
+    `${detection.enabled ? 'On' : 'Off'} · ${detection.level}`;
   getField(card, 'battery').textContent =
     state.batteryPct === null ? 'Not reported' : `${state.batteryPct}%`;
   for (const input of card.querySelectorAll('input')) {
@@ -55,6 +57,10 @@ export const createCard = ({ id, label, site, activationCode }) => {
       passageCount: BACKLOG_PASSAGE_COUNT,
     });
     showToast(`Uploading ${BACKLOG_PASSAGE_COUNT} passages from yesterday`);
+  });
+  getField(card, 'reboot').addEventListener('click', async () => {
+    await sendRequest('POST', `${path}/reboot`);
+    showToast('Rebooted with detection on at medium');
   });
   card.addEventListener('change', async ({ target }) => {
     const changes = { [target.name]: readInput(target) };

@@ -65,6 +65,9 @@
           <label class="row"
             >Charging <input type="checkbox" role="switch" name="charging"
           /></label>
+          <div class="row">
+            Detection <span class="value" data-field="detection"></span>
+          </div>
           <details>
             <summary>Faults</summary>
             <label class="row"
@@ -78,6 +81,14 @@
             <div class="row">
               Yesterday's backlog
               <button type="button" data-field="backlog">Upload</button>
+            </div>
+            <label class="row"
+              >Hold detection confirmations
+              <input type="checkbox" role="switch" name="isConfirmationHeld"
+            /></label>
+            <div class="row">
+              Factory detection settings
+              <button type="button" data-field="reboot">Reboot</button>
             </div>
           </details>
         </form>
