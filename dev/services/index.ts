@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/services/device.service';
 import { showToast } from '@/stores/toast.store';
 
 import { notifier, pushGateway } from './notifications';
+import { createPermission } from './permission';
 import { photoFileStore } from './photo-files';
 
 /** Stand-ins for what the browser preview lacks. */
@@ -17,6 +18,7 @@ export const createBrowserServices = (relayUrl: string): DeviceServices => ({
   photoFiles: photoFileStore,
   pushGateway,
   notifier,
+  microphone: createPermission('microphone'),
   sharing: {
     sharePhoto: async (photoUri, fileName) =>
       Object.assign(document.createElement('a'), {

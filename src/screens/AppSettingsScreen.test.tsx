@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getForegroundPermissionsAsync } from 'expo-location';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { getDeviceServices } from '@/services/device.service';
 import { useCamerasStore } from '@/stores/cameras.store';
@@ -11,12 +12,21 @@ import { seedCamera } from '@/testing/stores';
 import { AppSettingsScreen } from './AppSettingsScreen';
 
 jest.mock('expo-router', () => jest.requireActual('@/testing/router'));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 
 const setNotificationPermission = (state) =>
   jest
     .mocked(getDeviceServices().notifier.getPermission)
     .mockResolvedValue(state);
+
+beforeEach(() =>
+  jest
+    .mocked(getForegroundPermissionsAsync)
+    .mockResolvedValue({ status: 'granted', canAskAgain: true }),
+);
 
 test('requests the notification permission', async () => {
   setNotificationPermission('undetermined');
@@ -79,4 +89,36 @@ test('shows the version', async () => {
   await renderScreen(<AppSettingsScreen />);
 
   expect(screen.getByText('Version 2.3.4')).toBeOnTheScreen();
+});
+
+test('shows a refused location permission', async () => {
+  jest
+    .mocked(getForegroundPermissionsAsync)
+    .mockResolvedValue({ status: 'denied', canAskAgain: false });
+
+  await renderScreen(<AppSettingsScreen />);
+
+  expect(
+    screen.getByText('Not allowed. Only used in setup.'),
+  ).toBeOnTheScreen();
+});
+
+test('shows a microphone permission that was never requested', async () => {
+  jest
+    .mocked(getDeviceServices().microphone.getPermission)
+    .mockResolvedValue('undetermined');
+
+  await renderScreen(<AppSettingsScreen />);
+
+  expect(
+    screen.getByText('Not asked yet. Only used to speak.'),
+  ).toBeOnTheScreen();
+});
+
+test('says on iOS only that notifications need the app open', async () => {
+  await renderScreen(<AppSettingsScreen />);
+
+  expect(screen.queryByText(/while Sunpost is open/) !== null).toBe(
+    Platform.OS === 'ios',
+  );
 });

@@ -7,12 +7,14 @@ import { PermissionRow } from '@/components/app-settings/PermissionRow';
 import { Button } from '@/components/Button';
 import { CameraRow } from '@/components/camera/CameraRow';
 import { Header } from '@/components/Header';
+import { IosNotificationNote } from '@/components/IosNotificationNote';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { MAX_CAMERA_COUNT } from '@/helpers/link-form';
 import { useCameras } from '@/hooks/use-cameras';
 import { getDeviceServices } from '@/services/device.service';
+import { locationPermission } from '@/services/location.service';
 
 const openCameraSettings = (cameraId: string) => {
   selectCamera(cameraId);
@@ -21,7 +23,7 @@ const openCameraSettings = (cameraId: string) => {
 
 export const AppSettingsScreen = () => {
   const cameras = useCameras();
-  const { notifier, openSystemSettings } = getDeviceServices();
+  const { notifier, microphone, openSystemSettings } = getDeviceServices();
 
   return (
     <Screen header={<Header title="App Settings" />}>
@@ -34,7 +36,20 @@ export const AppSettingsScreen = () => {
             purpose="Needed to hear of passages."
             isRequestable
           />
+          <PermissionRow
+            title="Microphone"
+            icon="microphone"
+            permission={microphone}
+            purpose="Only used to speak."
+          />
+          <PermissionRow
+            title="Location"
+            icon="map-marker"
+            permission={locationPermission}
+            purpose="Only used in setup."
+          />
         </RowGroup>
+        <IosNotificationNote />
         <Button
           label="Open system settings"
           variant="secondary"

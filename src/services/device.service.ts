@@ -82,6 +82,7 @@ export interface DeviceServices {
   photoFiles: PhotoFileStore;
   pushGateway: PushGateway;
   notifier: Notifier;
+  microphone: Permission;
   sharing: PhotoSharing;
   crashReporter: CrashReporter;
   openSystemSettings(): Promise<void>;

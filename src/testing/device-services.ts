@@ -57,6 +57,10 @@ export const createTestDeviceServices = (): DeviceServices => ({
     cancelNotifications: jest.fn().mockResolvedValue(undefined),
     subscribeToTaps: jest.fn(() => jest.fn()),
   },
+  microphone: {
+    getPermission: jest.fn().mockResolvedValue('granted'),
+    requestPermission: jest.fn().mockResolvedValue('granted'),
+  },
   sharing: { sharePhoto: jest.fn().mockResolvedValue(undefined) },
   crashReporter: { reportError: jest.fn() },
   openSystemSettings: jest.fn().mockResolvedValue(undefined),

@@ -8,7 +8,7 @@ const SENSITIVE_PATTERNS = [
   // JSON Web Tokens.
   /\beyJ[\w.-]+/g,
   // Activation codes: three groups of four, or twelve characters with a digit or in upper case.
-  /\b[a-z\d]{4}([\s\u2010-\u2015-])[a-z\d]{4}\1[a-z\d]{4}\b/gi,
+  /\b[a-z\d]{4}([\s\u2010-\u2015-][a-z\d]{4}){2}\b/gi,
   /\b((?=[A-Za-z]*\d)[A-Za-z\d]{12}|[A-Z]{12})\b/g,
 ];
 

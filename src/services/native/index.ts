@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import type { DeviceServices } from '@/services/device.service';
 
 import { createCrashReporter } from './crash-reporter.service';
+import { microphone } from './microphone.service';
 import { createNotifier } from './notifier.service';
 import { photoFileStore } from './photo-files.service';
 import { createPushGateway } from './push-gateway.service';
@@ -26,6 +27,7 @@ export const createNativeServices = ({
   photoFiles: photoFileStore,
   pushGateway: createPushGateway(),
   notifier: createNotifier(),
+  microphone,
   sharing: photoSharing,
   openSystemSettings: openSettings,
 });

@@ -1,0 +1,11 @@
+import {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
+
+import { createExpoPermission } from '@/services/expo-permission';
+
+export const microphone = createExpoPermission(
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+);
