@@ -1,0 +1,48 @@
+import { addViewing, getDataUsage } from './data-usage';
+
+const NOW = new Date(2027, 0, 10, 17, 48).getTime();
+const COUNTERS = {
+  dataMonthMB: 520,
+  data30dMB: 1620,
+  reportedAt: new Date(NOW).toISOString(),
+};
+
+describe('getDataUsage', () => {
+  it('adds viewing at 1.5 MB a minute', () => {
+    expect(
+      getDataUsage(COUNTERS, { '2027-01-01': 600, '2027-01-10': 4200 }, NOW),
+    ).toEqual({
+      cameraMB: 520,
+      viewingMB: 120,
+      monthMB: 640,
+      last30DaysMB: 1740,
+    });
+  });
+
+  it('counts last month’s viewing only in the last 30 days', () => {
+    expect(
+      getDataUsage(COUNTERS, { '2026-12-11': 6000, '2026-12-12': 600 }, NOW),
+    ).toMatchObject({ monthMB: 520, last30DaysMB: 1635 });
+  });
+
+  it('does not show last month’s report as this month’s use', () => {
+    const reportedAt = new Date(2026, 11, 31, 23, 59).toISOString();
+
+    expect(getDataUsage({ ...COUNTERS, reportedAt }, {}, NOW).monthMB).toBe(0);
+  });
+});
+
+describe('addViewing', () => {
+  it('adds to today', () => {
+    expect(addViewing({ '2027-01-09': 7, '2027-01-10': 10 }, 5, NOW)).toEqual({
+      '2027-01-09': 7,
+      '2027-01-10': 15,
+    });
+  });
+
+  it('drops days that no estimate covers', () => {
+    expect(addViewing({ '2026-12-01': 7 }, 5, NOW)).toEqual({
+      '2027-01-10': 5,
+    });
+  });
+});
