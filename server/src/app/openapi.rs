@@ -21,7 +21,6 @@ const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
         detection::VersionedDetection,
         error::ErrorBody,
         links::LinkedPhone,
-        links::RenameRequest,
         notifications::Notification,
         recordings::RecordingDays,
         recordings::RecordingSegment,

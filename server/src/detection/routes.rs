@@ -1,14 +1,14 @@
-use actix_web::get;
 use actix_web::web::Json;
+use actix_web::{get, put};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{DetectionSettings, DetectionState};
+use super::{DetectionSettings, DetectionState, DetectionValues, reconciliation};
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(get_detection);
+    config.service(get_detection).service(update_detection);
 }
 
 /// The requested detection settings, beside those that the camera has confirmed.
@@ -23,4 +23,16 @@ async fn get_detection(
         .run(move |connection| DetectionState::load(connection, link.camera_id))
         .await?;
     Ok(Json(detection.to_settings()))
+}
+
+/// Requests detection settings. They are pending until the camera confirms them, however long it
+/// stays offline. Repeating a request changes nothing.
+#[utoipa::path(responses((status = OK, description = "The settings", body = DetectionSettings)))]
+#[put("/cameras/{cameraId}/detection")]
+async fn update_detection(
+    state: SharedState,
+    link: AuthenticatedLink,
+    body: Json<DetectionValues>,
+) -> Result<Json<DetectionSettings>> {
+    Ok(Json(reconciliation::request_settings(&state, link, body.into_inner()).await?))
 }

@@ -45,6 +45,18 @@ impl DetectionState {
         }
     }
 
+    /// Returns false, and keeps the version, if `values` are already requested.
+    pub(super) fn set_requested(&mut self, values: DetectionValues, now: DateTime<Utc>) -> bool {
+        if (self.enabled, self.level) == (values.enabled, values.level) {
+            return false;
+        }
+        self.version += 1;
+        self.enabled = values.enabled;
+        self.level = values.level;
+        self.updated_at = now;
+        true
+    }
+
     pub(super) fn set_confirmed(&mut self, confirmed: VersionedDetection, now: DateTime<Utc>) {
         self.confirmed_version = confirmed.version;
         self.confirmed_enabled = confirmed.enabled;

@@ -41,11 +41,11 @@ pub struct DetectionSettings {
     pub camera_id: Uuid,
     pub enabled: bool,
     pub level: DetectionLevel,
-    /// The time of the last request.
+    /// The time of the last change.
     pub updated_at: DateTime<Utc>,
     /// True while the camera's version or values differ from the request.
     pub pending: bool,
-    /// Incremented by each request.
+    /// Incremented by each request that changes a value.
     pub version: i32,
     /// Incremented by each request and each confirmation: of two responses or events, the one
     /// with the higher revision is the newer.

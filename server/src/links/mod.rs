@@ -2,6 +2,7 @@
 
 mod attempt_limiter;
 mod linking;
+mod management;
 mod routes;
 mod types;
 

@@ -1,14 +1,15 @@
 use actix_web::web::Json;
-use actix_web::{HttpRequest, post};
+use actix_web::{HttpRequest, HttpResponse, delete, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{LinkRequest, LinkResponse, linking};
+use super::{LinkRequest, LinkResponse, RenameRequest, linking, management};
 use crate::app::get_client_address;
+use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(link_camera);
+    config.service(link_camera).service(rename_camera).service(unlink_camera);
 }
 
 /// Links this phone to the camera that has the activation code.
@@ -23,4 +24,24 @@ async fn link_camera(
 ) -> Result<Json<LinkResponse>> {
     let client_address = get_client_address(&request, &state.config.trusted_proxies);
     Ok(Json(linking::create_link(&state, client_address, body.into_inner()).await?))
+}
+
+/// Renames the camera for this phone.
+#[utoipa::path(responses((status = NO_CONTENT, description = "Renamed")))]
+#[patch("/cameras/{cameraId}/link")]
+async fn rename_camera(
+    state: SharedState,
+    link: AuthenticatedLink,
+    body: Json<RenameRequest>,
+) -> Result<HttpResponse> {
+    management::rename_camera(&state, link, &body.name).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Unlinks this phone and frees its slot. A repeated request gets `link_revoked`.
+#[utoipa::path(responses((status = NO_CONTENT, description = "Unlinked")))]
+#[delete("/cameras/{cameraId}/link")]
+async fn unlink_camera(state: SharedState, link: AuthenticatedLink) -> Result<HttpResponse> {
+    management::revoke_link(&state, link, link.link_id).await?;
+    Ok(HttpResponse::NoContent().finish())
 }

@@ -35,7 +35,7 @@ pub async fn record_report(
     let (status, confirmation) = state.database.run_transaction(store_report).await?;
 
     emit_status(state, status);
-    detection::publish_confirmation(state, &confirmation);
+    detection::publish_confirmation(state, confirmation).await?;
     Ok(StatusReportAck { relay_time: state.clock.now() })
 }
 

@@ -1,7 +1,11 @@
 mod authentication;
 mod cli;
+mod detection_off;
+mod detection_reconciliation;
+mod detection_requests;
 mod http;
 mod link_attempts;
+mod link_management;
 mod linking;
 mod notification_backlog;
 mod notification_reconnect;

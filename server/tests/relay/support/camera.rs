@@ -65,6 +65,13 @@ impl TestCamera {
 }
 
 impl SocketClient {
+    /// Acknowledges the next `detection:apply`, and returns its payload.
+    pub async fn confirm_detection(&mut self) -> Value {
+        let event = self.receive_event("detection:apply").await;
+        self.acknowledge(&event, json!({ "version": event.payload["version"] })).await;
+        event.payload
+    }
+
     /// Sends a healthy camera's report with `overrides` applied, and returns the acknowledgement.
     pub async fn report_status(&mut self, overrides: Value) -> Value {
         let report = json!({

@@ -57,6 +57,10 @@ impl HttpClient {
         TestResponse::receive(self.build_request(Method::POST, path).json(&body)).await
     }
 
+    pub async fn patch(&self, path: &str, body: Value) -> TestResponse {
+        TestResponse::receive(self.build_request(Method::PATCH, path).json(&body)).await
+    }
+
     pub async fn put(&self, path: &str, body: Value) -> TestResponse {
         TestResponse::receive(self.build_request(Method::PUT, path).json(&body)).await
     }

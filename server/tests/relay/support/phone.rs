@@ -39,6 +39,18 @@ impl TestPhone {
         self.http.put("/push", body).await.assert_status(204);
     }
 
+    /// Returns the response's DetectionSettings.
+    pub async fn request_detection(&self, enabled: bool, level: &str) -> Value {
+        self.http
+            .put("/detection", json!({ "enabled": enabled, "level": level }))
+            .await
+            .expect_json()
+    }
+
+    pub async fn get_detection(&self) -> Value {
+        self.http.get("/detection").await.expect_json()
+    }
+
     /// The first page of a full sync.
     pub async fn list_passages(&self) -> Vec<Value> {
         self.http.get("/passages").await.expect_json()["passages"].as_array().unwrap().clone()
