@@ -1,6 +1,22 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type Locator,
+  type Page,
+  type Response,
+} from '@playwright/test';
 
 import type { TestCamera } from './test-camera';
+
+export const waitForRelayResponse = (
+  page: Page,
+  method: string,
+  pathSuffix: string,
+): Promise<Response> =>
+  page.waitForResponse(
+    (response) =>
+      response.request().method() === method &&
+      response.url().endsWith(pathSuffix),
+  );
 
 /** Fills in and submits the Add Camera form, which must be open. */
 export const submitActivationCode = async (
@@ -21,11 +37,7 @@ export const linkCamera = async (
 ): Promise<void> => {
   await page.goto('/add-camera');
   await Promise.all([
-    page.waitForResponse(
-      (response) =>
-        response.request().method() === 'PUT' &&
-        response.url().endsWith(`/cameras/${camera.id}/push`),
-    ),
+    waitForRelayResponse(page, 'PUT', `/cameras/${camera.id}/push`),
     submitActivationCode(page, camera.activationCode, name),
   ]);
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
@@ -39,3 +51,7 @@ export const getPassageRows = (page: Page): Locator =>
   page.getByRole('button', {
     name: /\d\d:\d\d.*(Person|Vehicle|Animal|Other): /,
   });
+
+/** Inactive tabs stay in the DOM, so a plain text locator can match a hidden screen. */
+export const getVisibleText = (page: Page, text: string | RegExp): Locator =>
+  page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,5 +1,7 @@
 export {
   getPassageRows,
+  getVisibleText,
+  waitForRelayResponse,
   linkCamera,
   openTab,
   submitActivationCode,
