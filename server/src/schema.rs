@@ -89,6 +89,7 @@ diesel::table! {
         category -> Nullable<PassageCategory>,
         has_photo -> Bool,
         passage_count -> Int4,
+        created_at -> Timestamptz,
         deliver_at -> Timestamptz,
         released_at -> Nullable<Timestamptz>,
         webhook_enqueued_at -> Nullable<Timestamptz>,

@@ -102,6 +102,8 @@ CREATE TABLE notifications (
   category passage_category,
   has_photo boolean NOT NULL,
   passage_count integer NOT NULL,
+  -- The earliest of the rows that were merged into this one.
+  created_at timestamptz NOT NULL,
   deliver_at timestamptz NOT NULL,
   -- NULL until `deliver_at` has passed and the row has been offered to the phone.
   released_at timestamptz,

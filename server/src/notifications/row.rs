@@ -21,6 +21,7 @@ pub struct NotificationRow {
     pub category: Option<PassageCategory>,
     pub has_photo: bool,
     pub passage_count: i32,
+    pub created_at: DateTime<Utc>,
     pub deliver_at: DateTime<Utc>,
     pub released_at: Option<DateTime<Utc>>,
 }
@@ -45,6 +46,7 @@ impl NotificationRow {
             category: Some(passage.category),
             has_photo: passage.has_photo,
             passage_count: 1,
+            created_at: passage.received_at,
             deliver_at: passage.received_at,
             released_at: None,
         }
@@ -63,8 +65,15 @@ impl NotificationRow {
     /// It has a new ID, because a phone shows each ID once.
     pub fn merge(self, other: Self) -> Self {
         let passage_count = self.passage_count + other.passage_count;
+        let created_at = self.created_at.min(other.created_at);
         let shown = std::cmp::max_by_key(self, other, |row| (row.get_priority(), row.at));
-        Self { id: Uuid::now_v7(), kind: NotificationKind::Summary, passage_count, ..shown }
+        Self {
+            id: Uuid::now_v7(),
+            kind: NotificationKind::Summary,
+            passage_count,
+            created_at,
+            ..shown
+        }
     }
 
     pub fn into_delivery(self, recipient: &Recipient) -> Delivery {

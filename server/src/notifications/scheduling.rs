@@ -18,6 +18,8 @@ const BACKLOG_DEBOUNCE: TimeDelta = TimeDelta::seconds(15);
 /// takes longer to upload than the short debounce, and each would otherwise get its own summary.
 const SLOW_BACKLOG_DEBOUNCE: TimeDelta = TimeDelta::minutes(3);
 const SLOW_BACKLOG_PERIOD: TimeDelta = TimeDelta::hours(1);
+/// A backlog that never pauses must not hold back a visitor for longer than this.
+const MAX_SUMMARY_DELAY: TimeDelta = TimeDelta::minutes(10);
 
 pub fn schedule_for_passage(
     connection: &mut PgConnection,
@@ -95,11 +97,12 @@ fn add_to_summary(
     let is_slow = recipient
         .summary_released_at
         .is_some_and(|released_at| now - released_at < SLOW_BACKLOG_PERIOD);
-    let deliver_at = now + if is_slow { SLOW_BACKLOG_DEBOUNCE } else { BACKLOG_DEBOUNCE };
+    let debounce = if is_slow { SLOW_BACKLOG_DEBOUNCE } else { BACKLOG_DEBOUNCE };
     let summary = match take_scheduled_row(connection, &row, NotificationKind::Summary)? {
         Some(summary) => summary.merge(row),
         None => row,
     };
+    let deliver_at = (now + debounce).min(summary.created_at + MAX_SUMMARY_DELAY);
     NotificationRow { kind: NotificationKind::Summary, deliver_at, ..summary }.insert(connection)
 }
 

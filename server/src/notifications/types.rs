@@ -20,8 +20,8 @@ pub enum NotificationKind {
     PhoneLinked,
 }
 
-/// The payload of the `notification` event. It is sent again, with the same `id`, until it is
-/// acknowledged.
+/// The payload of the `notification` event. It is sent again until it is acknowledged: with the
+/// same `id`, or merged into a summary with a new one. A receiver therefore collapses by `passageId`.
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Notification {

@@ -89,3 +89,19 @@ async fn a_backlog_on_a_weak_signal_does_not_notify_for_each_photo() {
     let expected = ["A horse is grazing.", "A horse is grazing. (+8 more passages)"];
     assert_eq!(subscriber.receive_field("body").await, expected);
 }
+
+#[actix_web::test]
+async fn a_backlog_that_never_pauses_notifies_its_person_within_ten_minutes() {
+    let mut subscriber = Subscriber::start_connected().await;
+    subscriber.upload_late("animal", YESTERDAY).await;
+    subscriber.advance_seconds(15).await;
+    subscriber.receive_notifications().await;
+
+    let person = subscriber.upload_late("person", YESTERDAY).await;
+    for _ in 0..5 {
+        subscriber.upload_late("animal", YESTERDAY).await;
+        subscriber.advance_seconds(120).await;
+    }
+
+    assert_eq!(subscriber.receive_field("passageId").await, [person]);
+}
