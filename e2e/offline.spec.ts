@@ -68,6 +68,10 @@ test.describe('with a passage in the cache', () => {
     const oldKey = expect.stringContaining(oldTime.toISOString().slice(0, 10));
     expect(await listStorageKeys(page, camera.id)).toContainEqual(oldKey);
 
+    expect(await listPhotoFiles(page, camera.id)).toContain(
+      'expired.photo.jpg',
+    );
+
     await page.goto('/passages');
 
     await expect(getPassageRows(page)).toHaveText([/A horse drinks/]);

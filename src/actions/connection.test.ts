@@ -93,7 +93,25 @@ it('comes back online by itself when the relay answers again', async () => {
   expect(getIsOffline()).toBe(false);
 });
 
-it('treats a timeout as an error to retry, not as offline', async () => {
+it('replaces the socket when the phone moves from Wi-Fi to 4G', async () => {
+  const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
+  notifyListener({ isConnected: true, type: 'wifi' });
+  notifyListener({ isConnected: true, type: 'cellular' });
+  await flushPromises();
+  expect([socket.active, getFakeSocket(CAMERA_ID).active]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+it('is offline when a request times out with no socket connected', async () => {
+  relay.on(STATUS_ROUTE, 'timeout');
+  socket.disconnect();
+  await flushPromises();
+  expect(getIsOffline()).toBe(true);
+});
+
+it('treats a timeout beside a connected socket as an error to retry, not as offline', async () => {
   relay.on(STATUS_ROUTE, 'timeout');
   await refreshCamera(CAMERA_ID);
   expect(loadStateStores.status.getValue(CAMERA_ID).error.code).toBe('timeout');

@@ -1,9 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
-import { subscribeToReachability } from '@/api/client';
+import {
+  type RequestOutcome,
+  subscribeToRequestOutcome,
+  subscribeToRevocation,
+} from '@/api/client';
 import { subscribeToForeground } from '@/services/foreground.service';
 import {
   closeAllSockets,
+  getSocket,
   subscribeToSocketEvent,
 } from '@/services/socket.service';
 import { getLinkedCameraIds } from '@/stores/cameras.store';
@@ -16,13 +21,16 @@ import { reloadMissingTokens } from './cameras';
 import { receiveDetectionEvent } from './detection';
 import { receivePassageEvent, syncPassages } from './passages';
 import { refreshAllCameras, refreshCameraData } from './refresh';
+import { handleRevocation } from './removal';
 import { RETRY_INTERVAL_MS, retryFailures } from './retry';
 import { markStatusUnconfirmed, refreshStatus, storeStatus } from './status';
+import { sendPendingUnlinks } from './unlink';
 
 /** For each moment at which the app may have missed events. */
 const resumeCameras = () => {
   getLinkedCameraIds().forEach(markStatusUnconfirmed);
   runInBackground(reloadMissingTokens().then(refreshAllCameras));
+  runInBackground(sendPendingUnlinks());
 };
 
 /** A socket error does not say why. An HTTP request tells an outage from a revoked link. */
@@ -32,10 +40,29 @@ const handleSocketLoss = (cameraId: string) => {
   runInBackground(refreshStatus(cameraId));
 };
 
-const handleNetworkChange = (hasNetwork: boolean) => {
-  if (hasNetwork === useConnectionStore.getState().hasNetwork) return;
-  if (hasNetwork) resumeCameras();
-  useConnectionStore.setState({ hasNetwork });
+const handleNetworkChange = ({
+  isConnected,
+  type: networkType,
+}: NetInfoState) => {
+  const previous = useConnectionStore.getState();
+  const hasNetwork = isConnected !== false;
+  const hasSwitched =
+    previous.networkType !== undefined && networkType !== previous.networkType;
+  if (hasNetwork && (hasSwitched || !previous.hasNetwork)) {
+    // A socket of the previous network still reads as connected until its heartbeat times out.
+    closeAllSockets();
+    resumeCameras();
+  }
+  useConnectionStore.setState({ hasNetwork, networkType });
+};
+
+/** A weak network drops packets instead of refusing them, so a timeout with no socket connected is an outage. */
+const handleRequestOutcome = (outcome: RequestOutcome) => {
+  const isSlow =
+    outcome === 'timeout' &&
+    getLinkedCameraIds().some((id) => getSocket(id)?.connected);
+  if (!isSlow)
+    useConnectionStore.setState({ isRelayReachable: outcome === 'answered' });
 };
 
 /** A wrong clock may have expired passages that the relay still has. */
@@ -51,14 +78,13 @@ export const startConnection = (): (() => void) => {
     RETRY_INTERVAL_MS,
   );
   const unsubscribeFunctions = [
-    NetInfo.addEventListener(({ isConnected }) =>
-      handleNetworkChange(isConnected !== false),
-    ),
+    NetInfo.addEventListener(handleNetworkChange),
     useClockStore.subscribe(handleClockChange),
     subscribeToForeground(resumeCameras),
-    subscribeToReachability((isRelayReachable) =>
-      useConnectionStore.setState({ isRelayReachable }),
+    subscribeToRevocation((cameraId) =>
+      runInBackground(handleRevocation(cameraId)),
     ),
+    subscribeToRequestOutcome(handleRequestOutcome),
     subscribeToSocketEvent('connect', (cameraId) =>
       runInBackground(refreshCameraData(cameraId)),
     ),

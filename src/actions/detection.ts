@@ -1,8 +1,32 @@
-import { fetchDetection } from '@/api/detection';
-import type { DetectionSettings } from '@/api/types';
-import { detectionStore } from '@/stores/detection.store';
+import { fetchDetection, putDetection } from '@/api/detection';
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import type { DetectionSettings, DetectionValues } from '@/api/types';
+import { coalesceByKey } from '@/helpers/coalesce';
+import {
+  applyDetectionChange,
+  type DetectionChange,
+  detectionChangeStore,
+  detectionStore,
+} from '@/stores/detection.store';
 
+import { reportUnexpectedError } from './background';
 import { createRefreshAction } from './load-state';
+
+const includesValues = (
+  settings: DetectionValues | undefined,
+  {
+    enabled = settings?.enabled,
+    level = settings?.level,
+  }: Partial<DetectionValues>,
+): boolean => settings?.enabled === enabled && settings?.level === level;
+
+const storeSettings = (cameraId: string, settings: DetectionSettings) => {
+  detectionStore.setValue(cameraId, settings);
+  // A request that timed out can still reach the relay later.
+  const change = detectionChangeStore.getValue(cameraId);
+  if (change?.failure && includesValues(settings, change.values))
+    detectionChangeStore.clearValue(cameraId);
+};
 
 export const receiveDetectionEvent = (
   cameraId: string,
@@ -10,7 +34,7 @@ export const receiveDetectionEvent = (
 ): void => {
   const current = detectionStore.getValue(cameraId);
   if (!current || settings.revision >= current.revision)
-    detectionStore.setValue(cameraId, settings);
+    storeSettings(cameraId, settings);
 };
 
 /** Stores the response, unless settings of a later revision arrived during the request. */
@@ -25,9 +49,76 @@ const storeResponse = async (
     current &&
     current !== settingsAtRequest &&
     current.revision > settings.revision;
-  if (!isSuperseded) detectionStore.setValue(cameraId, settings);
+  if (!isSuperseded) storeSettings(cameraId, settings);
 };
 
 export const refreshDetection = createRefreshAction('detection', (cameraId) =>
   storeResponse(cameraId, fetchDetection(cameraId)),
 );
+
+/** With no response the relay may or may not hold the change, so it is asked. */
+const wasChangeStored = async (
+  cameraId: string,
+  change: DetectionChange,
+): Promise<boolean> => {
+  const { error } = await refreshDetection(cameraId);
+  return (
+    !error && includesValues(detectionStore.getValue(cameraId), change.values)
+  );
+};
+
+/** One request at a time, always with the latest values, so the relay ends on the last change. */
+const sendLatestChange = coalesceByKey(async (cameraId) => {
+  const change = detectionChangeStore.getValue(cameraId);
+  const settings = detectionStore.getValue(cameraId);
+  if (!change || change.failure || !settings) return;
+  const isLatest = () => detectionChangeStore.getValue(cameraId) === change;
+
+  try {
+    const { enabled, level } = { ...settings, ...change.values };
+    await storeResponse(cameraId, putDetection(cameraId, { enabled, level }));
+  } catch (error) {
+    reportUnexpectedError(error);
+    const isUnanswered = hasErrorCode(error, 'timeout', 'network');
+    const isStored =
+      isUnanswered && isLatest() && (await wasChangeStored(cameraId, change));
+    if (!isStored && isLatest()) {
+      detectionChangeStore.setValue(cameraId, {
+        ...change,
+        failure: getErrorMessage(error),
+      });
+    }
+  }
+  if (isLatest()) detectionChangeStore.clearValue(cameraId);
+});
+
+/** Never rejects: `useDetectionFailure` tells why a change was rolled back. */
+export const changeDetection = async (
+  cameraId: string,
+  values: Partial<DetectionValues>,
+): Promise<void> => {
+  const previous = detectionChangeStore.getValue(cameraId);
+  const settings = detectionStore.getValue(cameraId);
+  if (
+    !settings ||
+    includesValues(applyDetectionChange(settings, previous), values)
+  )
+    return;
+  const unsentValues = previous?.failure ? undefined : previous?.values;
+  detectionChangeStore.setValue(cameraId, {
+    values: { ...unsentValues, ...values },
+  });
+  await sendLatestChange(cameraId);
+};
+
+export const retryDetectionChange = async (cameraId: string): Promise<void> => {
+  const change = detectionChangeStore.getValue(cameraId);
+  if (!change?.failure) return;
+  detectionChangeStore.setValue(cameraId, { values: change.values });
+  await sendLatestChange(cameraId);
+};
+
+export const dismissDetectionFailure = (cameraId: string): void => {
+  if (detectionChangeStore.getValue(cameraId)?.failure)
+    detectionChangeStore.clearValue(cameraId);
+};

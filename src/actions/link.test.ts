@@ -112,3 +112,27 @@ it('refuses an eleventh camera without a request', async () => {
   );
   expect(relay.requests).toEqual([]);
 });
+
+describe('with ten revoked cameras', () => {
+  const seedRevokedCameras = (firstId) =>
+    [firstId, ...'abcdefghi'].forEach((id, sortIndex) =>
+      seedCamera({ camera: buildCamera({ id, sortIndex, isRevoked: true }) }),
+    );
+
+  it('links one of them again', async () => {
+    seedRevokedCameras(CAMERA_ID);
+    await linkCamera(VALUES);
+    expect(getCameras()[0]).toMatchObject({ id: CAMERA_ID, isRevoked: false });
+  });
+
+  it('refuses a further camera and frees its slot', async () => {
+    seedRevokedCameras('river');
+    expect(await linkCamera(VALUES).catch(getLinkErrorMessage)).toContain(
+      'already has 10 cameras',
+    );
+    await flushPromises();
+    expect(relay.getRequests(`DELETE /cameras/${CAMERA_ID}/link`)).toHaveLength(
+      1,
+    );
+  });
+});

@@ -6,8 +6,10 @@ import {
   writeDeviceToken,
 } from '@/services/credentials.service';
 import { getDeviceServices } from '@/services/device.service';
+import { addPendingUnlink } from '@/services/pending-unlinks.service';
 import {
   type Camera,
+  getCamera,
   getCameras,
   getLinkedCameraIds,
 } from '@/stores/cameras.store';
@@ -17,6 +19,7 @@ import { deviceTokensStore } from '@/stores/device-tokens.store';
 import { runInBackground } from './background';
 import { saveCameras, selectCamera } from './cameras';
 import { refreshCamera } from './refresh';
+import { sendPendingUnlinks } from './unlink';
 
 export class CameraLimitError extends Error {
   constructor() {
@@ -32,33 +35,53 @@ export const getLinkErrorMessage = (error: unknown): string =>
     ? `This phone already has ${MAX_CAMERA_COUNT} cameras. Remove one to add another.`
     : getErrorMessage(error);
 
+/** A camera that is linked again keeps its position and settings. */
+const storeCamera = async (
+  link: Pick<Camera, 'id' | 'name' | 'model'>,
+): Promise<Camera> => {
+  const cameras = getCameras();
+  const camera: Camera = {
+    notifyEnabled: true,
+    sortIndex: (cameras.at(-1)?.sortIndex ?? -1) + 1,
+    ...getCamera(link.id),
+    ...link,
+    linkedAt: new Date(getNow()).toISOString(),
+    isRevoked: false,
+  };
+  const otherCameras = cameras.filter(({ id }) => id !== link.id);
+  await saveCameras(
+    [...otherCameras, camera].sort(
+      (left, right) => left.sortIndex - right.sortIndex,
+    ),
+  );
+  return camera;
+};
+
 /** Links, stores, selects and connects a camera. A refusal rejects and stores nothing. */
 export const linkCamera = async ({
   code,
   name,
 }: LinkFormValues): Promise<Camera> => {
-  if (getCameras().length >= MAX_CAMERA_COUNT) throw new CameraLimitError();
+  const linkedCameraIds = getLinkedCameraIds();
+  if (linkedCameraIds.length >= MAX_CAMERA_COUNT) throw new CameraLimitError();
   const { id, deviceToken, model } = await createLink({
     code,
     name,
     installationId: await getInstallationId(),
     phoneLabel: getDeviceServices().phoneLabel,
-    linkedCameraIds: getLinkedCameraIds(),
+    linkedCameraIds,
   });
+
+  // Only the response tells whether the code belongs to a revoked camera or to a further one.
+  if (!getCamera(id) && getCameras().length >= MAX_CAMERA_COUNT) {
+    await addPendingUnlink({ cameraId: id, deviceToken });
+    runInBackground(sendPendingUnlinks());
+    throw new CameraLimitError();
+  }
+
   await writeDeviceToken(id, deviceToken);
   deviceTokensStore.setValue(id, deviceToken);
-
-  const otherCameras = getCameras().filter((camera) => camera.id !== id);
-  const camera: Camera = {
-    id,
-    name,
-    model,
-    linkedAt: new Date(getNow()).toISOString(),
-    notifyEnabled: true,
-    sortIndex: (otherCameras.at(-1)?.sortIndex ?? -1) + 1,
-    isRevoked: false,
-  };
-  await saveCameras([...otherCameras, camera]);
+  const camera = await storeCamera({ id, name, model });
   selectCamera(id);
   runInBackground(refreshCamera(id));
   return camera;

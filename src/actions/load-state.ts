@@ -9,25 +9,27 @@ import {
 
 import { reportUnexpectedError } from './background';
 
-type CameraTask = (cameraId: string) => Promise<void>;
-
-/** Wraps `load` in an action that runs once at a time per camera, records its state and never rejects. */
+/**
+ * Wraps `load` in an action that runs once at a time per camera and records its
+ * state. The action never rejects: it resolves with the final state.
+ */
 export const createRefreshAction = (
   subject: LoadSubject,
-  load: CameraTask,
-): CameraTask =>
+  load: (cameraId: string) => Promise<void>,
+): ((cameraId: string) => Promise<LoadState>) =>
   coalesceByKey(async (cameraId) => {
-    const setLoadState = (state: LoadState) => {
+    const recordState = (state: LoadState) => {
       if (getCamera(cameraId))
         loadStateStores[subject].setValue(cameraId, state);
+      return state;
     };
-    setLoadState({ isLoading: true });
+    recordState({ isLoading: true });
     try {
       await load(cameraId);
-      setLoadState({ isLoading: false });
+      return recordState({ isLoading: false });
     } catch (error) {
       reportUnexpectedError(error);
-      setLoadState({
+      return recordState({
         isLoading: false,
         error:
           error instanceof RelayError

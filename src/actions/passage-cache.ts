@@ -1,4 +1,5 @@
 import type { Passage } from '@/api/types';
+import { createListeners } from '@/helpers/listeners';
 import { getUtcDay, mergePassages } from '@/helpers/passage-list';
 import {
   listCachedDays,
@@ -15,6 +16,12 @@ import { reportUnexpectedError } from './background';
 /** Enough rows to fill the first screen. */
 const FIRST_ROW_COUNT = 20;
 
+const arrivalListeners =
+  createListeners<[cameraId: string, passages: readonly Passage[]]>();
+
+/** Reports the passages that are new to a complete cache, whatever their capture time. */
+export const subscribeToPassageArrivals = arrivalListeners.subscribe;
+
 const cacheLoads = new Map<string, Promise<void>>();
 
 const mergeIntoStore = (cameraId: string, passages: readonly Passage[]) => {
@@ -26,9 +33,8 @@ const mergeIntoStore = (cameraId: string, passages: readonly Passage[]) => {
 };
 
 /** The next sync then fetches all 14 days. */
-export const resetSync = (cameraId: string): void => {
-  if (getCamera(cameraId)) passageSyncStore.setValue(cameraId, {});
-};
+export const resetSync = (cameraId: string): void =>
+  passageSyncStore.setValue(cameraId, {});
 
 /** An invalid entry is dropped and resets the sync, which then refetches it. */
 const readDay = async (cameraId: string, day: string): Promise<Passage[]> => {
@@ -76,6 +82,11 @@ export const storePassages = async (
   cameraId: string,
   passages: readonly Passage[],
 ): Promise<void> => {
+  if (passageSyncStore.getValue(cameraId)?.since !== undefined) {
+    const knownIds = new Set(getPassages(cameraId).map(({ id }) => id));
+    const newPassages = passages.filter(({ id }) => !knownIds.has(id));
+    if (newPassages.length > 0) arrivalListeners.emit(cameraId, newPassages);
+  }
   mergeIntoStore(cameraId, passages);
   // An entry is rewritten from the store, which must therefore hold its whole day.
   await waitForPassageCache(cameraId);

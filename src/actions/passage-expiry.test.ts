@@ -3,6 +3,7 @@ import {
   listCachedDays,
   readCachedDay,
 } from '@/services/passage-cache.service';
+import { getCameraKey, writeValue } from '@/services/storage.service';
 import { getPassages } from '@/stores/passages.store';
 import {
   changeAppState,
@@ -81,6 +82,12 @@ it('deletes a file that belongs to no passage', async () => {
   );
   await restartApp();
   expect(await listFileNames()).not.toContain('orphan.thumb.jpg');
+});
+
+it('keeps the files of a corrupt entry', async () => {
+  await writeValue(getCameraKey(CAMERA_ID, 'passages/2027-01-07'), 'corrupt');
+  await restartApp();
+  expect(await listFileNames()).toContain('recent.thumb.jpg');
 });
 
 it('keeps the sync incremental after an ordinary expiry', async () => {

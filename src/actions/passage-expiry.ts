@@ -12,10 +12,11 @@ import { getPassages, passagesStore } from '@/stores/passages.store';
 
 import { runInBackground } from './background';
 import { waitForPassageCache } from './passage-cache';
-import { deleteOtherPhotos } from './photos';
+import { deletePhotos, getPhotoFileNames } from './photos';
 
 export const EXPIRY_INTERVAL_MS = 3_600_000;
 
+/** Resolves with the deleted rows. */
 const deleteExpiredRows = async (cameraId: string) => {
   const passages = getPassages(cameraId);
   const retainedPassages = dropExpiredPassages(
@@ -24,7 +25,7 @@ const deleteExpiredRows = async (cameraId: string) => {
   );
   const expiredPassages = passages.slice(retainedPassages.length);
   const [newestExpired] = expiredPassages;
-  if (!newestExpired) return;
+  if (!newestExpired) return [];
 
   const syncState = passageSyncStore.getValue(cameraId);
   const newestDeletedAt = Math.max(
@@ -38,13 +39,19 @@ const deleteExpiredRows = async (cameraId: string) => {
     expiredPassages.map(({ at }) => getUtcDay(at)),
     retainedPassages,
   );
+  return expiredPassages;
 };
 
 const deleteExpiredPassages = async (cameraId: string) => {
   await waitForPassageCache(cameraId);
-  await deleteExpiredRows(cameraId);
-  if (getCamera(cameraId))
-    await deleteOtherPhotos(cameraId, getPassages(cameraId));
+  const expiredNames = getPhotoFileNames(await deleteExpiredRows(cameraId));
+  if (!getCamera(cameraId)) return;
+  // While the cache is incomplete, a file without a row may belong to a passage that is still to be refetched.
+  const isComplete = passageSyncStore.getValue(cameraId)?.since !== undefined;
+  const retainedNames = getPhotoFileNames(getPassages(cameraId));
+  await deletePhotos(cameraId, (name) =>
+    isComplete ? !retainedNames.has(name) : expiredNames.has(name),
+  );
 };
 
 const deleteAllExpiredPassages = () =>

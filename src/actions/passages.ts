@@ -36,7 +36,7 @@ export const syncPassages = createRefreshAction(
       await storePassages(cameraId, page.passages);
     } while (page.nextCursor);
 
-    if (page.nextSince !== since && getCamera(cameraId)) {
+    if (page.nextSince !== since) {
       passageSyncStore.setValue(cameraId, {
         ...passageSyncStore.getValue(cameraId),
         since: page.nextSince,

@@ -62,22 +62,34 @@ export const loadPhoto = async (source: PhotoSource): Promise<string> => {
   return uri;
 };
 
-/** Deletes each of the camera's files that belongs to none of `passages`. */
-export const deleteOtherPhotos = async (
-  cameraId: string,
-  passages: readonly Passage[],
-): Promise<void> => {
-  const retainedNames = new Set(
+export const getPhotoFileNames = (passages: readonly Passage[]): Set<string> =>
+  new Set(
     passages
       .flatMap(({ photoUrl, thumbUrl }) => [photoUrl, thumbUrl])
       .map(getPhotoFileName),
   );
+
+export const deletePhotos = async (
+  cameraId: string,
+  shouldDelete: (fileName: string) => boolean,
+): Promise<void> => {
   const index = await getPhotoIndex(cameraId);
-  const deletedNames = new Set(
-    [...index].filter((fileName) => !retainedNames.has(fileName)),
-  );
+  const deletedNames = new Set([...index].filter(shouldDelete));
   if (deletedNames.size === 0) return;
   await getDeviceServices().photoFiles.deleteFiles(cameraId, [...deletedNames]);
   deletedNames.forEach((fileName) => index.delete(fileName));
   removePhotoUris(cameraId, (url) => deletedNames.has(getPhotoFileName(url)));
+};
+
+/** For a file that could not be shown. The system may have purged the directory, so it is listed again. */
+export const discardPhoto = async ({
+  cameraId,
+  url,
+}: PhotoSource): Promise<void> => {
+  photoIndexStore.clearValue(cameraId);
+  await deletePhotos(
+    cameraId,
+    (fileName) => fileName === getPhotoFileName(url),
+  );
+  removePhotoUris(cameraId, (loadedUrl) => loadedUrl === url);
 };

@@ -3,8 +3,10 @@ import { getLinkedCameraIds } from '@/stores/cameras.store';
 import { getIsOffline, useConnectionStore } from '@/stores/connection.store';
 import { loadStateStores } from '@/stores/load-state.store';
 
+import { runInBackground } from './background';
 import { refreshAllCameras, refreshCameraData, reopenSocket } from './refresh';
 import { refreshStatus } from './status';
+import { sendPendingUnlinks } from './unlink';
 
 export const RETRY_INTERVAL_MS = 15_000;
 
@@ -22,7 +24,9 @@ export const retryFailures = async (): Promise<void> => {
   const { hasNetwork, isRelayReachable } = useConnectionStore.getState();
   const cameraIds = getLinkedCameraIds();
   const [firstCameraId] = cameraIds;
-  if (!hasNetwork || !firstCameraId) return;
+  if (!hasNetwork) return;
+  runInBackground(sendPendingUnlinks());
+  if (!firstCameraId) return;
   if (isRelayReachable) {
     await Promise.all(cameraIds.map(retryCamera));
     return;

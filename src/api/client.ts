@@ -16,11 +16,13 @@ export const httpClient = axios.create({
   validateStatus: null,
 });
 
-const reachabilityListeners = createListeners<[isReachable: boolean]>();
+export type RequestOutcome = 'answered' | 'network' | 'timeout';
+
+const outcomeListeners = createListeners<[outcome: RequestOutcome]>();
 const revocationListeners = createListeners<[cameraId: string]>();
 
-/** Reports, after each JSON request that did not time out, whether the relay itself answered. */
-export const subscribeToReachability = reachabilityListeners.subscribe;
+/** Reports how each JSON request ended. A refusal by the relay counts as `answered`. */
+export const subscribeToRequestOutcome = outcomeListeners.subscribe;
 /** Reports a camera whose current token got a 401 `link_revoked`. */
 export const subscribeToRevocation = revocationListeners.subscribe;
 
@@ -80,11 +82,14 @@ export const requestRelay = async <Body>(
 ): Promise<Body> => {
   try {
     const body = readBody(await sendRequest(config, deviceToken));
-    reachabilityListeners.emit(true);
+    outcomeListeners.emit('answered');
     return body as Body;
   } catch (error) {
-    if (!hasErrorCode(error, 'timeout', 'cancelled')) {
-      reachabilityListeners.emit(!hasErrorCode(error, 'network'));
+    if (error instanceof RelayError && error.code !== 'cancelled') {
+      const { code } = error;
+      outcomeListeners.emit(
+        code === 'network' || code === 'timeout' ? code : 'answered',
+      );
     }
     throw error;
   }

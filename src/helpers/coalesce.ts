@@ -1,14 +1,16 @@
-type KeyedTask = (key: string) => Promise<void>;
+type KeyedTask<Result> = (key: string) => Promise<Result>;
 
 /**
  * Runs `task` once at a time per key. All calls made during a run share one
  * further run, so each caller gets a run that started after its call.
  */
-export const coalesceByKey = (task: KeyedTask): KeyedTask => {
-  const activeRuns = new Map<string, Promise<void>>();
-  const queuedRuns = new Map<string, Promise<void>>();
+export const coalesceByKey = <Result>(
+  task: KeyedTask<Result>,
+): KeyedTask<Result> => {
+  const activeRuns = new Map<string, Promise<Result>>();
+  const queuedRuns = new Map<string, Promise<Result>>();
 
-  const startRun: KeyedTask = (key) => {
+  const startRun = (key: string) => {
     queuedRuns.delete(key);
     const run = task(key).finally(() => activeRuns.delete(key));
     activeRuns.set(key, run);

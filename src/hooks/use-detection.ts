@@ -1,5 +1,24 @@
-import type { DetectionSettings } from '@/api/types';
-import { detectionStore } from '@/stores/detection.store';
+import { useMemo } from 'react';
 
-export const useDetection = (cameraId: string): DetectionSettings | undefined =>
-  detectionStore.useValue(cameraId);
+import type { DetectionSettings } from '@/api/types';
+import {
+  applyDetectionChange,
+  detectionChangeStore,
+  detectionStore,
+} from '@/stores/detection.store';
+
+/** The requested values, with a change that is still being sent, beside `confirmedSettings`. */
+export const useDetection = (
+  cameraId: string,
+): DetectionSettings | undefined => {
+  const settings = detectionStore.useValue(cameraId);
+  const change = detectionChangeStore.useValue(cameraId);
+  return useMemo(
+    () => settings && applyDetectionChange(settings, change),
+    [settings, change],
+  );
+};
+
+/** Why the last change was rolled back, in the owner's wording. */
+export const useDetectionFailure = (cameraId: string): string | undefined =>
+  detectionChangeStore.useValue(cameraId)?.failure;

@@ -44,7 +44,7 @@ it('shows a stored file with no network', async () => {
   );
   const { result } = renderThumbnail();
   await advanceTime(0);
-  expect(result.current).toEqual({ uri: FILE_URI, hasFailed: false });
+  expect(result.current).toMatchObject({ uri: FILE_URI, hasFailed: false });
 });
 
 it("does not store a proxy's page as the photo", async () => {
@@ -52,7 +52,7 @@ it("does not store a proxy's page as the photo", async () => {
   const { result } = renderThumbnail();
   await advanceTime(0);
 
-  expect(result.current).toEqual({ uri: undefined, hasFailed: true });
+  expect(result.current).toMatchObject({ uri: undefined, hasFailed: true });
   expect(getDeviceServices().photoFiles.writeFile).not.toHaveBeenCalled();
 });
 
@@ -68,7 +68,7 @@ it('fills in a thumbnail that failed for 10 seconds', async () => {
   await advanceTime(10_000);
   relay.on(ROUTE, JPEG_REPLY);
   await advanceTime(10_000);
-  expect(result.current).toEqual({ uri: FILE_URI, hasFailed: false });
+  expect(result.current).toMatchObject({ uri: FILE_URI, hasFailed: false });
 });
 
 it("never shows the previous passage's photo in a recycled row", async () => {
@@ -78,6 +78,34 @@ it("never shows the previous passage's photo in a recycled row", async () => {
 
   rerender(buildPassage());
 
-  expect(result.current).toEqual({ uri: undefined, hasFailed: false });
+  expect(result.current).toMatchObject({ uri: undefined, hasFailed: false });
   await advanceTime(0);
+});
+
+describe('when the image cannot show its file', () => {
+  let result;
+  const failImage = () =>
+    act(async () => {
+      result.current.handleImageError();
+      await jest.advanceTimersByTimeAsync(0);
+    });
+
+  beforeEach(async () => {
+    relay.on(ROUTE, JPEG_REPLY);
+    ({ result } = renderThumbnail());
+    await advanceTime(0);
+    await getDeviceServices().photoFiles.deleteDirectory(CAMERA_ID);
+    await failImage();
+    await advanceTime(0);
+  });
+
+  it('downloads it again', () => {
+    expect(relay.requests).toHaveLength(2);
+    expect(result.current.uri).toBe(FILE_URI);
+  });
+
+  it('gives up the second time', async () => {
+    await failImage();
+    expect(result.current).toMatchObject({ uri: undefined, hasFailed: true });
+  });
 });

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { reportUnexpectedError } from '@/actions/background';
-import { loadPhoto } from '@/actions/photos';
+import { reportUnexpectedError, runInBackground } from '@/actions/background';
+import { discardPhoto, loadPhoto } from '@/actions/photos';
 import { hasErrorCode } from '@/api/errors';
 import type { Passage } from '@/api/types';
 import { usePhotosStore } from '@/stores/photos.store';
@@ -14,6 +14,8 @@ const MAX_RETRY_DELAY_MS = 60_000;
 interface PhotoState {
   uri: string | undefined;
   hasFailed: boolean;
+  /** For the image's `onError`. The file is downloaded again, once. */
+  handleImageError: () => void;
 }
 
 /** Loads a passage's image, and retries with backoff and when the phone is back online. */
@@ -26,6 +28,8 @@ export const usePhotoUri = (
   const isOffline = useIsOffline();
   const uri = usePhotosStore((uris) => (url ? uris[url] : undefined));
   const [failedUrl, setFailedUrl] = useState<string>();
+  const [undecodableUrl, setUndecodableUrl] = useState<string>();
+  const discardedUrl = useRef<string>(undefined);
 
   useEffect(() => {
     if (!cameraId || !url || uri) return;
@@ -50,5 +54,14 @@ export const usePhotoUri = (
     };
   }, [cameraId, url, uri, isOffline]);
 
-  return { uri, hasFailed: !uri && url !== undefined && failedUrl === url };
+  const handleImageError = () => {
+    if (!cameraId || !url) return;
+    if (discardedUrl.current === url) return setUndecodableUrl(url);
+    discardedUrl.current = url;
+    runInBackground(discardPhoto({ cameraId, url }));
+  };
+
+  const hasFailed =
+    !!url && (undecodableUrl === url || (!uri && failedUrl === url));
+  return { uri: hasFailed ? undefined : uri, hasFailed, handleImageError };
 };

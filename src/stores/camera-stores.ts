@@ -1,4 +1,4 @@
-import { detectionStore } from './detection.store';
+import { detectionChangeStore, detectionStore } from './detection.store';
 import { deviceTokensStore } from './device-tokens.store';
 import { loadStateStores } from './load-state.store';
 import { passageSyncStore } from './passage-sync.store';
@@ -8,6 +8,7 @@ import { removePhotoUris } from './photos.store';
 import { seenPassagesStore } from './seen-passages.store';
 import { shownNotificationsStore } from './shown-notifications.store';
 import { statusStore, unconfirmedStatusStore } from './status.store';
+import { viewingStore } from './viewing.store';
 
 const PERSISTED_STORES = [
   statusStore,
@@ -15,11 +16,11 @@ const PERSISTED_STORES = [
   passageSyncStore,
   seenPassagesStore,
   shownNotificationsStore,
+  viewingStore,
 ];
 const MEMORY_STORES = [
   deviceTokensStore,
-  passagesStore,
-  photoIndexStore,
+  detectionChangeStore,
   unconfirmedStatusStore,
   ...Object.values(loadStateStores),
 ];
@@ -28,9 +29,15 @@ export const loadCameraStores = async (cameraId: string): Promise<void> => {
   await Promise.all(PERSISTED_STORES.map((store) => store.loadValue(cameraId)));
 };
 
+export const clearPassageStores = (cameraId: string): void => {
+  passagesStore.clearValue(cameraId);
+  photoIndexStore.clearValue(cameraId);
+  removePhotoUris(cameraId);
+};
+
 export const clearCameraStores = (cameraId: string): void => {
   [...PERSISTED_STORES, ...MEMORY_STORES].forEach((store) =>
     store.clearValue(cameraId),
   );
-  removePhotoUris(cameraId);
+  clearPassageStores(cameraId);
 };

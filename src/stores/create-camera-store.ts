@@ -8,6 +8,8 @@ import {
   writeValue,
 } from '@/services/storage.service';
 
+import { getCamera } from './cameras.store';
+
 /** One value per camera. */
 export interface MemoryCameraStore<Value> {
   useValue(cameraId: string): Value | undefined;
@@ -40,6 +42,8 @@ export const createCameraStore = <Value>(
   return {
     ...store,
     setValue: (cameraId, value) => {
+      // A screen that unmounts after its camera's removal must not write the camera's data again.
+      if (!getCamera(cameraId)) return;
       store.setValue(cameraId, value);
       writeValue(getCameraKey(cameraId, name), value).catch(
         getDeviceServices().crashReporter.reportError,

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
-import type { DetectionSettings } from '@/api/types';
+import type { DetectionSettings, DetectionValues } from '@/api/types';
 
-import { createCameraStore } from './create-camera-store';
+import {
+  createCameraStore,
+  createMemoryCameraStore,
+} from './create-camera-store';
 
 const valuesSchema = z.object({
   enabled: z.boolean(),
@@ -21,3 +24,20 @@ export const detectionStore = createCameraStore<DetectionSettings>(
     confirmedSettings: valuesSchema,
   }),
 );
+
+export interface DetectionChange {
+  values: Partial<DetectionValues>;
+  /** The owner's wording of why it was rolled back. Absent while it is being sent. */
+  failure?: string;
+}
+
+/** This phone's latest change, until the relay holds it. */
+export const detectionChangeStore = createMemoryCameraStore<DetectionChange>();
+
+export const applyDetectionChange = (
+  settings: DetectionSettings,
+  change: DetectionChange | undefined,
+): DetectionSettings =>
+  change && !change.failure
+    ? { ...settings, ...change.values, pending: true }
+    : settings;

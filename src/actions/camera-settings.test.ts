@@ -1,0 +1,72 @@
+import { getCamera } from '@/stores/cameras.store';
+import { flushPromises, serveCamera } from '@/testing/app';
+import { CAMERA_ID } from '@/testing/builders';
+import { buildErrorReply, deferReply, mockRelay } from '@/testing/relay';
+import { seedCamera } from '@/testing/stores';
+
+import { renameCamera, setNotificationsEnabled } from './camera-settings';
+
+jest.useFakeTimers();
+
+const RENAME_ROUTE = `PATCH /cameras/${CAMERA_ID}/link`;
+const PUT_PUSH_ROUTE = `PUT /cameras/${CAMERA_ID}/push`;
+const DELETE_PUSH_ROUTE = `DELETE /cameras/${CAMERA_ID}/push`;
+
+let relay;
+const getRoutes = () => relay.requests.map(({ route }) => route);
+
+beforeEach(() => {
+  relay = mockRelay();
+  serveCamera(relay);
+  seedCamera();
+});
+
+describe('renameCamera', () => {
+  it('renames on the relay and on the phone', async () => {
+    relay.on(RENAME_ROUTE, { status: 204 });
+    await renameCamera(CAMERA_ID, 'Gate');
+    expect(relay.requests[0].data).toEqual({ name: 'Gate' });
+    expect(getCamera(CAMERA_ID).name).toBe('Gate');
+  });
+
+  it('keeps the name after a refusal', async () => {
+    relay.on(RENAME_ROUTE, buildErrorReply(400, 'invalid_request'));
+    await expect(renameCamera(CAMERA_ID, 'Gate')).rejects.toMatchObject({
+      code: 'invalid_request',
+    });
+    expect(getCamera(CAMERA_ID).name).toBe('North field');
+  });
+});
+
+describe('setNotificationsEnabled', () => {
+  it('unregisters when turned off', async () => {
+    await setNotificationsEnabled(CAMERA_ID, false);
+    expect(getCamera(CAMERA_ID).notifyEnabled).toBe(false);
+    expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE]);
+  });
+
+  it('rolls back and registers again after a timeout', async () => {
+    relay.on(DELETE_PUSH_ROUTE, 'timeout');
+    await expect(
+      setNotificationsEnabled(CAMERA_ID, false),
+    ).rejects.toMatchObject({ code: 'timeout' });
+    await flushPromises();
+
+    expect(getCamera(CAMERA_ID).notifyEnabled).toBe(true);
+    expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE, PUT_PUSH_ROUTE]);
+  });
+
+  it('sends a later change only after the earlier one is answered', async () => {
+    const reply = deferReply();
+    relay.on(DELETE_PUSH_ROUTE, reply.handler);
+    setNotificationsEnabled(CAMERA_ID, false);
+    await flushPromises();
+    const lastChange = setNotificationsEnabled(CAMERA_ID, true);
+    await flushPromises();
+    expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE]);
+
+    reply.resolve({ status: 204 });
+    await lastChange;
+    expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE, PUT_PUSH_ROUTE]);
+  });
+});
