@@ -1,9 +1,8 @@
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
 
-import { startApp } from '@/actions/app';
-import { runInBackground } from '@/actions/background';
 import { startNotifications } from '@/actions/notifications';
+import { runStartup } from '@/actions/startup';
 import {
   type DeviceServices,
   setDeviceServices,
@@ -16,6 +15,6 @@ export const launchApp = (
 ): void => {
   setDeviceServices(services);
   startNotifications();
-  runInBackground(startApp());
+  void runStartup();
   registerRootComponent(rootComponent);
 };

@@ -24,9 +24,9 @@ const removeBanners = (predicate: (banner: LocalNotification) => boolean) =>
 export const dismissBanner = (id: string) =>
   removeBanners((banner) => banner.id === id);
 
-export const tapBanner = ({ id, target }: LocalNotification) => {
+export const tapBanner = ({ id, body, target }: LocalNotification) => {
   dismissBanner(id);
-  dispatchTap(id, target);
+  dispatchTap({ id, body }, target);
 };
 
 /** Records each registration in localStorage, where tests and developers can read it. */
@@ -44,6 +44,7 @@ export const notifier: Notifier = {
     // Unlike a phone, the preview shows banners before the permission prompt is answered.
     if (['denied', 'blocked'].includes(await permission.getPermission()))
       return;
+    dismissBanner(notification.id);
     useBannerStore.setState(({ banners }) => ({
       banners: [notification, ...banners],
     }));

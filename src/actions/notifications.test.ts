@@ -140,12 +140,11 @@ test('does not repeat a notification after an app restart', async () => {
   expect(getShowNotification()).toHaveBeenCalledTimes(1);
 });
 
-test('shows a notification again when the relay has merged more passages into it', async () => {
+test('replaces the entry of a passage that a summary shows again', async () => {
   await receiveNotification();
 
-  await receiveNotification({
-    body: 'Someone is standing at the gate. And 2 more passages.',
-  });
+  await receiveNotification({ id: 'notification-2', kind: 'summary' });
 
-  expect(getShowNotification()).toHaveBeenCalledTimes(2);
+  const [[first], [second]] = getShowNotification().mock.calls;
+  expect(second.id).toBe(first.id);
 });

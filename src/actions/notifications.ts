@@ -15,7 +15,7 @@ import { loadPhoto } from './photos';
 
 /** Leaves time to acknowledge within the 10 s after which the relay calls its webhook. */
 export const THUMBNAIL_TIMEOUT_MS = 5_000;
-const SHOWN_KEY_COUNT = 20;
+const SHOWN_ID_COUNT = 20;
 
 /** Resolves with `null` when the download fails or is slow; the notification is then text only. */
 const loadThumbnail = ({
@@ -45,23 +45,19 @@ const getTarget = ({
     ? { cameraId, screen: 'passage', passageId }
     : { cameraId, screen: 'my-camera' };
 
-/** The body is part of the key: on reconnect the relay merges later passages into a row that it already sent. */
-const getDeliveryKey = ({ id, body }: PhoneNotification): string =>
-  `${id} ${body}`;
-
 const showNotificationOnce = async (
   notification: PhoneNotification,
 ): Promise<void> => {
-  const { cameraId } = notification;
-  const key = getDeliveryKey(notification);
-  const shownKeys = shownNotificationsStore.getValue(cameraId) ?? [];
-  if (shownKeys.includes(key)) return;
+  const { id, cameraId, passageId } = notification;
+  const shownIds = shownNotificationsStore.getValue(cameraId) ?? [];
+  if (shownIds.includes(id)) return;
 
   const photoUri = await loadThumbnail(notification);
   const camera = getCamera(cameraId);
   if (!camera?.notifyEnabled) return;
   await getDeviceServices().notifier.showNotification({
-    id: notification.id,
+    // A summary replaces the entry of the passage that it shows.
+    id: passageId ?? id,
     channel: getChannel(notification),
     title: camera.name,
     body: notification.body,
@@ -71,7 +67,7 @@ const showNotificationOnce = async (
   });
   shownNotificationsStore.setValue(
     cameraId,
-    [key, ...shownKeys].slice(0, SHOWN_KEY_COUNT),
+    [id, ...shownIds].slice(0, SHOWN_ID_COUNT),
   );
 };
 

@@ -8,5 +8,8 @@ export const goBack = (): void => {
   else router.replace('/');
 };
 
-export const openPassage = ({ cameraId, id }: Passage): void =>
+export const openPassage = ({
+  cameraId,
+  id,
+}: Pick<Passage, 'cameraId' | 'id'>): void =>
   router.push(`/passage/${cameraId}/${id}`);

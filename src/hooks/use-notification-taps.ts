@@ -8,9 +8,11 @@ import {
 } from '@/services/device.service';
 import { getCamera } from '@/stores/cameras.store';
 
+import { openPassage } from './navigation';
+
 const openTarget = ({ cameraId, screen, passageId }: NotificationTarget) => {
   if (getCamera(cameraId)) selectCamera(cameraId);
-  if (screen === 'passage') router.push(`/passage/${cameraId}/${passageId}`);
+  if (passageId) openPassage({ cameraId, id: passageId });
   else router.dismissTo(`/${screen}`);
 };
 

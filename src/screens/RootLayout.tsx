@@ -1,11 +1,15 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { runStartup } from '@/actions/startup';
 import { AppFrame } from '@/components/AppFrame';
 import { ToastHost } from '@/components/ToastHost';
 import { colors } from '@/helpers/theme';
 import { useAppStartup } from '@/hooks/use-app-startup';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
+import { useStartupStore } from '@/stores/startup.store';
+
+import { CrashScreen } from './CrashScreen';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -31,6 +35,10 @@ const RootStack = () => {
 
 export const RootLayout = () => {
   const isReady = useAppStartup();
+  const startupError = useStartupStore((state) => state.error);
+
+  if (startupError)
+    return <CrashScreen error={startupError} retry={runStartup} />;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ThemeProvider value={NAVIGATION_THEME}>

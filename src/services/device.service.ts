@@ -47,6 +47,7 @@ export interface NotificationTarget {
 }
 
 export interface LocalNotification {
+  /** Replaces a shown notification with the same ID. */
   id: string;
   channel: NotificationChannel;
   title: string;

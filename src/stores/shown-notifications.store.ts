@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createCameraStore } from './create-camera-store';
 
-/** Keys of the latest notifications shown. The relay resends one whose acknowledgement was lost. */
+/** IDs of the latest notifications shown. The relay resends one whose acknowledgement was lost. */
 export const shownNotificationsStore = createCameraStore(
   'shown-notifications',
   z.array(z.string()),

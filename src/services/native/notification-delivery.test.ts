@@ -58,7 +58,7 @@ afterEach(async () => {
 
 test('displays the camera name and the sentence', async () => {
   expect(await deliverNotification()).toMatchObject({
-    id: 'notification-1',
+    id: 'passage-1',
     title: 'North field',
     body: 'Someone is standing at the gate.',
   });

@@ -1,7 +1,7 @@
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import { createNotifier } from './notifier.service';
+import { createNotifier, MAX_DISPLAYED_COUNT } from './notifier.service';
 
 const TARGET = {
   cameraId: 'camera-1',
@@ -89,16 +89,38 @@ test("cancels only the given camera's notifications", async () => {
   ]);
 });
 
-test('displays a notification whose photo file is gone', async () => {
-  await createNotifier().showNotification({
+const showNotification = (photoUri = null) =>
+  createNotifier().showNotification({
     id: 'notification-1',
     channel: 'visitors',
     title: 'North field',
     body: 'A fox.',
     timestamp: 1,
-    photoUri: 'file:///missing.jpg',
+    photoUri,
     target: TARGET,
   });
+
+test('cancels the oldest quiet notification when the Android tray is full', async () => {
+  jest.mocked(notifee.getDisplayedNotifications).mockResolvedValue(
+    Array.from({ length: MAX_DISPLAYED_COUNT }, (_, index) => ({
+      id: `shown-${index}`,
+      date: String(index),
+      notification: {
+        ...NOTIFICATION,
+        android: { channelId: index === 0 ? 'visitors' : 'activity' },
+      },
+    })),
+  );
+
+  await showNotification();
+
+  expect(jest.mocked(notifee.cancelDisplayedNotification).mock.calls).toEqual(
+    Platform.select({ android: [['shown-1']], ios: [] }),
+  );
+});
+
+test('displays a notification whose photo file is gone', async () => {
+  await showNotification('file:///missing.jpg');
 
   expect(notifee.displayNotification).toHaveBeenCalledWith(
     expect.objectContaining({ body: 'A fox.' }),

@@ -1,81 +1,50 @@
 import notifee, {
-  AndroidStyle,
   AuthorizationStatus,
+  type DisplayedNotification,
   type Event,
   EventType,
   type Notification,
 } from '@notifee/react-native';
-import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type {
-  LocalNotification,
   NotificationTarget,
   Notifier,
   PermissionState,
 } from '@/services/device.service';
 import { createTapDispatcher } from '@/services/tap-dispatcher';
 
-import { prepareAndroidOptions } from './notification-channels';
-
-/** Android parses a title and a body as HTML. */
-const escapeHtml = (text: string) =>
-  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-
-const buildAndroidContent = async (
-  notification: LocalNotification,
-): Promise<Notification> => {
-  const { channel, photoUri, timestamp } = notification;
-  const body = escapeHtml(notification.body);
-  return {
-    title: escapeHtml(notification.title),
-    body,
-    android: {
-      ...(await prepareAndroidOptions(channel)),
-      timestamp,
-      showTimestamp: true,
-      onlyAlertOnce: true,
-      ...(photoUri
-        ? {
-            largeIcon: photoUri,
-            style: {
-              type: AndroidStyle.BIGPICTURE,
-              picture: photoUri,
-              largeIcon: null,
-            },
-          }
-        : { style: { type: AndroidStyle.BIGTEXT, text: body } }),
-    },
-  };
-};
-
-/** iOS moves an attachment into its own store, and accepts only an absolute path. */
-const copyAttachments = async (photoUri: string, notificationId: string) => {
-  const copy = new File(Paths.cache, `notification-${notificationId}.jpg`);
-  await new File(photoUri).copy(copy, { overwrite: true });
-  return [{ url: decodeURIComponent(new URL(copy.uri).pathname) }];
-};
-
-const buildIosContent = async (
-  notification: LocalNotification,
-): Promise<Notification> => {
-  const { id, channel, title, body, photoUri, target } = notification;
-  return {
-    title,
-    body,
-    ios: {
-      threadId: target.cameraId,
-      // A failed copy costs only the photo.
-      attachments: photoUri
-        ? await copyAttachments(photoUri, id).catch(() => [])
-        : [],
-      ...(channel !== 'activity' && { sound: 'default' }),
-    },
-  };
-};
+import { buildContent } from './notification-content';
 
 const readTarget = (notification?: Notification) =>
   notification?.data?.target as NotificationTarget | undefined;
+
+const cancelDisplayed = (notifications: DisplayedNotification[]) =>
+  Promise.all(
+    notifications.map(
+      ({ id }) => id && notifee.cancelDisplayedNotification(id),
+    ),
+  );
+
+/** Android silently drops an app's notifications beyond about 50, and fewer on some phones. */
+export const MAX_DISPLAYED_COUNT = 20;
+
+/** Makes room for one more by cancelling the oldest, those of the quiet channel first. */
+const pruneNotifications = async () => {
+  const displayed = (await notifee.getDisplayedNotifications()).filter(
+    ({ notification }) => readTarget(notification),
+  );
+  const getRank = ({ notification }: DisplayedNotification) =>
+    Number(notification.android?.channelId === 'activity');
+  const surplus = displayed
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) ||
+        Number(second.date) - Number(first.date),
+    )
+    .slice(MAX_DISPLAYED_COUNT - 1);
+  await cancelDisplayed(surplus);
+};
 
 const toPermissionState = (
   status: AuthorizationStatus,
@@ -90,7 +59,7 @@ export const createNotifier = (): Notifier => {
   const { dispatchTap, subscribeToTaps } = createTapDispatcher();
   const handleTap = (notification?: Notification) => {
     const target = readTarget(notification);
-    if (notification?.id && target) dispatchTap(notification.id, target);
+    if (notification && target) dispatchTap(notification, target);
   };
   const handleEvent = async ({ type, detail }: Event) => {
     if (type === EventType.PRESS) handleTap(detail.notification);
@@ -113,8 +82,7 @@ export const createNotifier = (): Notifier => {
         'blocked',
       ),
     showNotification: async (notification) => {
-      const buildContent =
-        Platform.OS === 'android' ? buildAndroidContent : buildIosContent;
+      if (Platform.OS === 'android') await pruneNotifications();
       await notifee.displayNotification({
         id: notification.id,
         data: { target: notification.target },
@@ -123,12 +91,9 @@ export const createNotifier = (): Notifier => {
     },
     cancelNotifications: async (cameraId) => {
       const displayed = await notifee.getDisplayedNotifications();
-      await Promise.all(
-        displayed.map(
-          ({ id, notification }) =>
-            id &&
-            readTarget(notification)?.cameraId === cameraId &&
-            notifee.cancelDisplayedNotification(id),
+      await cancelDisplayed(
+        displayed.filter(
+          ({ notification }) => readTarget(notification)?.cameraId === cameraId,
         ),
       );
     },

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { PhotoFileStore } from '@/services/device.service';
 
@@ -26,7 +27,8 @@ export const photoFileStore: PhotoFileStore = {
   },
   listFileNames: async (cameraId) => {
     const directory = getDirectory(cameraId);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    // `Directory.list` blocks JavaScript while it builds a native object for each of thousands of files.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
   deleteFiles: async (cameraId, fileNames) => {
     const directory = getDirectory(cameraId);
