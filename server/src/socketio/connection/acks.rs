@@ -6,13 +6,18 @@ use crate::socketio::socket::AckCallback;
 const MAX_PENDING_ACKS: usize = 128;
 
 /// The callbacks of emitted events that the client has not acknowledged yet.
-#[derive(Default)]
 pub struct PendingAcks {
     next_ack_id: u64,
     callbacks: VecDeque<(u64, AckCallback)>,
 }
 
 impl PendingAcks {
+    /// The IDs start at a random value: a client that reconnects still sends the acknowledgements
+    /// of its previous connection, and those must not match an event of this one.
+    pub fn new() -> Self {
+        Self { next_ack_id: rand::random::<u32>().into(), callbacks: VecDeque::new() }
+    }
+
     /// Returns the ack ID to send with the event.
     pub fn insert(&mut self, callback: AckCallback) -> u64 {
         if self.callbacks.len() == MAX_PENDING_ACKS {

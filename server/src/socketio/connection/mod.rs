@@ -41,7 +41,7 @@ impl Connection {
         Self {
             phase: Phase::AwaitingConnect(endpoint),
             decoder: Decoder::default(),
-            pending_acks: PendingAcks::default(),
+            pending_acks: PendingAcks::new(),
             tasks: TaskQueue::default(),
             heartbeat_timer: SpawnHandle::default(),
         }

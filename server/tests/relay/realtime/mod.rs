@@ -1,5 +1,6 @@
 //! The sockets and the streams.
 
+mod detection_model;
 mod live_lifecycle;
 mod live_stream;
 mod scenario;

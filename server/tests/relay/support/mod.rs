@@ -16,4 +16,4 @@ pub use http_client::{HttpClient, TestResponse};
 pub use passage::{PassageBuilder, create_jpeg};
 pub use phone::TestPhone;
 pub use process::Installation;
-pub use socket_client::SocketClient;
+pub use socket_client::{Event, SocketClient};

@@ -4,18 +4,16 @@ use tokio::sync::mpsc::{self, UnboundedReceiver};
 use super::*;
 use crate::socketio::task_queue::MAX_QUEUED_TASKS;
 
-/// The receiver gets the acknowledgement, and closes when the callback is gone.
-fn emit_with_ack(client: &TestClient) -> UnboundedReceiver<Value> {
+/// Returns the event's ack ID. The receiver gets the acknowledgement, and closes with the callback.
+async fn emit_with_ack(client: &mut TestClient) -> (String, UnboundedReceiver<Value>) {
     let (sender, receiver) = mpsc::unbounded_channel();
-    client.send_command(Command::emit_with_ack(
-        "question",
-        &json!({ "id": 1 }),
-        |ack| async move {
-            sender.send(ack).unwrap();
-            Ok(())
-        },
-    ));
-    receiver
+    client.send_command(Command::emit_with_ack("question", &1, |ack| async move {
+        sender.send(ack).unwrap();
+        Ok(())
+    }));
+    let packet = client.receive_text().await;
+    let ack_id = packet.strip_prefix("42").unwrap().strip_suffix(r#"["question",1]"#).unwrap();
+    (ack_id.to_owned(), receiver)
 }
 
 #[actix_web::test]
@@ -82,11 +80,10 @@ async fn too_many_waiting_events_close_the_transport() {
 #[actix_web::test]
 async fn passes_a_repeated_acknowledgement_to_its_callback_once() {
     let mut client = TestClient::connect().await;
-    let mut acks = emit_with_ack(&client);
-    assert_eq!(client.receive_text().await, r#"420["question",{"id":1}]"#);
+    let (ack_id, mut acks) = emit_with_ack(&mut client).await;
 
-    client.send_text(r#"430["first"]"#).await;
-    client.send_text(r#"430["second"]"#).await;
+    client.send_text(&format!(r#"43{ack_id}["first"]"#)).await;
+    client.send_text(&format!(r#"43{ack_id}["second"]"#)).await;
 
     assert_eq!(acks.recv().await, Some(json!("first")));
     assert_eq!(acks.recv().await, None);
@@ -95,10 +92,9 @@ async fn passes_a_repeated_acknowledgement_to_its_callback_once() {
 #[actix_web::test]
 async fn handles_an_acknowledgement_that_precedes_the_clients_disconnect() {
     let mut client = TestClient::connect().await;
-    let mut acks = emit_with_ack(&client);
-    client.receive_text().await;
+    let (ack_id, mut acks) = emit_with_ack(&mut client).await;
 
-    for text in [r#"42["sleep",3]"#, "430[]", "41"] {
+    for text in [r#"42["sleep",3]"#, &format!("43{ack_id}[]"), "41"] {
         client.send_text(text).await;
     }
 
@@ -108,9 +104,8 @@ async fn handles_an_acknowledgement_that_precedes_the_clients_disconnect() {
 #[actix_web::test]
 async fn drops_the_queued_acknowledgement_of_a_disconnected_peer() {
     let mut client = TestClient::connect().await;
-    let mut acks = emit_with_ack(&client);
-    client.receive_text().await;
-    for text in [r#"42["sleep",3]"#, "430[]", r#"421["noop"]"#] {
+    let (ack_id, mut acks) = emit_with_ack(&mut client).await;
+    for text in [r#"42["sleep",3]"#, &format!("43{ack_id}[]"), r#"421["noop"]"#] {
         client.send_text(text).await;
     }
     client.receive_text().await;
