@@ -21,6 +21,7 @@ test('Passages', async ({ page, context, camera, allowConsoleError }) => {
   await captureScreen(page, 'passages-new');
 
   await page.getByText('2 new passages').click();
+  await expect(page.getByText('2 new passages')).toBeHidden();
   await context.setOffline(true);
   await expect(page.getByText(/^Last updated/).last()).toBeVisible();
   await captureScreen(page, 'passages-offline');

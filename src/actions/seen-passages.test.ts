@@ -3,7 +3,11 @@ import { seenPassagesStore } from '@/stores/seen-passages.store';
 import { buildPassage, CAMERA_ID, getPastTime } from '@/testing/builders';
 import { seedCamera } from '@/testing/stores';
 
-import { markPassageSeen, markPassagesSeenUntil } from './seen-passages';
+import {
+  markListSeen,
+  markPassageSeen,
+  recordLatePassages,
+} from './seen-passages';
 
 const older = buildPassage({ at: getPastTime(120_000) });
 const newer = buildPassage({ at: getPastTime(60_000) });
@@ -28,22 +32,41 @@ test('opening a passage leaves older ones unseen', () => {
 test('marking up to a time leaves later passages unseen', () => {
   seedCamera();
 
-  markPassagesSeenUntil(CAMERA_ID, Date.parse(older.at));
+  markListSeen([older]);
 
   expect(getUnseenPassages()).toEqual([newer]);
 });
 
 test('the seen time never moves back', () => {
   seedCamera();
-  markPassagesSeenUntil(CAMERA_ID, Date.parse(newer.at));
+  markListSeen([newer, older]);
 
-  markPassagesSeenUntil(CAMERA_ID, Date.parse(older.at));
+  markListSeen([older]);
 
   expect(getUnseenPassages()).toEqual([]);
 });
 
 test('stores nothing for a removed camera', () => {
-  markPassagesSeenUntil(CAMERA_ID, Date.now());
+  markListSeen([newer]);
 
   expect(seenPassagesStore.getValue(CAMERA_ID)).toBeUndefined();
+});
+
+test('a passage that arrives behind a seen one is unseen', () => {
+  seedCamera();
+  markListSeen([newer]);
+
+  recordLatePassages(CAMERA_ID, [older]);
+
+  expect(getUnseenPassages()).toEqual([older]);
+});
+
+test('a late passage is seen once the list has shown it', () => {
+  seedCamera();
+  markListSeen([newer]);
+  recordLatePassages(CAMERA_ID, [older]);
+
+  markListSeen([newer, older]);
+
+  expect(getUnseenPassages()).toEqual([]);
 });

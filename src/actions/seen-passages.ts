@@ -3,13 +3,15 @@ import { getRetentionCutoff } from '@/helpers/passage-list';
 import {
   createSeenPassages,
   isPassageUnseen,
+  type PassageTimes,
   type SeenPassages,
 } from '@/helpers/seen-passages';
 import { getCamera } from '@/stores/cameras.store';
 import { getNow } from '@/stores/clock.store';
 import { seenPassagesStore } from '@/stores/seen-passages.store';
 
-/** `undefined` for a removed camera, so that nothing is stored for it. */
+import { subscribeToPassageArrivals } from './passage-cache';
+
 const getSeenPassages = (cameraId: string): SeenPassages | undefined => {
   const camera = getCamera(cameraId);
   return (
@@ -19,17 +21,37 @@ const getSeenPassages = (cameraId: string): SeenPassages | undefined => {
   );
 };
 
+const addTimes = (
+  times: PassageTimes,
+  passages: readonly Passage[],
+): PassageTimes => ({
+  ...times,
+  ...Object.fromEntries(passages.map(({ id, at }) => [id, Date.parse(at)])),
+});
+
+const removeTimes = (
+  times: PassageTimes,
+  passages: readonly Passage[],
+): PassageTimes => {
+  const ids = new Set(passages.map(({ id }) => id));
+  return Object.fromEntries(
+    Object.entries(times).filter(([id]) => !ids.has(id)),
+  );
+};
+
+const keepTimesAfter = (times: PassageTimes, cutoff: number): PassageTimes =>
+  Object.fromEntries(Object.entries(times).filter(([, time]) => time > cutoff));
+
 /** Drops the entries that `seenUntil` covers or that have expired, which bounds the record's size. */
 const saveSeenPassages = (
   cameraId: string,
-  { seenUntil, openedTimes }: SeenPassages,
+  { seenUntil, openedTimes, lateTimes }: SeenPassages,
 ): void => {
-  const cutoff = Math.max(seenUntil, getRetentionCutoff(getNow()));
+  const cutoff = getRetentionCutoff(getNow());
   seenPassagesStore.setValue(cameraId, {
     seenUntil,
-    openedTimes: Object.fromEntries(
-      Object.entries(openedTimes).filter(([, time]) => time > cutoff),
-    ),
+    openedTimes: keepTimesAfter(openedTimes, Math.max(seenUntil, cutoff)),
+    lateTimes: keepTimesAfter(lateTimes, cutoff),
   });
 };
 
@@ -37,16 +59,40 @@ export const markPassageSeen = (passage: Passage): void => {
   const seen = getSeenPassages(passage.cameraId);
   if (!seen || !isPassageUnseen(seen, passage)) return;
   saveSeenPassages(passage.cameraId, {
-    ...seen,
-    openedTimes: { ...seen.openedTimes, [passage.id]: Date.parse(passage.at) },
+    seenUntil: seen.seenUntil,
+    openedTimes: addTimes(seen.openedTimes, [passage]),
+    lateTimes: removeTimes(seen.lateTimes, [passage]),
   });
 };
 
-export const markPassagesSeenUntil = (
+/** `passages` is a camera's whole list, newest first, up to the newest row that was shown. */
+export const markListSeen = (passages: readonly Passage[]): void => {
+  const [newest] = passages;
+  const seen = newest && getSeenPassages(newest.cameraId);
+  if (!seen) return;
+  saveSeenPassages(newest.cameraId, {
+    seenUntil: Math.max(seen.seenUntil, Date.parse(newest.at)),
+    openedTimes: seen.openedTimes,
+    lateTimes: removeTimes(seen.lateTimes, passages),
+  });
+};
+
+export const recordLatePassages = (
   cameraId: string,
-  seenUntil: number,
+  arrivals: readonly Passage[],
 ): void => {
   const seen = getSeenPassages(cameraId);
-  if (seen && seenUntil > seen.seenUntil)
-    saveSeenPassages(cameraId, { ...seen, seenUntil });
+  if (!seen) return;
+  const latePassages = arrivals.filter(
+    ({ at }) => Date.parse(at) <= seen.seenUntil,
+  );
+  if (latePassages.length === 0) return;
+  saveSeenPassages(cameraId, {
+    ...seen,
+    lateTimes: addTimes(seen.lateTimes, latePassages),
+  });
 };
+
+/** Returns the function that stops it. */
+export const startLatePassageTracking = (): (() => void) =>
+  subscribeToPassageArrivals(recordLatePassages);

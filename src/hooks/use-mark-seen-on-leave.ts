@@ -1,26 +1,32 @@
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
-import { markPassagesSeenUntil } from '@/actions/seen-passages';
+import { markListSeen } from '@/actions/seen-passages';
+import type { Passage } from '@/api/types';
+
+import { useIsScreenVisible } from './use-is-screen-visible';
 
 /**
- * Marks passages up to `seenUntil` as seen when the owner leaves the Passages tab, the camera or
- * the app. Passage Detail opens above the tab, so the other dots are still there on return.
+ * Marks the last `shownPassages` that were on screen as seen when the owner leaves the Passages tab,
+ * the camera or the app. Passage Detail opens above the tab, so the other dots are there on return.
  */
 export const useMarkSeenOnLeave = (
-  cameraId: string,
-  seenUntil: number,
+  shownPassages: readonly Passage[] | undefined,
 ): void => {
+  const isVisible = useIsScreenVisible();
   const isTabSelected = useNavigationState(
     ({ routes, index }) => routes[index]?.name === 'passages',
   );
-  const markSeen = useEffectEvent(() =>
-    markPassagesSeenUntil(cameraId, seenUntil),
-  );
+  const lastShownPassages = useRef<readonly Passage[]>([]);
+
+  useEffect(() => {
+    if (isVisible && shownPassages) lastShownPassages.current = shownPassages;
+  }, [isVisible, shownPassages]);
 
   useEffect(() => {
     if (!isTabSelected) return;
+    const markSeen = () => markListSeen(lastShownPassages.current);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') markSeen();
     });

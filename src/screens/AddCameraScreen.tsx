@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -25,9 +25,10 @@ const NAME_SUGGESTIONS = ['Paddock', 'Shelter', 'Gate', 'Meadow'];
 
 const AddCameraForm = () => {
   const navigation = useNavigation();
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(linkFormSchema),
-    defaultValues: { code: '', name: '' },
+    defaultValues: { code: '', name },
   });
   const {
     field: { ref: codeRef, ...codeField },

@@ -1,7 +1,9 @@
-import { router } from 'expo-router';
-
+import { NotificationPermissionCard } from '@/components/camera/NotificationPermissionCard';
 import { TabScreen } from '@/components/camera/TabScreen';
-import { Row } from '@/components/Row';
+import { NotificationsRow } from '@/components/camera-settings/NotificationsRow';
+import { RemoveCameraRow } from '@/components/camera-settings/RemoveCameraRow';
+import { RenameRow } from '@/components/camera-settings/RenameRow';
+import { DetectionCard } from '@/components/detection/DetectionCard';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 
@@ -9,24 +11,19 @@ export const CameraSettingsScreen = () => (
   <TabScreen title="Settings">
     {(camera) => (
       <>
-        <RowGroup>
-          <Row icon="cctv" title={camera.name} subtitle={camera.model} />
-        </RowGroup>
+        <RenameRow camera={camera} />
+        <Section title="Detection">
+          <DetectionCard cameraId={camera.id} showLevel />
+        </Section>
         <Section title="On this phone">
+          {camera.notifyEnabled && <NotificationPermissionCard />}
           <RowGroup>
-            <Row
-              icon="bell"
-              title="Notifications"
-              subtitle={camera.notifyEnabled ? 'On' : 'Off'}
-            />
-            <Row
-              icon="cog-outline"
-              iconColor="muted"
-              title="App Settings"
-              onPress={() => router.push('/app-settings')}
-            />
+            <NotificationsRow camera={camera} />
           </RowGroup>
         </Section>
+        <RowGroup>
+          <RemoveCameraRow camera={camera} />
+        </RowGroup>
       </>
     )}
   </TabScreen>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useConnectionStore } from '@/stores/connection.store';
 import {
   buildCamera,
+  buildDetection,
   buildPassage,
   buildStatus,
   CAMERA_ID,
@@ -95,4 +96,13 @@ test('shows only the selected camera’s passages after a switch', async () => {
 
   expect(await screen.findByText('By the river.')).toBeOnTheScreen();
   expect(screen.queryByText('In the field.')).toBeNull();
+});
+
+test('shows "Detection off" once the camera has confirmed it', async () => {
+  seedCamera({ detection: buildDetection({ enabled: false }) });
+
+  await renderScreen(<HomeScreen />);
+
+  expect(screen.getByText('Detection off')).toBeOnTheScreen();
+  expect(screen.queryByText('Pending')).toBeNull();
 });

@@ -1,6 +1,7 @@
+import { NotificationPermissionCard } from '@/components/camera/NotificationPermissionCard';
 import { TabScreen } from '@/components/camera/TabScreen';
+import { DetectionCard } from '@/components/detection/DetectionCard';
 import { CameraCard } from '@/components/home/CameraCard';
-import { DetectionCard } from '@/components/home/DetectionCard';
 import { LatestPassages } from '@/components/home/LatestPassages';
 
 export const HomeScreen = () => (
@@ -9,6 +10,7 @@ export const HomeScreen = () => (
       <>
         <CameraCard camera={camera} />
         <DetectionCard cameraId={camera.id} />
+        {camera.notifyEnabled && <NotificationPermissionCard />}
         <LatestPassages camera={camera} />
       </>
     )}

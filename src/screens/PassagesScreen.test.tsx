@@ -8,12 +8,14 @@ import { loadStateStores } from '@/stores/load-state.store';
 import { getPassages, passagesStore } from '@/stores/passages.store';
 import {
   buildCamera,
+  buildDetection,
   buildPassage,
   CAMERA_ID,
   getPastTime,
 } from '@/testing/builders';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
+import { setTimeZone } from '@/testing/time-zone';
 
 import { PassagesScreen } from './PassagesScreen';
 
@@ -210,4 +212,34 @@ test('an arriving passage re-renders no other row', async () => {
   expect(
     jest.mocked(PassagePhoto).mock.calls.map(([props]) => props.passage),
   ).toEqual([passage]);
+});
+
+test('shows "Detection off" above the list', async () => {
+  seedCamera({ detection: buildDetection({ enabled: false }) });
+
+  await renderScreen(<PassagesScreen />);
+
+  expect(screen.getByText('Detection off')).toBeOnTheScreen();
+});
+
+test('keeps the dot of a passage that a filter hid', async () => {
+  await renderPassages(buildPassages(1));
+  fireEvent.press(screen.getByRole('radio', { name: 'Animals, 1' }));
+  receivePassage(buildAgedPassage(0, { category: 'person' }));
+  screen.unmount();
+
+  await renderScreen(<PassagesScreen />);
+
+  expect(screen.getByLabelText(/^New, .*Person/)).toBeOnTheScreen();
+});
+
+test('regroups the days after a change of time zone', async () => {
+  setTimeZone('UTC');
+  jest.setSystemTime(new Date('2027-01-10T17:48:00Z'));
+  await renderPassages([buildPassage({ at: '2027-01-10T02:00:00Z' })]);
+
+  setTimeZone('America/Chicago');
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+  expect(screen.getByLabelText('Yesterday, 1 passage')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import { TabScreen } from '@/components/camera/TabScreen';
+import { DetectionOffBanner } from '@/components/detection/DetectionOffBanner';
 import { NoPassages } from '@/components/passages/NoPassages';
 import { PassageBrowser } from '@/components/passages/PassageBrowser';
 import { PullToRefresh } from '@/components/PullToRefresh';
@@ -23,6 +24,11 @@ const CameraPassages = ({ camera }: { camera: Camera }) => {
 
 export const PassagesScreen = () => (
   <TabScreen title="Passages" scrollable={false}>
-    {(camera) => <CameraPassages camera={camera} />}
+    {(camera) => (
+      <>
+        <DetectionOffBanner cameraId={camera.id} />
+        <CameraPassages camera={camera} />
+      </>
+    )}
   </TabScreen>
 );

@@ -9,5 +9,6 @@ export const seenPassagesStore = createCameraStore<SeenPassages>(
   z.object({
     seenUntil: z.number(),
     openedTimes: z.record(z.string(), z.number()),
+    lateTimes: z.record(z.string(), z.number()),
   }),
 );

@@ -10,6 +10,7 @@ import type { Camera } from '@/stores/cameras.store';
 
 import { CameraPicker } from './CameraPicker';
 import { CameraSwitcher } from './CameraSwitcher';
+import { RevokedState } from './RevokedState';
 
 interface TabScreenProps {
   /** Without a title, the header is Home's camera switcher. */
@@ -43,11 +44,11 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
     <Screen
       hasTabBar
       header={header}
-      scrollable={scrollable}
+      scrollable={camera.isRevoked || scrollable}
       contentKey={camera.id}
       refreshControl={<PullToRefresh cameraId={camera.id} />}
     >
-      {children(camera)}
+      {camera.isRevoked ? <RevokedState camera={camera} /> : children(camera)}
     </Screen>
   );
 };

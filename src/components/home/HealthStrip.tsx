@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { refreshCamera } from '@/actions/refresh';
+import type { CameraStatus } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { Skeleton } from '@/components/Skeleton';
 import { Stat } from '@/components/Stat';
@@ -15,10 +16,45 @@ import {
 } from '@/helpers/status-display';
 import type { ColorName } from '@/helpers/theme';
 import { useCameraStatus } from '@/hooks/use-camera-status';
+import { useDataUsage } from '@/hooks/use-data-usage';
 import { useLoadState } from '@/hooks/use-load-state';
 
 const STRIP_CLASSES =
   'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1 px-4 py-2';
+
+const Readings = ({ status }: { status: CameraStatus }) => {
+  const { monthMB } = useDataUsage(status);
+  // The readings of an offline camera are old, so only a fault keeps its colour.
+  const getColor = (color: ColorName) =>
+    status.online || color === 'danger' ? color : 'muted';
+  const battery =
+    typeof status.batteryPct === 'number' &&
+    getBatteryDisplay(status.batteryPct, status.charging === true);
+  const signal = SIGNAL_DISPLAY[status.signal];
+  const card = CARD_DISPLAY[status.card];
+  return (
+    <Touchable
+      accessibilityHint="Opens My Camera"
+      onPress={() => router.navigate('/my-camera')}
+      className={STRIP_CLASSES}
+    >
+      {battery && (
+        <Stat name="Battery" {...battery} color={getColor(battery.color)} />
+      )}
+      <Stat name="Signal" {...signal} color={getColor(signal.color)} />
+      <Stat
+        name="Memory card"
+        {...card}
+        color={status.card === 'ok' ? 'muted' : card.color}
+      />
+      <Stat
+        name="4G data this month"
+        icon="swap-vertical"
+        value={formatDataEstimate(monthMB)}
+      />
+    </Touchable>
+  );
+};
 
 interface HealthStripProps {
   cameraId: string;
@@ -53,34 +89,5 @@ export const HealthStrip = ({ cameraId }: HealthStripProps) => {
     );
   }
 
-  // The readings of an offline camera are old, so only a fault keeps its colour.
-  const getColor = (color: ColorName) =>
-    status.online || color === 'danger' ? color : 'muted';
-  const battery =
-    typeof status.batteryPct === 'number' &&
-    getBatteryDisplay(status.batteryPct, status.charging === true);
-  const signal = SIGNAL_DISPLAY[status.signal];
-  const card = CARD_DISPLAY[status.card];
-  return (
-    <Touchable
-      accessibilityHint="Opens My Camera"
-      onPress={() => router.navigate('/my-camera')}
-      className={STRIP_CLASSES}
-    >
-      {battery && (
-        <Stat name="Battery" {...battery} color={getColor(battery.color)} />
-      )}
-      <Stat name="Signal" {...signal} color={getColor(signal.color)} />
-      <Stat
-        name="Memory card"
-        {...card}
-        color={status.card === 'ok' ? 'muted' : card.color}
-      />
-      <Stat
-        name="4G data this month"
-        icon="swap-vertical"
-        value={formatDataEstimate(status.dataMonthMB)}
-      />
-    </Touchable>
-  );
+  return <Readings status={status} />;
 };

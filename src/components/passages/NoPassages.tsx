@@ -1,8 +1,8 @@
 import { refreshCamera } from '@/actions/refresh';
 import { getErrorMessage } from '@/api/errors';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { ErrorCard } from '@/components/ErrorCard';
 import { ErrorState } from '@/components/ErrorState';
 import { Row } from '@/components/Row';
 import { useHasSyncedPassages } from '@/hooks/use-has-synced-passages';
@@ -31,32 +31,17 @@ export const NoPassages = ({ cameraId, compact = false }: NoPassagesProps) => {
   const retryLoad = () => refreshCamera(cameraId);
 
   if (isLoading) return <PassageSkeletons compact={compact} />;
+  if (compact && error)
+    return <ErrorCard title={ERROR_TITLE} error={error} onRetry={retryLoad} />;
   if (compact) {
     return (
-      <Card className="py-1.5">
-        {error ? (
-          <Row
-            icon="cloud-alert-outline"
-            iconColor="warning"
-            title={ERROR_TITLE}
-            subtitle={getErrorMessage(error)}
-            trailing={
-              <Button
-                label="Retry"
-                variant="secondary"
-                size="small"
-                onPress={retryLoad}
-              />
-            }
-          />
-        ) : (
-          <Row
-            icon="weather-night"
-            iconColor="muted"
-            title={EMPTY_TITLE}
-            subtitle={EMPTY_MESSAGE}
-          />
-        )}
+      <Card className="py-1">
+        <Row
+          icon="weather-night"
+          iconColor="muted"
+          title={EMPTY_TITLE}
+          subtitle={EMPTY_MESSAGE}
+        />
       </Card>
     );
   }

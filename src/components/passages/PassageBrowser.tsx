@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -5,10 +6,12 @@ import { refreshCamera } from '@/actions/refresh';
 import type { Passage, PassageCategory } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { PullToRefresh } from '@/components/PullToRefresh';
 import { CATEGORY_DISPLAY } from '@/helpers/categories';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLoadState } from '@/hooks/use-load-state';
 import { useMarkSeenOnLeave } from '@/hooks/use-mark-seen-on-leave';
+import { useNow } from '@/hooks/use-now';
 import type { Camera } from '@/stores/cameras.store';
 
 import { CategoryFilter } from './CategoryFilter';
@@ -26,6 +29,7 @@ interface PassageBrowserProps {
 export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
   const { error } = useLoadState(camera.id, 'passages');
   const isOffline = useIsOffline();
+  const utcOffset = dayjs(useNow()).utcOffset();
   const [category, setCategory] = useState<PassageCategory | null>(null);
   const matches = useMemo(
     () =>
@@ -40,10 +44,15 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
     null,
   );
   const shownUntil = newestTimeAtScroll ?? getNewestTime(passages);
-  const firstShownIndex = matches.findIndex(
-    ({ at }) => Date.parse(at) <= shownUntil,
+  const newCount = Math.max(
+    0,
+    matches.findIndex(({ at }) => Date.parse(at) <= shownUntil),
   );
-  useMarkSeenOnLeave(camera.id, shownUntil);
+  const shownPassages = useMemo(
+    () => matches.slice(newCount),
+    [matches, newCount],
+  );
+  useMarkSeenOnLeave(category ? undefined : shownPassages);
 
   const selectCategory = (nextCategory: PassageCategory | null) => {
     if (nextCategory === category) return;
@@ -67,7 +76,10 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
         onSelect={selectCategory}
       />
       {category && matches.length === 0 ? (
-        <ScrollView contentContainerClassName="grow px-4">
+        <ScrollView
+          contentContainerClassName="grow px-4"
+          refreshControl={<PullToRefresh cameraId={camera.id} />}
+        >
           <EmptyState
             icon={CATEGORY_DISPLAY[category].icon}
             iconColor={category}
@@ -85,10 +97,11 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
         </ScrollView>
       ) : (
         <PassageList
-          key={category}
+          // A change of time zone moves midnight, so the days are grouped anew.
+          key={`${category}/${utcOffset}`}
           camera={camera}
           passages={matches}
-          newCount={Math.max(0, firstShownIndex)}
+          newCount={newCount}
           onScrolledChange={(isScrolled) =>
             setNewestTimeAtScroll(isScrolled ? shownUntil : null)
           }

@@ -37,6 +37,7 @@ export const PassagePhoto = ({
       {uri !== undefined && (
         <Image
           source={uri}
+          onError={(photo.uri ? photo : thumbnail).handleImageError}
           contentFit={contentFit}
           recyclingKey={passage?.id}
           cachePolicy="memory"

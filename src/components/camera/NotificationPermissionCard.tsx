@@ -1,0 +1,44 @@
+import { runInBackground } from '@/actions/background';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { usePermission } from '@/hooks/use-permission';
+import { getDeviceServices } from '@/services/device.service';
+
+/** Renders only while the system withholds the notification permission. */
+export const NotificationPermissionCard = () => {
+  const { notifier, openSystemSettings } = getDeviceServices();
+  const { state, requestPermission } = usePermission(notifier);
+  if (state === undefined || state === 'granted') return null;
+
+  const isBlocked = state === 'blocked';
+  return (
+    <Card className="py-1">
+      <Row
+        icon="bell-alert"
+        iconColor="warning"
+        title="No alerts can arrive"
+        subtitle={
+          isBlocked
+            ? 'Blocked in the system settings'
+            : 'Sunpost needs your permission'
+        }
+        trailing={
+          <Button
+            label={isBlocked ? 'Open' : 'Allow'}
+            aria-label={
+              isBlocked ? 'Open system settings' : 'Allow notifications'
+            }
+            variant="secondary"
+            size="small"
+            onPress={() =>
+              runInBackground(
+                isBlocked ? openSystemSettings() : requestPermission(),
+              )
+            }
+          />
+        }
+      />
+    </Card>
+  );
+};
