@@ -8,6 +8,7 @@ import { startConnection } from './connection';
 import { loadPassageCache } from './passage-cache';
 import { startPassageExpiry } from './passage-expiry';
 import { finishInterruptedRemovals } from './removal';
+import { startLatePassageTracking } from './seen-passages';
 
 /** Loads the cache, then connects. Resolves with the function that stops the app's timers and sockets. */
 export const startApp = async (): Promise<() => void> => {
@@ -15,7 +16,11 @@ export const startApp = async (): Promise<() => void> => {
   await Promise.all(getCameras().map(({ id }) => loadPassageCache(id)));
 
   runInBackground(finishInterruptedRemovals());
-  const stopFunctions = [startPassageExpiry(), startConnection()];
+  const stopFunctions = [
+    startLatePassageTracking(),
+    startPassageExpiry(),
+    startConnection(),
+  ];
   useAppStore.setState({ isReady: true });
   return () => stopFunctions.forEach((stop) => stop());
 };
