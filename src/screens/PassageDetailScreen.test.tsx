@@ -14,7 +14,12 @@ import { getDeviceServices } from '@/services/device.service';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useToastStore } from '@/stores/toast.store';
 import { buildPassage, CAMERA_ID } from '@/testing/builders';
-import { buildErrorReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
+import {
+  buildErrorReply,
+  deferReply,
+  JPEG_REPLY,
+  mockRelay,
+} from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
 
 import { PassageDetailScreen } from './PassageDetailScreen';
@@ -206,4 +211,26 @@ it('says so when a missing photo cannot be shared', async () => {
   expect(useToastStore.getState().toast.message).toBe(
     'The photo could not be shared',
   );
+});
+
+it('says that the thumbnail stands in for a full photo that failed', async () => {
+  relay.on(`GET ${VISITOR.photoUrl}`, 'timeout');
+  seedCamera({ passages: [VISITOR] });
+
+  await openVisitor();
+
+  expect(screen.getByText('Full photo unavailable')).toBeOnTheScreen();
+});
+
+it('says that the full photo is loading, until it arrives', async () => {
+  const reply = deferReply();
+  relay.on(`GET ${VISITOR.photoUrl}`, reply.handler);
+  seedCamera({ passages: [VISITOR] });
+  await openVisitor();
+  expect(screen.getByText('Loading full photo…')).toBeOnTheScreen();
+
+  reply.resolve(JPEG_REPLY);
+  await flushRequests();
+
+  expect(screen.queryByText('Loading full photo…')).toBeNull();
 });

@@ -17,6 +17,7 @@ import type { Camera } from '@/stores/cameras.store';
 import { NeighbourStrip } from './NeighbourStrip';
 import { PassageActions } from './PassageActions';
 import { PassageSummary } from './PassageSummary';
+import { PhotoLoadBadge } from './PhotoLoadBadge';
 import { PhotoViewer } from './PhotoViewer';
 import { ShareButton } from './ShareButton';
 
@@ -76,6 +77,7 @@ export const PassageView = ({
             current={passage}
             onSelect={showPassage}
           />
+          <PhotoLoadBadge passage={passage} />
           {isFullScreen ? (
             <StatusBadge
               label={formatDayAndTime(passage.at, now)}
