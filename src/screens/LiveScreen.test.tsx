@@ -8,6 +8,7 @@ import {
 import { STALL_TIMEOUT_MS } from '@/actions/live';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useFullScreenStore } from '@/stores/full-screen.store';
+import { viewingStore } from '@/stores/viewing.store';
 import { buildStatus, CAMERA_ID } from '@/testing/builders';
 import {
   getDeleteRoute,
@@ -89,6 +90,16 @@ it('replaces "LIVE" when the position stops advancing', async () => {
 
   expect(screen.queryByText('LIVE')).toBeNull();
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+it('adds the time played, but not a jump, to the data estimate', async () => {
+  await openLive();
+  startPlayback();
+  [1, 60, 1].forEach(advancePlayback);
+
+  await pressButton('Close live view');
+
+  expect(viewingStore.getValue(CAMERA_ID)).toEqual({ '2027-01-10': 2.25 });
 });
 
 it('mutes the player', async () => {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useConnectionStore } from '@/stores/connection.store';
-import { buildStatus, getPastTime } from '@/testing/builders';
+import { viewingStore } from '@/stores/viewing.store';
+import { buildStatus, CAMERA_ID, getPastTime } from '@/testing/builders';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
@@ -50,6 +51,35 @@ it('shows advice, and no space, for a missing card', async () => {
   expect(screen.getByText('Card missing')).toBeOnTheScreen();
   expect(screen.getByText(/Insert a card/)).toBeOnTheScreen();
   expect(screen.queryByText(/GB used/)).toBeNull();
+});
+
+it.each([
+  ['ok', 'Card OK', /watched in Replay/],
+  ['full', 'Card full', /no room left/],
+  ['error', 'Card error', /cannot read the card/],
+])('names a card that is %s, with advice', async (card, label, advice) => {
+  await openMyCamera(buildStatus({ card }));
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+  expect(screen.getByText(advice)).toBeOnTheScreen();
+});
+
+it('adds this phone’s viewing to the data estimate, and shows it', async () => {
+  await openMyCamera(buildStatus({ dataMonthMB: 520, data30dMB: 904 }));
+
+  act(() => viewingStore.setValue(CAMERA_ID, { '2027-01-10': 80 * 60 }));
+
+  expect(screen.getByText('≈ 640 MB')).toBeOnTheScreen();
+  expect(screen.getByText('≈ 120 MB')).toBeOnTheScreen();
+  expect(screen.getByText('≈ 1 GB')).toBeOnTheScreen();
+});
+
+it('turns offline by itself ten minutes after the last contact', async () => {
+  await openMyCamera(buildStatus());
+
+  await act(() => jest.advanceTimersByTimeAsync(10 * 60_000 + 10_000));
+
+  expect(screen.getByText('Offline since 17:58')).toBeOnTheScreen();
 });
 
 it('shows the battery and that it is charging', async () => {

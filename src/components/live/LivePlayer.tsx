@@ -29,6 +29,7 @@ export const LivePlayer = ({ playback, label, children }: LivePlayerProps) => {
       {session && (
         <StreamVideo
           key={session.id}
+          cameraId={cameraId}
           uri={resolveRelayUrl(session.streamUrl)}
           isMuted={isMuted}
           onFirstFrame={() => setRenderedSessionId(session.id)}

@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { useCameraStatus } from '@/hooks/use-camera-status';
 import { useLoadState } from '@/hooks/use-load-state';
 import type { Camera } from '@/stores/cameras.store';
@@ -63,6 +64,12 @@ export const CameraHealth = ({ camera }: CameraHealthProps) => {
   return (
     <>
       <ConnectionCard camera={camera} status={status} />
+      {!status.online && (
+        <Text variant="small" color="muted" className="px-1">
+          It reconnects by itself once it has sun and a 4G signal. The readings
+          below are from its last report.
+        </Text>
+      )}
       <View className="flex-row gap-3">
         {typeof status.batteryPct === 'number' && (
           <BatteryCard

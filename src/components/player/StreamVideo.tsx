@@ -3,7 +3,11 @@ import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useViewingMeter } from '@/hooks/use-viewing-meter';
+
 interface StreamVideoProps {
+  /** The camera whose data estimate the played time is added to. */
+  cameraId: string;
   uri: string;
   isMuted: boolean;
   onFirstFrame: () => void;
@@ -13,6 +17,8 @@ interface StreamVideoProps {
 }
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
+/** A longer step between two time updates is a seek, not playback. */
+const MAX_PLAYBACK_STEP_SECONDS = 2;
 /** Whatever is buffered has crossed the camera's metered link, watched or not. */
 const BUFFER_OPTIONS = {
   preferredForwardBufferDuration: 6,
@@ -25,6 +31,7 @@ const setMuted = (player: VideoPlayer, isMuted: boolean) => {
 
 /** Plays one HLS stream, filling its parent. Give it a new `key` for each stream. */
 export const StreamVideo = ({
+  cameraId,
   uri,
   isMuted,
   onFirstFrame,
@@ -35,6 +42,7 @@ export const StreamVideo = ({
     newPlayer.bufferOptions = BUFFER_OPTIONS;
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
   });
+  const addPlayedSeconds = useViewingMeter(cameraId);
   const lastPosition = useRef<number>(undefined);
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
@@ -45,10 +53,12 @@ export const StreamVideo = ({
   });
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    const previousPosition = lastPosition.current ?? currentTime;
+    const stepSeconds = currentTime - (lastPosition.current ?? currentTime);
     lastPosition.current = currentTime;
-    if (player.playing && currentTime !== previousPosition)
-      onProgress(currentTime);
+    if (!player.playing || stepSeconds === 0) return;
+    if (stepSeconds > 0 && stepSeconds <= MAX_PLAYBACK_STEP_SECONDS)
+      addPlayedSeconds(stepSeconds);
+    onProgress(currentTime);
   });
 
   return (
