@@ -48,9 +48,7 @@ test('Camera Settings', async ({
       : route.fallback(),
   );
   await page.getByRole('radio', { name: 'Low' }).click();
-  await expect(
-    getVisibleText(page, 'The change did not go through'),
-  ).toBeVisible();
+  await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'settings-detection-failed');
   await page.getByRole('button', { name: 'Dismiss' }).click();
 

@@ -1,16 +1,15 @@
 export const LEVEL_DISPLAY = {
   low: {
     label: 'Low',
-    description:
-      'Only large, close movement. Fewest passages, longest battery.',
+    description: 'Only large movement close to the camera.',
   },
   medium: {
     label: 'Medium',
-    description: 'People, vehicles and large animals. Right for most fields.',
+    description: 'People, vehicles and large animals.',
   },
   high: {
     label: 'High',
-    description: 'Also small or distant movement. Wind may set it off.',
+    description: 'Also foxes, birds and branches in the wind.',
   },
 } as const;
 

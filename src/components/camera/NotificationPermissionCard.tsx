@@ -18,11 +18,7 @@ export const NotificationPermissionCard = () => {
         icon="bell-alert"
         iconColor="warning"
         title="No alerts can arrive"
-        subtitle={
-          isBlocked
-            ? 'Blocked in the system settings'
-            : 'Sunpost needs your permission'
-        }
+        subtitle={isBlocked ? 'Off in system settings' : 'Permission needed'}
         trailing={
           <Button
             label={isBlocked ? 'Open' : 'Allow'}
