@@ -1,8 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { runInBackground } from '@/actions/background';
 import type { Permission, PermissionState } from '@/services/device.service';
+import {
+  setPermissionState,
+  usePermissionsStore,
+} from '@/stores/permissions.store';
 
 interface PermissionControl {
   /** `undefined` until the system has answered. */
@@ -12,11 +16,15 @@ interface PermissionControl {
 
 /** Tracks a system permission, and reads it again when the app returns from the system settings. */
 export const usePermission = (permission: Permission): PermissionControl => {
-  const [state, setState] = useState<PermissionState>();
+  const state = usePermissionsStore(({ states }) => states.get(permission));
 
   useEffect(() => {
     const readPermission = () =>
-      runInBackground(permission.getPermission().then(setState));
+      runInBackground(
+        permission
+          .getPermission()
+          .then((currentState) => setPermissionState(permission, currentState)),
+      );
     readPermission();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') readPermission();
@@ -26,7 +34,7 @@ export const usePermission = (permission: Permission): PermissionControl => {
 
   const requestPermission = useCallback(async () => {
     const nextState = await permission.requestPermission();
-    setState(nextState);
+    setPermissionState(permission, nextState);
     return nextState;
   }, [permission]);
 
