@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,6 +23,7 @@ interface TabScreenProps {
 /** The frame of a tab. Its content remounts for each camera, so no state crosses between cameras. */
 export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
   const camera = useSelectedCamera();
+  const isFocused = useIsFocused();
   if (!camera) return null;
 
   const header = (
@@ -31,7 +33,7 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
         <CameraSwitcher selectedCameraId={camera.id} />
       ) : (
         <View className="flex-row items-center justify-between gap-3 px-4 py-2">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" className="shrink-0">
             {title}
           </Text>
           <CameraPicker selectedCamera={camera} />
@@ -40,15 +42,18 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
     </>
   );
 
+  // A browser only stacks the inactive tabs behind, where the keyboard could still reach them.
   return (
-    <Screen
-      hasTabBar
-      header={header}
-      scrollable={camera.isRevoked || scrollable}
-      contentKey={camera.id}
-      refreshControl={<PullToRefresh cameraId={camera.id} />}
-    >
-      {camera.isRevoked ? <RevokedState camera={camera} /> : children(camera)}
-    </Screen>
+    <View className={isFocused ? 'flex-1' : 'web:invisible flex-1'}>
+      <Screen
+        hasTabBar
+        header={header}
+        scrollable={camera.isRevoked || scrollable}
+        contentKey={camera.id}
+        refreshControl={<PullToRefresh cameraId={camera.id} />}
+      >
+        {camera.isRevoked ? <RevokedState camera={camera} /> : children(camera)}
+      </Screen>
+    </View>
   );
 };
