@@ -23,7 +23,11 @@ import { receivePassageEvent, syncPassages } from './passages';
 import { refreshAllCameras, refreshCameraData } from './refresh';
 import { handleRevocation } from './removal';
 import { RETRY_INTERVAL_MS, retryFailures } from './retry';
-import { markStatusUnconfirmed, refreshStatus, storeStatus } from './status';
+import {
+  markStatusUnconfirmed,
+  receiveStatusEvent,
+  refreshStatus,
+} from './status';
 import { sendPendingUnlinks } from './unlink';
 
 /** For each moment at which the app may have missed events. */
@@ -90,7 +94,7 @@ export const startConnection = (): (() => void) => {
     ),
     subscribeToSocketEvent('disconnect', handleSocketLoss),
     subscribeToSocketEvent('connect_error', handleSocketLoss),
-    subscribeToSocketEvent('status', storeStatus),
+    subscribeToSocketEvent('status', receiveStatusEvent),
     subscribeToSocketEvent('detection:requested', receiveDetectionEvent),
     subscribeToSocketEvent('detection:confirmed', receiveDetectionEvent),
     subscribeToSocketEvent('passage', (cameraId, passage) =>

@@ -19,6 +19,7 @@ import { deviceTokensStore } from '@/stores/device-tokens.store';
 import { runInBackground } from './background';
 import { saveCameras, selectCamera } from './cameras';
 import { refreshCamera } from './refresh';
+import { startSetup } from './setup';
 import { sendPendingUnlinks } from './unlink';
 
 export class CameraLimitError extends Error {
@@ -57,7 +58,7 @@ const storeCamera = async (
   return camera;
 };
 
-/** Links, stores, selects and connects a camera. A refusal rejects and stores nothing. */
+/** Links, stores, selects and connects a camera, and starts the setup of a new one. A refusal rejects and stores nothing. */
 export const linkCamera = async ({
   code,
   name,
@@ -81,7 +82,9 @@ export const linkCamera = async ({
 
   await writeDeviceToken(id, deviceToken);
   deviceTokensStore.setValue(id, deviceToken);
+  const isNewCamera = !getCamera(id);
   const camera = await storeCamera({ id, name, model });
+  if (isNewCamera) startSetup(id);
   selectCamera(id);
   runInBackground(refreshCamera(id));
   return camera;

@@ -1,17 +1,17 @@
 import { fetchStatus } from '@/api/status';
 import type { CameraStatus } from '@/api/types';
+import { getNow } from '@/stores/clock.store';
 import { statusStore, unconfirmedStatusStore } from '@/stores/status.store';
 
 import { synchronizeClock } from './clock';
 import { createRefreshAction } from './load-state';
 
+const MAX_EVENT_DELAY_MS = 10_000;
+
 export const markStatusUnconfirmed = (cameraId: string): void =>
   unconfirmedStatusStore.setValue(cameraId, true);
 
-export const storeStatus = (
-  cameraId: string,
-  status: CameraStatus | null,
-): void => {
+const storeStatus = (cameraId: string, status: CameraStatus | null): void => {
   statusStore.setValue(cameraId, status);
   unconfirmedStatusStore.setValue(cameraId, false);
 };
@@ -29,3 +29,13 @@ export const refreshStatus = createRefreshAction('status', async (cameraId) => {
   if (!hasNewerEvent) storeStatus(cameraId, status);
   if (status) await synchronizeClock(status.relayTime, requestedAt);
 });
+
+/** An event can be late, so one that contradicts the clock only prompts a request, which is timed. */
+export const receiveStatusEvent = (
+  cameraId: string,
+  status: CameraStatus,
+): void => {
+  storeStatus(cameraId, status);
+  if (Math.abs(Date.parse(status.relayTime) - getNow()) > MAX_EVENT_DELAY_MS)
+    void refreshStatus(cameraId);
+};

@@ -6,6 +6,7 @@ import { passagesStore } from './passages.store';
 import { photoIndexStore } from './photo-index.store';
 import { removePhotoUris } from './photos.store';
 import { seenPassagesStore } from './seen-passages.store';
+import { probeStartStore, setupStore } from './setup.store';
 import { shownNotificationsStore } from './shown-notifications.store';
 import { statusStore, unconfirmedStatusStore } from './status.store';
 import { viewingStore } from './viewing.store';
@@ -16,11 +17,13 @@ const PERSISTED_STORES = [
   passageSyncStore,
   seenPassagesStore,
   shownNotificationsStore,
+  setupStore,
   viewingStore,
 ];
 const MEMORY_STORES = [
   deviceTokensStore,
   detectionChangeStore,
+  probeStartStore,
   unconfirmedStatusStore,
   ...Object.values(loadStateStores),
 ];

@@ -1,0 +1,11 @@
+import type { SetupTime } from '@/helpers/setup-machine';
+import { useClockStore } from '@/stores/clock.store';
+
+import { useNow } from './use-now';
+
+/** The current time on both clocks, updated every second. */
+export const useSetupTime = (): SetupTime => {
+  const relayNow = useNow(1000);
+  const offsetMs = useClockStore((state) => state.offsetMs);
+  return { relayNow, phoneNow: relayNow - offsetMs };
+};

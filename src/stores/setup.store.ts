@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { SETUP_STEPS, type SetupState } from '@/helpers/setup-machine';
+
+import {
+  createCameraStore,
+  createMemoryCameraStore,
+} from './create-camera-store';
+
+/** `null` once the setup is finished. */
+export const setupStore = createCameraStore<SetupState | null>(
+  'setup',
+  z
+    .object({
+      step: z.enum(SETUP_STEPS),
+      checklist: z.object({ panel: z.boolean(), height: z.boolean() }),
+      stepStartedAt: z.number(),
+      waitStartedAt: z.number(),
+    })
+    .nullable(),
+);
+
+/** When the running signal probe began, on the phone's clock. */
+export const probeStartStore = createMemoryCameraStore<number>();
