@@ -52,6 +52,8 @@ export const getPassageRows = (page: Page): Locator =>
     name: /\d\d:\d\d.*(Person|Vehicle|Animal|Other): /,
   });
 
-/** Excludes inactive tabs, which stay in the DOM. */
+/** Excludes inactive tabs, which stay in the DOM behind the active one. */
 export const getVisibleText = (page: Page, text: string | RegExp): Locator =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+  page
+    .getByText(text, { exact: true })
+    .and(page.locator(':visible:not([aria-hidden="true"] *)'));
