@@ -17,6 +17,7 @@ interface RelayEvents {
     settings: Schemas['VersionedDetection'],
     acknowledge: (response: Schemas['DetectionAck']) => void,
   ) => void;
+  'signal:probe': () => void;
   'live:start': (command: Schemas['StreamCommand']) => void;
   'live:stop': (command: Schemas['StreamCommand']) => void;
 }

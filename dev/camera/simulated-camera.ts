@@ -93,6 +93,7 @@ export class SimulatedCamera {
       detection: this.detection.applied,
       isConnected: this.socket.connected,
       isSynchronized: this.isSynchronized(),
+      isProbing: this.statusReporter.isProbing,
       isStreaming: this.liveUploader.isStreaming,
       queuedPassageCount: this.passageQueue.length,
     };

@@ -40,6 +40,7 @@ export const linkCamera = async (
     waitForRelayResponse(page, 'PUT', `/cameras/${camera.id}/push`),
     submitActivationCode(page, camera.activationCode, name),
   ]);
+  await page.goto('/');
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
 };
 

@@ -17,11 +17,12 @@ const writeInput = (input, value) => {
   else if (!input.matches(':active')) input.value = value ?? 0;
 };
 
-const getStatusText = ({ state, isConnected, isStreaming }) => {
+const getStatusText = ({ state, isConnected, isProbing, isStreaming }) => {
   if (!state.isPoweredOn) return 'Powered off';
   if (!state.hasNetwork) return 'No network';
   if (!isConnected) return 'Connecting…';
-  return isStreaming ? 'Streaming' : 'Connected';
+  if (isStreaming) return 'Streaming';
+  return isProbing ? 'Probing the signal' : 'Connected';
 };
 
 export const updateCard = (card, camera) => {
