@@ -10,6 +10,7 @@ use crate::links::AttemptLimiter;
 use crate::live::LiveStreams;
 use crate::passages::PhotoStore;
 use crate::socketio::Hub;
+use crate::status::SignalProbes;
 
 pub type SharedState = web::Data<AppState>;
 
@@ -20,6 +21,7 @@ pub struct AppState {
     pub token_keys: TokenKeys,
     pub link_attempts: AttemptLimiter,
     pub photos: PhotoStore,
+    pub signal_probes: SignalProbes,
     pub hub: Hub,
     pub live: LiveStreams,
 }
@@ -31,6 +33,7 @@ impl AppState {
             token_keys: TokenKeys::new(&config.token_secret)?,
             link_attempts: AttemptLimiter::new(clock.clone()),
             photos: PhotoStore::new(&config.photo_directory),
+            signal_probes: SignalProbes::default(),
             hub: Hub::default(),
             live: LiveStreams::default(),
             config,

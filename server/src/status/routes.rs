@@ -1,13 +1,13 @@
-use actix_web::{HttpResponse, get};
+use actix_web::{HttpResponse, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{CameraStatus, load_status};
+use super::{CameraStatus, load_status, signal_probe};
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(get_status);
+    config.service(get_status).service(start_signal_probe);
 }
 
 /// The camera's online state and its last report.
@@ -24,4 +24,13 @@ async fn get_status(state: SharedState, link: AuthenticatedLink) -> Result<HttpR
         Some(status) => HttpResponse::Ok().json(status),
         None => HttpResponse::NoContent().finish(),
     })
+}
+
+/// Asks the camera to report every 5 s for 3 minutes. A camera that connects within that time is
+/// asked as it does.
+#[utoipa::path(responses((status = ACCEPTED, description = "Requested, whether or not the camera is connected")))]
+#[post("/cameras/{cameraId}/signal-probe")]
+async fn start_signal_probe(state: SharedState, link: AuthenticatedLink) -> HttpResponse {
+    signal_probe::request_probe(&state, link.camera_id);
+    HttpResponse::Accepted().finish()
 }
