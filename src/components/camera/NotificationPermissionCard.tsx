@@ -5,8 +5,16 @@ import { Row } from '@/components/Row';
 import { usePermission } from '@/hooks/use-permission';
 import { getDeviceServices } from '@/services/device.service';
 
+interface NotificationPermissionCardProps {
+  title?: string;
+  reason?: string;
+}
+
 /** Renders only while the system withholds the notification permission. */
-export const NotificationPermissionCard = () => {
+export const NotificationPermissionCard = ({
+  title = 'No alerts can arrive',
+  reason = 'Permission needed',
+}: NotificationPermissionCardProps) => {
   const { notifier, openSystemSettings } = getDeviceServices();
   const { state, requestPermission } = usePermission(notifier);
   if (state === undefined || state === 'granted') return null;
@@ -15,10 +23,10 @@ export const NotificationPermissionCard = () => {
   return (
     <Card className="py-1">
       <Row
-        icon="bell-alert"
+        icon="bell-ring"
         iconColor="warning"
-        title="No alerts can arrive"
-        subtitle={isBlocked ? 'Off in system settings' : 'Permission needed'}
+        title={title}
+        subtitle={isBlocked ? 'Off in system settings' : reason}
         trailing={
           <Button
             label={isBlocked ? 'Open' : 'Allow'}
