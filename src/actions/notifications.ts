@@ -1,6 +1,7 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { PhoneNotification } from '@/api/types';
+import { resolveWithin } from '@/helpers/timeout';
 import {
   getDeviceServices,
   type NotificationChannel,
@@ -18,17 +19,16 @@ export const THUMBNAIL_TIMEOUT_MS = 5_000;
 const SHOWN_ID_COUNT = 20;
 
 /** Resolves with `null` when the download fails or is slow; the notification is then text only. */
-const loadThumbnail = ({
+const loadThumbnail = async ({
   cameraId,
   thumbUrl,
 }: PhoneNotification): Promise<string | null> =>
-  new Promise((resolve) => {
-    if (!thumbUrl) return resolve(null);
-    const timeout = setTimeout(() => resolve(null), THUMBNAIL_TIMEOUT_MS);
-    loadPhoto({ cameraId, url: thumbUrl })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timeout));
-  });
+  thumbUrl
+    ? resolveWithin(
+        loadPhoto({ cameraId, url: thumbUrl }),
+        THUMBNAIL_TIMEOUT_MS,
+      )
+    : null;
 
 const getChannel = ({ category }: PhoneNotification): NotificationChannel => {
   if (!category) return 'health';

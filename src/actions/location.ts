@@ -1,0 +1,27 @@
+import { getPanelDirection } from '@/helpers/position';
+import { findPosition, locationPermission } from '@/services/location.service';
+import { getCamera } from '@/stores/cameras.store';
+
+import { updateCamera } from './cameras';
+import { setChecklistItem } from './setup';
+
+export type LocationResult = 'saved' | 'refused' | 'blocked' | 'unavailable';
+
+/** Stores the phone's position as the camera's, on this phone only. Any other result changes nothing. */
+export const saveCameraLocation = async (
+  cameraId: string,
+): Promise<LocationResult> => {
+  const permissionState = await locationPermission.requestPermission();
+  if (permissionState === 'blocked') return 'blocked';
+  if (permissionState !== 'granted') return 'refused';
+  const location = await findPosition();
+  if (!location) return 'unavailable';
+  // The owner confirmed the panel for the other hemisphere.
+  if (
+    getPanelDirection(location) !==
+    getPanelDirection(getCamera(cameraId)?.location)
+  )
+    setChecklistItem(cameraId, 'panel', false);
+  await updateCamera(cameraId, { location });
+  return 'saved';
+};

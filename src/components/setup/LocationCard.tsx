@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { reportUnexpectedError, runInBackground } from '@/actions/background';
+import { type LocationResult, saveCameraLocation } from '@/actions/location';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { formatPosition } from '@/helpers/position';
+import { getDeviceServices } from '@/services/device.service';
+import type { Camera } from '@/stores/cameras.store';
+
+type LocationState = LocationResult | 'idle' | 'skipped' | 'locating';
+
+const EXPLANATION =
+  'Sunpost uses your phone’s location once, to note where the camera stands. It stays on this phone.';
+
+const FAILURE_MESSAGES: Partial<Record<LocationState, string>> = {
+  skipped: 'The camera works just as well without it.',
+  refused:
+    'Location was not allowed. The camera works just as well without it.',
+  blocked:
+    'Location is off for Sunpost. The camera works just as well without it.',
+  unavailable:
+    'Your phone could not find its position. You can go on without it.',
+};
+
+interface LocationCardProps {
+  camera: Camera;
+}
+
+/** Explains the location request before the system prompt. No outcome blocks the setup. */
+export const LocationCard = ({ camera }: LocationCardProps) => {
+  const [state, setState] = useState<LocationState>('idle');
+  const isLocating = state === 'locating';
+  const failureMessage = FAILURE_MESSAGES[state];
+
+  const saveLocation = () => {
+    setState('locating');
+    saveCameraLocation(camera.id).then(setState, (error) => {
+      reportUnexpectedError(error);
+      setState('unavailable');
+    });
+  };
+  const openSettings = () => {
+    setState('idle');
+    runInBackground(getDeviceServices().openSystemSettings());
+  };
+
+  if (failureMessage) {
+    const action =
+      state === 'blocked'
+        ? { label: 'Open settings', onPress: openSettings }
+        : {
+            label: state === 'skipped' ? 'Add' : 'Try again',
+            onPress: () => setState('idle'),
+          };
+    return (
+      <Card aria-live="polite">
+        <Row
+          icon="map-marker-off"
+          iconColor="muted"
+          title={camera.location ? 'Location not updated' : 'No location saved'}
+          subtitle={failureMessage}
+          trailing={<Button variant="secondary" size="small" {...action} />}
+        />
+      </Card>
+    );
+  }
+
+  if (camera.location) {
+    return (
+      <Card aria-live="polite">
+        <Row
+          icon="map-marker-check"
+          iconColor="vehicle"
+          title="Location saved"
+          subtitle={formatPosition(camera.location)}
+          trailing={
+            state !== 'saved' && (
+              <Button
+                label="Update"
+                aria-label="Update location"
+                variant="secondary"
+                size="small"
+                loading={isLocating}
+                onPress={saveLocation}
+              />
+            )
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card className="pt-1.5">
+      <Row
+        icon="map-marker"
+        iconColor="vehicle"
+        title="Save this spot?"
+        subtitle={EXPLANATION}
+      />
+      <View className="flex-row gap-2 px-4 pb-4">
+        <Button
+          label="Not now"
+          variant="plain"
+          size="small"
+          className="flex-1"
+          disabled={isLocating}
+          onPress={() => setState('skipped')}
+        />
+        <Button
+          label={isLocating ? 'Locating…' : 'Save location'}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          loading={isLocating}
+          onPress={saveLocation}
+        />
+      </View>
+    </Card>
+  );
+};
