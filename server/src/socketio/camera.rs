@@ -42,6 +42,7 @@ impl Session for CameraSession {
             // A rotation between the first check and the registration found no socket to end.
             auth::authenticate_camera(&state, camera_id, &token).await?;
             live::resend_pending_start(&state, camera_id);
+            status::resend_active_probe(&state, camera_id);
             detection::resend_if_pending(&state, camera_id).await
         }
         .boxed_local()
