@@ -6,6 +6,7 @@ import {
   getCameras,
   useCamerasStore,
 } from '@/stores/cameras.store';
+import { setupStore } from '@/stores/setup.store';
 import { flushPromises, restartApp, serveCamera } from '@/testing/app';
 import { buildCamera, CAMERA_ID } from '@/testing/builders';
 import { buildErrorReply, mockRelay } from '@/testing/relay';
@@ -54,6 +55,17 @@ it('adds the camera last and selects it', async () => {
     id: CAMERA_ID,
     sortIndex: 5,
   });
+});
+
+it('starts the setup of a new camera', async () => {
+  await linkCamera(VALUES);
+  expect(setupStore.getValue(CAMERA_ID).step).toBe('signal');
+});
+
+it('starts no setup for a camera that is linked again', async () => {
+  seedCamera({ camera: buildCamera({ isRevoked: true }) });
+  await linkCamera(VALUES);
+  expect(setupStore.getValue(CAMERA_ID)).toBeUndefined();
 });
 
 it('connects with the new token', async () => {
