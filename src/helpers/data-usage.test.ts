@@ -25,6 +25,14 @@ describe('getDataUsage', () => {
     ).toMatchObject({ monthMB: 520, last30DaysMB: 1635 });
   });
 
+  it('ignores a report that is older than the last 30 days', () => {
+    const reportedAt = new Date(2026, 11, 1).toISOString();
+
+    expect(
+      getDataUsage({ ...COUNTERS, reportedAt }, {}, NOW).last30DaysMB,
+    ).toBe(0);
+  });
+
   it('does not show last month’s report as this month’s use', () => {
     const reportedAt = new Date(2026, 11, 31, 23, 59).toISOString();
 

@@ -61,17 +61,18 @@ export const getDataUsage = (
   now: number,
 ): DataUsage => {
   const monthStart = dayjs(now).startOf('month');
-  // A camera that has been silent since an earlier month last reported that month's total.
-  const cameraMB = monthStart.isAfter(counters.reportedAt)
-    ? 0
-    : counters.dataMonthMB;
+  const windowStart = dayjs(now).subtract(29, 'day').startOf('day');
+  // A counter that was reported before its period began describes an earlier period.
+  const readCounter = (megabytes: number, periodStart: dayjs.Dayjs) =>
+    periodStart.isAfter(counters.reportedAt) ? 0 : megabytes;
+  const cameraMB = readCounter(counters.dataMonthMB, monthStart);
   const viewingMB = sumMegabytesFrom(log, monthStart);
   return {
     cameraMB,
     viewingMB,
     monthMB: cameraMB + viewingMB,
     last30DaysMB:
-      counters.data30dMB +
-      sumMegabytesFrom(log, dayjs(now).subtract(29, 'day')),
+      readCounter(counters.data30dMB, windowStart) +
+      sumMegabytesFrom(log, windowStart),
   };
 };

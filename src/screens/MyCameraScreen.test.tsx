@@ -39,6 +39,14 @@ it('does not claim that the camera is online now while the phone is offline', as
   expect(screen.getByText('Online at 17:44')).toBeOnTheScreen();
 });
 
+it('does not age the last contact while the phone is offline', async () => {
+  useConnectionStore.setState({ hasNetwork: false });
+
+  await openMyCamera(buildStatus({ lastSeen: getPastTime(3 * 3_600_000) }));
+
+  expect(screen.getByText('Last known contact 14:48')).toBeOnTheScreen();
+});
+
 it('shows the card’s used and total space', async () => {
   await openMyCamera(buildStatus());
 

@@ -14,6 +14,7 @@ import { BatteryCard } from './BatteryCard';
 import { ConnectionCard } from './ConnectionCard';
 import { DataCard } from './DataCard';
 import { MemoryCard } from './MemoryCard';
+import { PositionCard } from './PositionCard';
 import { SignalCard } from './SignalCard';
 
 interface CameraHealthProps {
@@ -81,6 +82,7 @@ export const CameraHealth = ({ camera }: CameraHealthProps) => {
       </View>
       <MemoryCard status={status} />
       <DataCard status={status} />
+      {camera.location && <PositionCard position={camera.location} />}
     </>
   );
 };
