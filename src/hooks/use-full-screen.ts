@@ -11,8 +11,8 @@ export interface FullScreen {
 }
 
 /** The calling screen's landscape mode. Leaving the screen and Android's back button both end it. */
-export const useFullScreen = (): FullScreen => {
-  const [isFullScreen, setIsFullScreen] = useState(false);
+export const useFullScreen = (isInitiallyFullScreen = false): FullScreen => {
+  const [isFullScreen, setIsFullScreen] = useState(isInitiallyFullScreen);
   const enterFullScreen = useCallback(() => setIsFullScreen(true), []);
   const exitFullScreen = useCallback(() => setIsFullScreen(false), []);
 

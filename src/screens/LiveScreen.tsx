@@ -17,11 +17,16 @@ import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLivePlayback } from '@/hooks/use-live-playback';
 
 export const LiveScreen = () => {
-  const { cameraId } = useLocalSearchParams<{ cameraId: string }>();
+  const { cameraId, layout } = useLocalSearchParams<{
+    cameraId: string;
+    layout?: 'full-screen';
+  }>();
   const camera = useCamera(cameraId);
   const playback = useLivePlayback(cameraId);
   const isVisible = useIsScreenVisible();
-  const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
+  const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen(
+    layout === 'full-screen',
+  );
   const { restriction } = playback;
   const header = (
     <Header
