@@ -47,7 +47,7 @@ CREATE TABLE detection_states (
   confirmed_version integer NOT NULL DEFAULT 0,
   confirmed_enabled boolean NOT NULL DEFAULT true,
   confirmed_level detection_level NOT NULL DEFAULT 'medium',
-  -- When `confirmed_enabled` became false; NULL while it is true.
+  -- When the camera confirmed "off". NULL once either side says "on".
   disabled_since timestamptz,
   revision bigint NOT NULL DEFAULT 0
 );
@@ -64,6 +64,9 @@ CREATE TABLE links (
   window_opened_at timestamptz,
   window_category passage_category,
   summary_released_at timestamptz,
+  -- The last `requestSequence` of a detection request from this phone, and when it arrived.
+  request_sequence bigint,
+  request_sequence_at timestamptz,
   UNIQUE (camera_id, installation_id)
 );
 

@@ -1,6 +1,7 @@
 //! Detection settings: what the phones requested, and what the camera has confirmed.
 
 mod reconciliation;
+mod request_order;
 mod routes;
 mod state;
 mod types;

@@ -4,7 +4,10 @@ use chrono::{DateTime, Utc};
 use diesel::{Connection, PgConnection};
 use uuid::Uuid;
 
-use super::{DetectionAck, DetectionSettings, DetectionState, DetectionValues, VersionedDetection};
+use super::request_order::record_sequence;
+use super::{
+    DetectionAck, DetectionRequest, DetectionSettings, DetectionState, VersionedDetection,
+};
 use crate::auth::AuthenticatedLink;
 use crate::cameras::lock_camera;
 use crate::error::Result;
@@ -23,13 +26,13 @@ pub struct DetectionUpdate {
 pub async fn request_settings(
     state: &SharedState,
     link: AuthenticatedLink,
-    values: DetectionValues,
+    request: DetectionRequest,
 ) -> Result<DetectionSettings> {
     let (task_state, now) = (state.clone(), state.clock.now());
     // Emits on the thread that commits, so that a phone that disconnects meanwhile delays nothing.
-    let request = move |connection: &mut PgConnection| {
+    let apply_request = move |connection: &mut PgConnection| {
         let update =
-            connection.transaction(|connection| record_request(connection, link, values, now))?;
+            connection.transaction(|connection| record_request(connection, link, request, now))?;
         emit_update(&task_state, REQUESTED_EVENT, &update);
         // The request is committed, and the camera's next report sends it again.
         if let Err(error) = send_if_pending(&task_state, connection, &update.detection) {
@@ -37,18 +40,19 @@ pub async fn request_settings(
         }
         Ok(update.detection.to_settings())
     };
-    state.database.run(request).await
+    state.database.run(apply_request).await
 }
 
 fn record_request(
     connection: &mut PgConnection,
     link: AuthenticatedLink,
-    values: DetectionValues,
+    request: DetectionRequest,
     now: DateTime<Utc>,
 ) -> Result<DetectionUpdate> {
     lock_link(connection, link)?;
     let mut detection = DetectionState::load(connection, link.camera_id)?;
-    let has_changed = detection.set_requested(values, now);
+    let has_changed = record_sequence(connection, link.link_id, request.request_sequence, now)?
+        && detection.set_requested(request.values, now);
     if has_changed {
         detection.save(connection)?;
     }

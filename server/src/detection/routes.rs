@@ -2,7 +2,7 @@ use actix_web::web::Json;
 use actix_web::{get, put};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{DetectionSettings, DetectionState, DetectionValues, reconciliation};
+use super::{DetectionRequest, DetectionSettings, DetectionState, reconciliation};
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
@@ -32,7 +32,7 @@ async fn get_detection(
 async fn update_detection(
     state: SharedState,
     link: AuthenticatedLink,
-    body: Json<DetectionValues>,
+    body: Json<DetectionRequest>,
 ) -> Result<Json<DetectionSettings>> {
     Ok(Json(reconciliation::request_settings(&state, link, body.into_inner()).await?))
 }

@@ -54,6 +54,9 @@ impl DetectionState {
         self.enabled = values.enabled;
         self.level = values.level;
         self.updated_at = now;
+        if values.enabled {
+            self.disabled_since = None;
+        }
         true
     }
 
@@ -61,7 +64,11 @@ impl DetectionState {
         self.confirmed_version = confirmed.version;
         self.confirmed_enabled = confirmed.enabled;
         self.confirmed_level = confirmed.level;
-        self.disabled_since = (!confirmed.enabled).then(|| self.disabled_since.unwrap_or(now));
+        if confirmed.enabled {
+            self.disabled_since = None;
+        } else if !self.is_pending() {
+            self.disabled_since.get_or_insert(now);
+        }
     }
 
     pub(super) fn is_pending(&self) -> bool {
@@ -70,7 +77,7 @@ impl DetectionState {
 
     /// True for a passage captured after the camera confirmed an "off" that still stands.
     pub fn discards_passage(&self, captured_at: DateTime<Utc>) -> bool {
-        !self.enabled && self.disabled_since.is_some_and(|since| captured_at >= since)
+        self.disabled_since.is_some_and(|since| captured_at >= since)
     }
 
     pub(super) fn to_settings(&self) -> DetectionSettings {

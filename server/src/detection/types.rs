@@ -19,6 +19,17 @@ pub struct DetectionValues {
     pub level: DetectionLevel,
 }
 
+#[derive(Clone, Copy, Debug, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DetectionRequest {
+    #[serde(flatten)]
+    pub values: DetectionValues,
+    /// A number that rises with each request of this phone, such as its time in milliseconds. A
+    /// request that arrives within 2 minutes after one with a higher number changes nothing.
+    #[schema(nullable = false)]
+    pub request_sequence: Option<i64>,
+}
+
 /// The payload of the `detection:apply` event, and the detection part of a status report.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct VersionedDetection {

@@ -82,3 +82,15 @@ async fn turning_detection_off_drops_an_undelivered_notification() {
 
     subscriber.assert_nothing_received().await;
 }
+
+#[actix_web::test]
+async fn a_second_off_discards_nothing_until_it_is_confirmed() {
+    let subscriber = Subscriber::start_connected().await;
+    confirm_off(&subscriber).await;
+    subscriber.phone.request_detection(true, "medium").await;
+    subscriber.advance_seconds(10).await;
+
+    subscriber.phone.request_detection(false, "medium").await;
+
+    subscriber.camera.upload(&PassageBuilder::at(subscriber.app.now())).await.assert_status(201);
+}

@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use crate::support::TestApp;
+use crate::support::{TestApp, TestPhone};
 
 #[actix_web::test]
 async fn a_new_camera_has_detection_on_at_medium() {
@@ -95,4 +95,39 @@ async fn concurrent_requests_reach_the_camera_in_version_order() {
     let commands = socket.drain_payloads("detection:apply").await;
     assert!(commands.is_sorted_by_key(|command| command["version"].as_i64()), "{commands:?}");
     assert_eq!(commands.last().unwrap()["version"], phone.get_detection().await["version"]);
+}
+
+/// Returns the requested level of the response.
+async fn request_level(phone: &TestPhone, level: &str, request_sequence: i64) -> serde_json::Value {
+    let body = json!({ "enabled": true, "level": level, "requestSequence": request_sequence });
+    phone.http.put("/detection", body).await.expect_json()["level"].take()
+}
+
+#[actix_web::test]
+async fn a_delayed_request_does_not_undo_a_later_one() {
+    let app = TestApp::start().await;
+    let phone = app.create_camera().await.link_phone().await;
+    request_level(&phone, "high", 2).await;
+
+    assert_eq!(request_level(&phone, "low", 1).await, "high");
+}
+
+#[actix_web::test]
+async fn each_phone_numbers_its_own_requests() {
+    let app = TestApp::start().await;
+    let camera = app.create_camera().await;
+    request_level(&camera.link_phone().await, "high", 2).await;
+
+    assert_eq!(request_level(&camera.link_phone().await, "low", 1).await, "low");
+}
+
+#[actix_web::test]
+async fn a_phone_whose_numbering_restarts_is_obeyed_after_two_minutes() {
+    let app = TestApp::start().await;
+    let phone = app.create_camera().await.link_phone().await;
+    request_level(&phone, "high", 500).await;
+
+    app.advance(TimeDelta::minutes(2));
+
+    assert_eq!(request_level(&phone, "low", 1).await, "low");
 }

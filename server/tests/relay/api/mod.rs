@@ -16,5 +16,6 @@ mod passage_photos;
 mod passage_sync;
 mod passage_sync_properties;
 mod passage_upload;
+mod signal_probe;
 mod status;
 mod subscriber;
