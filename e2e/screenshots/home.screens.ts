@@ -1,5 +1,6 @@
-import { expect, linkCamera, openTab, test } from '../support';
+import { expect, openTab, test } from '../support';
 import { captureScreen } from './capture';
+import { linkReadyCamera } from './link-ready-camera';
 
 test('Home with two cameras', async ({
   page,
@@ -16,8 +17,8 @@ test('Home with two cameras', async ({
   await camera.uploadHistory(2);
   await river.uploadHistory(2, new Date(Date.now() - 2 * 3_600_000));
   await river.goOffline(25);
-  await linkCamera(page, camera, 'North field');
-  await linkCamera(page, river, 'River');
+  await linkReadyCamera(page, camera, 'North field');
+  await linkReadyCamera(page, river, 'River');
   await expect(page.getByText(/^Offline since/)).toBeVisible();
   await captureScreen(page, 'home-camera-offline');
 
@@ -40,7 +41,7 @@ test('Home with two cameras', async ({
 });
 
 test('Home with no passages', async ({ page, camera }) => {
-  await linkCamera(page, camera);
+  await linkReadyCamera(page, camera);
   await expect(page.getByText('No passages in the last 14 days')).toBeVisible();
   await captureScreen(page, 'home-empty');
 });

@@ -19,3 +19,15 @@ test('Welcome and Add Camera', async ({ page, context, allowConsoleError }) => {
   await expect(page.getByText('No network')).toBeVisible();
   await captureScreen(page, 'add-camera-no-network');
 });
+
+test('An unfinished setup', async ({ page, camera }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Add a camera' }).click();
+  await submitActivationCode(page, camera.activationCode, 'North field');
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await captureScreen(page, 'setup-opened');
+
+  await page.getByRole('button', { name: 'Close setup' }).click();
+  await expect(page.getByText('Finish setup')).toBeVisible();
+  await captureScreen(page, 'home-finish-setup');
+});

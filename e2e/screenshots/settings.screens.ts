@@ -1,9 +1,10 @@
-import { expect, getVisibleText, linkCamera, openTab, test } from '../support';
+import { expect, getVisibleText, openTab, test } from '../support';
 import { captureScreen } from './capture';
+import { linkReadyCamera } from './link-ready-camera';
 
 test('Detection', async ({ page, camera }) => {
   await camera.emitPassage({ category: 'animal' });
-  await linkCamera(page, camera);
+  await linkReadyCamera(page, camera);
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings');
 
@@ -28,7 +29,7 @@ test('Camera Settings', async ({
   allowConsoleError,
 }) => {
   allowConsoleError(/Failed to load resource|ERR_INTERNET_DISCONNECTED/);
-  await linkCamera(page, camera);
+  await linkReadyCamera(page, camera);
   await openTab(page, 'Settings');
 
   await page.getByRole('button', { name: /^Name:/ }).click();
@@ -58,7 +59,7 @@ test('Camera Settings', async ({
 
 test('A revoked link', async ({ page, camera, relay, allowConsoleError }) => {
   allowConsoleError(/Failed to load resource/);
-  await linkCamera(page, camera);
+  await linkReadyCamera(page, camera);
   await relay.runCommand(['reset-camera', camera.id]);
   await page.reload();
   await expect(

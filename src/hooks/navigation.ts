@@ -13,3 +13,6 @@ export const openPassage = ({
   id,
 }: Pick<Passage, 'cameraId' | 'id'>): void =>
   router.push(`/passage/${cameraId}/${id}`);
+
+export const openSetup = (cameraId: string): void =>
+  router.push(`/setup/${cameraId}`);

@@ -33,10 +33,12 @@ const submitForm = (reply: Reply, code = 'k7m2 9xq4-tb8r') => {
   return relay;
 };
 
-test('links the camera and opens Home', async () => {
+test('links the camera and opens its setup', async () => {
   submitForm(LINK_REPLY);
 
-  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/'));
+  await waitFor(() =>
+    expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`),
+  );
   expect(getCameras()).toMatchObject([{ name: 'North field' }]);
 });
 
@@ -97,4 +99,32 @@ test('fills the name from a suggestion', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Paddock' }));
 
   expect(await screen.findByDisplayValue('Paddock')).toBeOnTheScreen();
+});
+
+test('suggests no name that a camera already has', () => {
+  seedCamera({ camera: buildCamera({ name: 'Paddock' }) });
+
+  render(<AddCameraScreen />);
+
+  expect(screen.queryByRole('button', { name: 'Paddock' })).toBeNull();
+});
+
+test('sends one request when submitted twice', async () => {
+  const relay = submitForm(LINK_REPLY);
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  await waitFor(() => expect(router.push).toHaveBeenCalled());
+  expect(relay.getRequests(LINK_ROUTE)).toHaveLength(1);
+});
+
+test('regroups the code when its field loses focus', async () => {
+  render(<AddCameraScreen />);
+  const field = screen.getByLabelText('Activation code');
+  fireEvent.changeText(field, 'K7M29XQ4');
+  fireEvent.changeText(field, 'K7M-9XQ4');
+
+  fireEvent(field, 'blur');
+
+  expect(await screen.findByDisplayValue('K7M9-XQ4')).toBeOnTheScreen();
 });

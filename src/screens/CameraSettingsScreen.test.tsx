@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { getDeviceServices } from '@/services/device.service';
 import { getCamera, getCameras } from '@/stores/cameras.store';
 import { useConnectionStore } from '@/stores/connection.store';
+import { setupStore } from '@/stores/setup.store';
 import { useToastStore } from '@/stores/toast.store';
 import {
   buildCamera,
@@ -186,4 +187,13 @@ test('offers to link a revoked camera again under its name', async () => {
     pathname: '/add-camera',
     params: { name: 'North field' },
   });
+});
+
+test('runs the setup again from its first step', async () => {
+  await renderSettings();
+
+  pressButton(/Run setup again/);
+
+  expect(setupStore.getValue(CAMERA_ID)?.step).toBe('signal');
+  expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
 });

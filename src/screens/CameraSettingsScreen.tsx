@@ -3,6 +3,7 @@ import { TabScreen } from '@/components/camera/TabScreen';
 import { NotificationsRow } from '@/components/camera-settings/NotificationsRow';
 import { RemoveCameraRow } from '@/components/camera-settings/RemoveCameraRow';
 import { RenameRow } from '@/components/camera-settings/RenameRow';
+import { RerunSetupRow } from '@/components/camera-settings/RerunSetupRow';
 import { DetectionCard } from '@/components/detection/DetectionCard';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
@@ -22,6 +23,7 @@ export const CameraSettingsScreen = () => (
           </RowGroup>
         </Section>
         <RowGroup>
+          <RerunSetupRow cameraId={camera.id} />
           <RemoveCameraRow camera={camera} />
         </RowGroup>
       </>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { startSetup } from '@/actions/setup';
 import { useConnectionStore } from '@/stores/connection.store';
 import {
   buildCamera,
@@ -105,4 +106,14 @@ test('shows "Detection off" once the camera has confirmed it', async () => {
 
   expect(screen.getByText('Detection off')).toBeOnTheScreen();
   expect(screen.queryByText('Pending')).toBeNull();
+});
+
+test('resumes an unfinished setup', async () => {
+  seedCamera();
+  startSetup(CAMERA_ID);
+  await renderScreen(<HomeScreen />);
+
+  fireEvent.press(screen.getByText('Finish setup'));
+
+  expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
 });

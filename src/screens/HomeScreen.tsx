@@ -1,7 +1,7 @@
-import { NotificationPermissionCard } from '@/components/camera/NotificationPermissionCard';
 import { TabScreen } from '@/components/camera/TabScreen';
 import { DetectionCard } from '@/components/detection/DetectionCard';
 import { CameraCard } from '@/components/home/CameraCard';
+import { HomeNotices } from '@/components/home/HomeNotices';
 import { LatestPassages } from '@/components/home/LatestPassages';
 
 export const HomeScreen = () => (
@@ -9,8 +9,9 @@ export const HomeScreen = () => (
     {(camera) => (
       <>
         <CameraCard camera={camera} />
+        <HomeNotices camera={camera} />
         <DetectionCard cameraId={camera.id} />
-        {camera.notifyEnabled && <NotificationPermissionCard />}
+
         <LatestPassages camera={camera} />
       </>
     )}
