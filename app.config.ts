@@ -71,5 +71,9 @@ export default {
       { smallIcon: './assets/brand/notification-icon.png' },
     ],
     './plugins/with-storage-size',
+    // Uploads source maps and symbols, with SENTRY_ORG, SENTRY_PROJECT and SENTRY_AUTH_TOKEN.
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN
+      ? ['@sentry/react-native/expo']
+      : []),
   ],
 } satisfies ExpoConfig;

@@ -108,14 +108,17 @@ test.each([
   );
 });
 
-test('shows nothing for a camera whose notifications are off', async () => {
-  resetStores();
-  seedCamera({ camera: buildCamera({ notifyEnabled: false }) });
+test.each([{ notifyEnabled: false }, { isRevoked: true }])(
+  'shows nothing for a camera with %j',
+  async (overrides) => {
+    resetStores();
+    seedCamera({ camera: buildCamera(overrides) });
 
-  await receiveNotification();
+    await receiveNotification();
 
-  expect(getShowNotification()).not.toHaveBeenCalled();
-});
+    expect(getShowNotification()).not.toHaveBeenCalled();
+  },
+);
 
 test('shows a notification once when it arrives twice', async () => {
   await Promise.all([receiveNotification(), receiveNotification()]);

@@ -54,7 +54,7 @@ const showNotificationOnce = async (
 
   const photoUri = await loadThumbnail(notification);
   const camera = getCamera(cameraId);
-  if (!camera?.notifyEnabled) return;
+  if (!camera?.notifyEnabled || camera.isRevoked) return;
   await getDeviceServices().notifier.showNotification({
     // A summary replaces the entry of the passage that it shows.
     id: passageId ?? id,

@@ -1,5 +1,4 @@
 import notifee, {
-  AuthorizationStatus,
   type DisplayedNotification,
   type Event,
   EventType,
@@ -7,14 +6,11 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import type {
-  NotificationTarget,
-  Notifier,
-  PermissionState,
-} from '@/services/device.service';
+import type { NotificationTarget, Notifier } from '@/services/device.service';
 import { createTapDispatcher } from '@/services/tap-dispatcher';
 
 import { buildContent } from './notification-content';
+import { notificationPermission } from './notification-permission';
 
 const readTarget = (notification?: Notification) =>
   notification?.data?.target as NotificationTarget | undefined;
@@ -46,14 +42,6 @@ const pruneNotifications = async () => {
   await cancelDisplayed(surplus);
 };
 
-const toPermissionState = (
-  status: AuthorizationStatus,
-  refusal: PermissionState,
-): PermissionState => {
-  if (status === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-  return status === AuthorizationStatus.DENIED ? refusal : 'granted';
-};
-
 /** Call once from the entry file: Notifee needs its background handler before the app renders. */
 export const createNotifier = (): Notifier => {
   const { dispatchTap, subscribeToTaps } = createTapDispatcher();
@@ -68,19 +56,7 @@ export const createNotifier = (): Notifier => {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    getPermission: async () => {
-      const { authorizationStatus } = await notifee.getNotificationSettings();
-      // Android also reports DENIED before its first prompt; iOS prompts only once.
-      return toPermissionState(
-        authorizationStatus,
-        Platform.OS === 'android' ? 'denied' : 'blocked',
-      );
-    },
-    requestPermission: async () =>
-      toPermissionState(
-        (await notifee.requestPermission()).authorizationStatus,
-        'blocked',
-      ),
+    ...notificationPermission,
     showNotification: async (notification) => {
       if (Platform.OS === 'android') await pruneNotifications();
       await notifee.displayNotification({

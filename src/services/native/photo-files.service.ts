@@ -3,6 +3,8 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { PhotoFileStore } from '@/services/device.service';
 
+import { deleteSharedPhoto } from './sharing.service';
+
 /** The cache directory stays out of backups, and the relay can resend every photo. */
 const getDirectory = (cameraId: string) =>
   new Directory(Paths.cache, 'photos', cameraId);
@@ -35,6 +37,10 @@ export const photoFileStore: PhotoFileStore = {
     fileNames.forEach((fileName) =>
       deleteIfPresent(new File(directory, fileName)),
     );
+    if (fileNames.length > 0) deleteSharedPhoto();
   },
-  deleteDirectory: async (cameraId) => deleteIfPresent(getDirectory(cameraId)),
+  deleteDirectory: async (cameraId) => {
+    deleteIfPresent(getDirectory(cameraId));
+    deleteSharedPhoto();
+  },
 };

@@ -3,11 +3,18 @@ import * as Sharing from 'expo-sharing';
 
 import type { PhotoSharing } from '@/services/device.service';
 
+const getDirectory = () => new Directory(Paths.cache, 'shared-photo');
+
+/** An Android receiver may read the copy after the sheet closes, so it is deleted later. */
+export const deleteSharedPhoto = (): void => {
+  const directory = getDirectory();
+  if (directory.exists) directory.delete();
+};
+
 export const photoSharing: PhotoSharing = {
   sharePhoto: async (photoUri, fileName) => {
-    // An Android receiver may read the copy after the sheet closes, so the next share deletes it.
-    const directory = new Directory(Paths.cache, 'shared-photo');
-    if (directory.exists) directory.delete();
+    deleteSharedPhoto();
+    const directory = getDirectory();
     directory.create();
     const copy = new File(directory, fileName);
     await new File(photoUri).copy(copy);
