@@ -56,6 +56,17 @@ describe('setNotificationsEnabled', () => {
     expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE, PUT_PUSH_ROUTE]);
   });
 
+  it('ends on what the relay accepted when two quick changes both fail', async () => {
+    relay.on(DELETE_PUSH_ROUTE, 'timeout');
+    relay.on(PUT_PUSH_ROUTE, 'timeout');
+    await Promise.allSettled([
+      setNotificationsEnabled(CAMERA_ID, false),
+      setNotificationsEnabled(CAMERA_ID, true),
+    ]);
+    await flushPromises();
+    expect(getCamera(CAMERA_ID).notifyEnabled).toBe(true);
+  });
+
   it('sends a later change only after the earlier one is answered', async () => {
     const reply = deferReply();
     relay.on(DELETE_PUSH_ROUTE, reply.handler);

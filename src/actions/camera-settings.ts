@@ -16,19 +16,39 @@ export const renameCamera = async (
   await updateCamera(cameraId, { name });
 };
 
-/** Shows the change at once. If the relay does not take it, rolls it back and rejects. */
-const changePushSetting = async <Name extends keyof PushSettings>(
+/** While changes are being sent: how many, and the settings that the relay last accepted. */
+const activeChanges = new Map<
+  string,
+  { count: number; accepted: PushSettings }
+>();
+
+const getPushSettings = ({ notifyEnabled }: Camera): PushSettings => ({
+  notifyEnabled,
+});
+
+/** Shows the change at once. If the relay does not take the last one, restores what it accepted and rejects. */
+const changePushSettings = async (
   cameraId: string,
-  name: Name,
-  value: PushSettings[Name],
+  changes: Partial<PushSettings>,
 ): Promise<void> => {
   const camera = getCamera(cameraId);
   if (!camera) return;
-  await updateCamera(cameraId, { [name]: value });
+  const active = activeChanges.get(cameraId) ?? {
+    count: 0,
+    accepted: getPushSettings(camera),
+  };
+  activeChanges.set(cameraId, active);
+  active.count += 1;
+
+  runInBackground(updateCamera(cameraId, changes));
   const { error } = await syncPushRegistration(cameraId);
-  const isLatest = getCamera(cameraId)?.[name] === value;
-  if (!error || !isLatest) return;
-  await updateCamera(cameraId, { [name]: camera[name] });
+  if (!error) active.accepted = { ...getPushSettings(camera), ...changes };
+  active.count -= 1;
+  if (active.count > 0) return;
+
+  activeChanges.delete(cameraId);
+  if (!error) return;
+  await updateCamera(cameraId, active.accepted);
   runInBackground(syncPushRegistration(cameraId));
   throw error;
 };
@@ -36,4 +56,4 @@ const changePushSetting = async <Name extends keyof PushSettings>(
 export const setNotificationsEnabled = (
   cameraId: string,
   isEnabled: boolean,
-): Promise<void> => changePushSetting(cameraId, 'notifyEnabled', isEnabled);
+): Promise<void> => changePushSettings(cameraId, { notifyEnabled: isEnabled });

@@ -1,8 +1,17 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDetection, useDetectionFailure } from '@/hooks/use-detection';
+import {
+  useDetection,
+  useDetectionFailure,
+  useIsDetectionOutcomeUnknown,
+} from '@/hooks/use-detection';
 import { detectionStore } from '@/stores/detection.store';
-import { flushPromises, restartApp, storeCameras } from '@/testing/app';
+import {
+  flushPromises,
+  restartApp,
+  serveCamera,
+  storeCameras,
+} from '@/testing/app';
 import { buildCamera, buildDetection, CAMERA_ID } from '@/testing/builders';
 import { buildErrorReply, deferReply, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
@@ -60,6 +69,7 @@ beforeEach(() => {
     renders.push({
       ...useDetection(CAMERA_ID),
       failure: useDetectionFailure(CAMERA_ID),
+      isOutcomeUnknown: useIsDetectionOutcomeUnknown(CAMERA_ID),
     }),
   );
 });
@@ -96,6 +106,27 @@ it('is still pending after a restart with no network', async () => {
   });
 });
 
+it('offers Retry for a change that a restart interrupted', async () => {
+  await act(() => storeCameras(buildCamera()));
+  const answer = deferChange();
+  await change({ enabled: false });
+  serveCamera(relay);
+  await act(restartApp);
+
+  expect(getShown()).toMatchObject({
+    enabled: true,
+    failure: expect.stringContaining('was closed'),
+    isOutcomeUnknown: false,
+  });
+  await answer('network');
+});
+
+it('leaves no failure behind when the link is revoked', async () => {
+  relay.on(PUT_ROUTE, buildErrorReply(401, 'link_revoked'));
+  await change({ enabled: false });
+  expect(getShown()).toMatchObject({ pending: false, failure: undefined });
+});
+
 it('sends nothing for the value already shown', async () => {
   await change({ level: 'medium' });
   expect(relay.requests).toEqual([]);
@@ -127,10 +158,18 @@ describe('fast repeated changes', () => {
 
   it('sends the first and then the last', async () => {
     await answerFirst({ data: buildPending({ level: 'low' }) });
-    expect(relay.requests.map(({ data }) => data)).toEqual([
+    expect(relay.requests.map(({ data }) => data)).toMatchObject([
       { enabled: true, level: 'low' },
       { enabled: false, level: 'high' },
     ]);
+  });
+
+  it('numbers the requests in order, so that the relay can ignore a late one', async () => {
+    await answerFirst('timeout');
+    const [first, last] = relay.requests.map(
+      ({ data }) => data.requestSequence,
+    );
+    expect(last).toBeGreaterThan(first);
   });
 
   it('never shows the confirmation of an earlier change', async () => {
@@ -160,7 +199,10 @@ it("keeps another phone's change to the other value", async () => {
   await receive(buildPending({ enabled: false, level: 'low' }, 2));
   acceptChanges();
   await answerFirst({ data: buildPending({ level: 'low' }, 1) });
-  expect(relay.requests.at(-1).data).toEqual({ enabled: false, level: 'high' });
+  expect(relay.requests.at(-1).data).toMatchObject({
+    enabled: false,
+    level: 'high',
+  });
 });
 
 describe('a refusal', () => {
@@ -195,7 +237,7 @@ describe('a refusal', () => {
   it('is not sent again with the next change', async () => {
     acceptChanges();
     await change({ level: 'high' });
-    expect(relay.requests.at(-1).data).toEqual({
+    expect(relay.requests.at(-1).data).toMatchObject({
       enabled: true,
       level: 'high',
     });
@@ -216,14 +258,15 @@ describe('a timeout', () => {
   });
 
   it.each([
-    ['does not hold the change', { data: buildDetection() }],
-    ['cannot be asked', 'timeout'],
-  ])('rolls back when the relay %s', async (_, reply) => {
+    ['does not hold the change', { data: buildDetection() }, false],
+    ['cannot be asked', 'timeout', true],
+  ])('rolls back when the relay %s', async (_, reply, isOutcomeUnknown) => {
     relay.on(GET_ROUTE, reply);
     await change({ level: 'high' });
     expect(getShown()).toMatchObject({
       level: 'medium',
       failure: 'The connection is too slow',
+      isOutcomeUnknown,
     });
   });
 

@@ -2,6 +2,7 @@ import { fetchDetection, putDetection } from '@/api/detection';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { DetectionSettings, DetectionValues } from '@/api/types';
 import { coalesceByKey } from '@/helpers/coalesce';
+import { getNow } from '@/stores/clock.store';
 import {
   applyDetectionChange,
   type DetectionChange,
@@ -20,12 +21,19 @@ const includesValues = (
   }: Partial<DetectionValues>,
 ): boolean => settings?.enabled === enabled && settings?.level === level;
 
+const clearChange = (cameraId: string) =>
+  detectionChangeStore.setValue(cameraId, null);
+
 const storeSettings = (cameraId: string, settings: DetectionSettings) => {
   detectionStore.setValue(cameraId, settings);
-  // A request that timed out can still reach the relay later.
   const change = detectionChangeStore.getValue(cameraId);
-  if (change?.failure && includesValues(settings, change.values))
-    detectionChangeStore.clearValue(cameraId);
+  if (!change?.failure) return;
+  // A request that timed out can still reach the relay later.
+  if (includesValues(settings, change.values)) return clearChange(cameraId);
+  detectionChangeStore.setValue(cameraId, {
+    ...change,
+    failure: { ...change.failure, isOutcomeUnknown: false },
+  });
 };
 
 export const receiveDetectionEvent = (
@@ -56,15 +64,31 @@ export const refreshDetection = createRefreshAction('detection', (cameraId) =>
   storeResponse(cameraId, fetchDetection(cameraId)),
 );
 
-/** With no response the relay may or may not hold the change, so it is asked. */
-const wasChangeStored = async (
+/** Resolves with `undefined` when there is no failure to show. */
+const resolveFailure = async (
   cameraId: string,
-  change: DetectionChange,
-): Promise<boolean> => {
-  const { error } = await refreshDetection(cameraId);
-  return (
-    !error && includesValues(detectionStore.getValue(cameraId), change.values)
-  );
+  { values }: DetectionChange,
+  error: unknown,
+): Promise<DetectionChange['failure']> => {
+  if (hasErrorCode(error, 'link_revoked', 'cancelled')) return undefined;
+  const reason = getErrorMessage(error);
+  if (!hasErrorCode(error, 'timeout', 'network'))
+    return { reason, isOutcomeUnknown: false };
+
+  // With no response the relay may or may not hold the change, so it is asked.
+  const isOutcomeUnknown = !!(await refreshDetection(cameraId)).error;
+  const isStored =
+    !isOutcomeUnknown &&
+    includesValues(detectionStore.getValue(cameraId), values);
+  return isStored ? undefined : { reason, isOutcomeUnknown };
+};
+
+let lastRequestSequence = 0;
+
+/** Rises across restarts too. By it the relay ignores a request that timed out and arrives after a later one. */
+const createRequestSequence = (): number => {
+  lastRequestSequence = Math.max(lastRequestSequence + 1, getNow());
+  return lastRequestSequence;
 };
 
 /** One request at a time, always with the latest values, so the relay ends on the last change. */
@@ -76,20 +100,22 @@ const sendLatestChange = coalesceByKey(async (cameraId) => {
 
   try {
     const { enabled, level } = { ...settings, ...change.values };
-    await storeResponse(cameraId, putDetection(cameraId, { enabled, level }));
+    await storeResponse(
+      cameraId,
+      putDetection(cameraId, {
+        enabled,
+        level,
+        requestSequence: createRequestSequence(),
+      }),
+    );
   } catch (error) {
     reportUnexpectedError(error);
-    const isUnanswered = hasErrorCode(error, 'timeout', 'network');
-    const isStored =
-      isUnanswered && isLatest() && (await wasChangeStored(cameraId, change));
-    if (!isStored && isLatest()) {
-      detectionChangeStore.setValue(cameraId, {
-        ...change,
-        failure: getErrorMessage(error),
-      });
-    }
+    const failure =
+      isLatest() && (await resolveFailure(cameraId, change, error));
+    if (failure && isLatest())
+      detectionChangeStore.setValue(cameraId, { ...change, failure });
   }
-  if (isLatest()) detectionChangeStore.clearValue(cameraId);
+  if (isLatest()) clearChange(cameraId);
 });
 
 /** Never rejects: `useDetectionFailure` tells why a change was rolled back. */
@@ -119,6 +145,5 @@ export const retryDetectionChange = async (cameraId: string): Promise<void> => {
 };
 
 export const dismissDetectionFailure = (cameraId: string): void => {
-  if (detectionChangeStore.getValue(cameraId)?.failure)
-    detectionChangeStore.clearValue(cameraId);
+  if (detectionChangeStore.getValue(cameraId)?.failure) clearChange(cameraId);
 };

@@ -24,6 +24,7 @@ import {
 
 import { reportUnexpectedError, runInBackground } from './background';
 import { saveCameras, updateCamera } from './cameras';
+import { dismissDetectionFailure } from './detection';
 import { resetSync, waitForPassageCache } from './passage-cache';
 import { sendPendingUnlinks } from './unlink';
 
@@ -75,6 +76,7 @@ export const finishInterruptedRemovals = async (): Promise<void> => {
 /** Keeps the camera and its settings, so that it can be linked again, and deletes its passages and photos. */
 export const handleRevocation = async (cameraId: string): Promise<void> => {
   deviceTokensStore.clearValue(cameraId);
+  dismissDetectionFailure(cameraId);
   closeSocket(cameraId);
   await runDeletions([
     deleteAccess(cameraId),

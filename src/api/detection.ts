@@ -1,11 +1,11 @@
 import { requestCamera } from './client';
-import type { DetectionSettings, DetectionValues } from './types';
+import type { DetectionRequest, DetectionSettings } from './types';
 
 export const fetchDetection = (cameraId: string): Promise<DetectionSettings> =>
   requestCamera(cameraId, { url: '/detection' });
 
 export const putDetection = (
   cameraId: string,
-  data: DetectionValues,
+  data: DetectionRequest,
 ): Promise<DetectionSettings> =>
   requestCamera(cameraId, { method: 'PUT', url: '/detection', data });

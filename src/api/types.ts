@@ -8,6 +8,7 @@ export type CardState = CameraStatus['card'];
 
 export type DetectionSettings = Schemas['DetectionSettings'];
 export type DetectionLevel = DetectionSettings['level'];
+export type DetectionRequest = Schemas['DetectionRequest'];
 export type DetectionValues = Schemas['DetectionValues'];
 
 export type Passage = Schemas['Passage'];

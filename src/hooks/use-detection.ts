@@ -21,4 +21,8 @@ export const useDetection = (
 
 /** Why the last change was rolled back, in the owner's wording. */
 export const useDetectionFailure = (cameraId: string): string | undefined =>
-  detectionChangeStore.useValue(cameraId)?.failure;
+  detectionChangeStore.useValue(cameraId)?.failure?.reason;
+
+/** True while it is not known whether the relay holds the change that failed. */
+export const useIsDetectionOutcomeUnknown = (cameraId: string): boolean =>
+  detectionChangeStore.useValue(cameraId)?.failure?.isOutcomeUnknown ?? false;

@@ -14,6 +14,7 @@ import { viewingStore } from './viewing.store';
 const PERSISTED_STORES = [
   statusStore,
   detectionStore,
+  detectionChangeStore,
   passageSyncStore,
   seenPassagesStore,
   shownNotificationsStore,
@@ -22,7 +23,6 @@ const PERSISTED_STORES = [
 ];
 const MEMORY_STORES = [
   deviceTokensStore,
-  detectionChangeStore,
   probeStartStore,
   unconfirmedStatusStore,
   ...Object.values(loadStateStores),

@@ -2,10 +2,7 @@ import { z } from 'zod';
 
 import type { DetectionSettings, DetectionValues } from '@/api/types';
 
-import {
-  createCameraStore,
-  createMemoryCameraStore,
-} from './create-camera-store';
+import { createCameraStore } from './create-camera-store';
 
 const valuesSchema = z.object({
   enabled: z.boolean(),
@@ -27,16 +24,34 @@ export const detectionStore = createCameraStore<DetectionSettings>(
 
 export interface DetectionChange {
   values: Partial<DetectionValues>;
-  /** The owner's wording of why it was rolled back. Absent while it is being sent. */
-  failure?: string;
+  /** Absent while the change is being sent. */
+  failure?: {
+    /** In the owner's wording. */
+    reason: string;
+    /** The relay may hold the change: it has not answered since. */
+    isOutcomeUnknown: boolean;
+  };
 }
 
-/** This phone's latest change, until the relay holds it. */
-export const detectionChangeStore = createMemoryCameraStore<DetectionChange>();
+/** This phone's latest change, until the relay holds it. One that a restart interrupted loads as failed. */
+export const detectionChangeStore = createCameraStore<DetectionChange | null>(
+  'detection-change',
+  z
+    .object({
+      values: valuesSchema.partial(),
+      failure: z
+        .object({ reason: z.string(), isOutcomeUnknown: z.boolean() })
+        .default({
+          reason: 'The app was closed while it was being sent',
+          isOutcomeUnknown: true,
+        }),
+    })
+    .nullable(),
+);
 
 export const applyDetectionChange = (
   settings: DetectionSettings,
-  change: DetectionChange | undefined,
+  change: DetectionChange | null | undefined,
 ): DetectionSettings =>
   change && !change.failure
     ? { ...settings, ...change.values, pending: true }
