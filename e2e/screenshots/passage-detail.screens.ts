@@ -27,7 +27,9 @@ test('Passage Detail', async ({ page, context, camera, allowConsoleError }) => {
   await captureFullScreen(page, 'passage-detail-full-screen');
 
   await context.setOffline(true);
-  await expect(page.getByText('This phone is offline')).toBeVisible();
+  await expect(
+    page.getByText('This phone is offline', { exact: true }),
+  ).toBeVisible();
   await captureScreen(page, 'passage-detail-offline');
   await context.setOffline(false);
 

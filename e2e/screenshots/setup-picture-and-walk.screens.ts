@@ -16,7 +16,9 @@ test('Setup steps 3 and 4', async ({ page, camera, allowConsoleError }) => {
   await captureScreen(page, 'setup-3');
 
   await page.context().setOffline(true);
-  await expect(page.getByText('This phone is offline')).toBeVisible();
+  await expect(
+    page.getByText('This phone is offline', { exact: true }),
+  ).toBeVisible();
   await captureScreen(page, 'setup-3-phone-offline');
   await page.context().setOffline(false);
 

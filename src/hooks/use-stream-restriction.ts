@@ -35,7 +35,7 @@ export const useStreamRestriction = (
       cause: 'phone-offline',
       icon: 'cloud-off-outline',
       title: 'This phone is offline',
-      message: 'The picture returns as soon as you have a connection.',
+      message: 'Watching needs a connection.',
     };
   }
   if (status === null) {

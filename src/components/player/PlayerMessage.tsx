@@ -25,7 +25,7 @@ export const PlayerMessage = ({
   return (
     <View
       role="status"
-      className="absolute inset-0 items-center justify-center gap-1 bg-background/80 px-5"
+      className="absolute inset-0 items-center justify-center gap-1 bg-surface/85 px-5"
     >
       {icon && <Icon name={icon} size={28} color="soft" />}
       <Text

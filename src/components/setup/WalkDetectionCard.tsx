@@ -35,7 +35,7 @@ export const WalkDetectionCard = ({ cameraId }: WalkDetectionCardProps) => {
         iconColor="warning"
         title={detection.enabled ? 'Turning detection on' : 'Detection off'}
         badge={pendingNote !== undefined && <PendingBadge />}
-        subtitle={pendingNote ?? 'The camera will not see you.'}
+        subtitle={pendingNote ?? 'It will not see you.'}
         trailing={
           !detection.enabled && (
             <Button
