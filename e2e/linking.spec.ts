@@ -1,14 +1,20 @@
 import { linkPhone } from '../dev/scripts/link-phone';
 import { expect, linkCamera, submitActivationCode, test } from './support';
 
-test('links a camera from a fresh install', async ({ page, camera }) => {
+test('links a camera from a fresh install, opens Setup step 1 and lists it on Home', async ({
+  page,
+  camera,
+}) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Add a camera' }).click();
 
   await submitActivationCode(page, camera.activationCode, 'North field');
 
-  await expect(page.getByRole('button', { name: 'Watch live' })).toBeEnabled();
-  await expect(page.getByText('North field').first()).toBeVisible();
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+  await page.getByRole('button', { name: 'Close setup' }).click();
+  await expect(
+    page.getByRole('radio', { name: 'North field, Online' }),
+  ).toBeChecked();
 });
 
 test('keeps a linked camera after a restart', async ({ page, camera }) => {
@@ -30,7 +36,7 @@ test('links a code typed in lower case with spaces and dashes', async ({
 
   await submitActivationCode(page, code, 'North field');
 
-  await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
 });
 
 test('refuses an unknown code and stores no camera', async ({
@@ -99,4 +105,33 @@ test('reports no network and keeps the typed name', async ({
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue(
     'North field',
   );
+});
+
+test('uses one slot when the link is retried after a lost response', async ({
+  page,
+  camera,
+  database,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/cameras\/link/);
+  await page.route(
+    '**/cameras/link',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await page.goto('/add-camera');
+  await submitActivationCode(page, camera.activationCode, 'North field');
+  await expect(page.getByText('No network')).toBeVisible();
+
+  await page.getByRole('button', { name: /Retry|Add camera/ }).click();
+
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+  const { rowCount } = await database.query(
+    'SELECT 1 FROM links WHERE camera_id = $1',
+    [camera.id],
+  );
+  expect(rowCount).toBe(1);
 });

@@ -29,7 +29,7 @@ export const submitActivationCode = async (
   await page.getByRole('button', { name: 'Add camera' }).click();
 };
 
-/** Links `camera` through the app's form, and returns on Home with push registered. */
+/** Links `camera` through the app's form, closes Setup, and returns on Home with push registered. */
 export const linkCamera = async (
   page: Page,
   camera: TestCamera,
@@ -40,7 +40,7 @@ export const linkCamera = async (
     waitForRelayResponse(page, 'PUT', `/cameras/${camera.id}/push`),
     submitActivationCode(page, camera.activationCode, name),
   ]);
-  await page.goto('/');
+  await page.getByRole('button', { name: 'Close setup' }).click();
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
 };
 
