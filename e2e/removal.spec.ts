@@ -99,6 +99,7 @@ test('offers to link again once the link is revoked', async ({
     JSON.parse(output).activationCode,
     'North field',
   );
+  await page.getByRole('button', { name: 'Close setup' }).click();
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeEnabled();
   await expect(getPassageRows(page)).toHaveCount(1);
 });
