@@ -20,12 +20,26 @@ test('Welcome and Add Camera', async ({ page, context, allowConsoleError }) => {
   await captureScreen(page, 'add-camera-no-network');
 });
 
-test('An unfinished setup', async ({ page, camera }) => {
+test('An unfinished setup', async ({ page, context, camera }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Add a camera' }).click();
   await submitActivationCode(page, camera.activationCode, 'North field');
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
-  await captureScreen(page, 'setup-opened');
+  await captureScreen(page, 'setup-mount');
+
+  await context.grantPermissions([]);
+  await page.getByRole('button', { name: 'Save location' }).click();
+  await expect(page.getByText('No location saved')).toBeVisible();
+  await captureScreen(page, 'setup-mount-location-refused');
+
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -34.93, longitude: 138.6 });
+  await page.reload();
+  await page.getByRole('button', { name: 'Save location' }).click();
+  await expect(page.getByText('Location saved', { exact: true })).toBeVisible();
+  await page.getByRole('checkbox', { name: /panel/ }).click();
+  await page.getByRole('checkbox', { name: /sits/ }).click();
+  await captureScreen(page, 'setup-mount-done');
 
   await page.getByRole('button', { name: 'Close setup' }).click();
   await expect(page.getByText('Finish setup')).toBeVisible();

@@ -8,6 +8,7 @@ import { getErrorMessage } from '@/api/errors';
 import { CameraNameField } from '@/components/add-camera/CameraNameField';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardNote } from '@/components/CardNote';
 import { Sheet } from '@/components/Sheet';
 import { getFieldError } from '@/components/TextField';
 import { ValueRow } from '@/components/ValueRow';
@@ -54,6 +55,7 @@ export const RenameRow = ({ camera }: RenameRowProps) => {
         disabled={isOffline}
         onPress={() => setIsOpen(true)}
       />
+      {isOffline && <CardNote text="Cannot be changed offline" />}
       <Sheet
         visible={isOpen}
         title="Rename the camera"
@@ -64,7 +66,10 @@ export const RenameRow = ({ camera }: RenameRowProps) => {
           autoFocus
           value={field.value}
           onChangeText={field.onChange}
-          onSubmitEditing={() => saveName()}
+          readOnly={formState.isSubmitting}
+          onSubmitEditing={
+            formState.isSubmitting ? undefined : () => saveName()
+          }
           error={getFieldError(fieldState.error)}
         />
         <Button
@@ -72,7 +77,12 @@ export const RenameRow = ({ camera }: RenameRowProps) => {
           loading={formState.isSubmitting}
           onPress={saveName}
         />
-        <Button label="Cancel" variant="plain" onPress={discardName} />
+        <Button
+          label="Cancel"
+          variant="plain"
+          disabled={formState.isSubmitting}
+          onPress={discardName}
+        />
       </Sheet>
     </Card>
   );

@@ -1,13 +1,12 @@
-import { View } from 'react-native';
-
 import { changeDetection } from '@/actions/detection';
 import { Card } from '@/components/Card';
+import { CardNote } from '@/components/CardNote';
 import { Row } from '@/components/Row';
 import { Switch } from '@/components/Switch';
-import { Text } from '@/components/Text';
 import { getPendingNotes, LEVEL_DISPLAY } from '@/helpers/detection-display';
 import { useCameraStatus } from '@/hooks/use-camera-status';
 import { useDetection } from '@/hooks/use-detection';
+import { useDetectionAnnouncement } from '@/hooks/use-detection-announcement';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { DetectionFailure } from './DetectionFailure';
@@ -29,6 +28,7 @@ export const DetectionCard = ({
   const detection = useDetection(cameraId);
   const isCameraOnline = useCameraStatus(cameraId)?.online === true;
   const isPhoneOffline = useIsOffline();
+  useDetectionAnnouncement(detection);
   if (!detection)
     return <DetectionPlaceholder cameraId={cameraId} showLevel={showLevel} />;
 
@@ -72,12 +72,11 @@ export const DetectionCard = ({
         />
       )}
       <DetectionFailure cameraId={cameraId} />
+      {!enabled && detection.confirmedSettings.enabled && (
+        <CardNote text="Notifications stop straight away" />
+      )}
       {isPhoneOffline && (
-        <View className="mx-4 border-t border-raised py-2.5">
-          <Text variant="small" color="muted">
-            Cannot be changed while this phone is offline
-          </Text>
-        </View>
+        <CardNote text="Cannot be changed while this phone is offline" />
       )}
     </Card>
   );

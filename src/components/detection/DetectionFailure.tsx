@@ -6,7 +6,10 @@ import {
 } from '@/actions/detection';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
-import { useDetectionFailure } from '@/hooks/use-detection';
+import {
+  useDetectionFailure,
+  useIsDetectionOutcomeUnknown,
+} from '@/hooks/use-detection';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
 interface DetectionFailureProps {
@@ -15,11 +18,19 @@ interface DetectionFailureProps {
 
 export const DetectionFailure = ({ cameraId }: DetectionFailureProps) => {
   const reason = useDetectionFailure(cameraId);
+  const isOutcomeUnknown = useIsDetectionOutcomeUnknown(cameraId);
   const isOffline = useIsOffline();
   if (reason === undefined) return null;
   return (
     <View className="mx-4 gap-2 border-t border-raised py-3">
-      <InlineMessage title="The change did not go through" advice={reason} />
+      <InlineMessage
+        title={
+          isOutcomeUnknown
+            ? 'Could not confirm the change'
+            : 'The change did not go through'
+        }
+        advice={reason}
+      />
       <View className="flex-row gap-2">
         <Button
           label="Dismiss"

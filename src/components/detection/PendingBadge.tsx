@@ -1,7 +1,5 @@
 import { Badge } from '@/components/Badge';
-import { useAnnouncement } from '@/hooks/use-announcement';
 
-export const PendingBadge = () => {
-  useAnnouncement('Pending');
-  return <Badge label="Pending" icon="progress-clock" color="warning" />;
-};
+export const PendingBadge = () => (
+  <Badge label="Pending" icon="progress-clock" color="warning" />
+);
