@@ -6,7 +6,9 @@ import { captureScreen } from './capture';
 const openSignalStep = async (page: Page, activationCode: string) => {
   await page.goto('/add-camera');
   await submitActivationCode(page, activationCode, 'North field');
-  await expect(page.getByText('Check the 4G signal')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Check the 4G signal' }),
+  ).toBeVisible();
 };
 
 const captureState = async (page: Page, title: string, name: string) => {
@@ -32,7 +34,12 @@ test('Setup, signal readings', async ({ page, camera }) => {
   await captureState(page, 'Waiting for the camera…', 'stale');
 });
 
-test('Setup, no reading', async ({ page, context, createCamera }) => {
+test('Setup, no reading', async ({
+  page,
+  context,
+  createCamera,
+  allowConsoleError,
+}) => {
   const camera = await createCamera({ state: { isPoweredOn: false } });
   await page.clock.install();
   await openSignalStep(page, camera.activationCode);
@@ -41,6 +48,7 @@ test('Setup, no reading', async ({ page, context, createCamera }) => {
   await page.clock.fastForward('03:01');
   await captureState(page, 'Camera not reachable', 'unreachable');
 
+  allowConsoleError(/ERR_INTERNET_DISCONNECTED/);
   await context.setOffline(true);
   await captureState(page, 'Your phone is offline', 'phone-offline');
 });

@@ -31,7 +31,7 @@ export const READING_CONTENT: Record<SignalQuality, SignalContent> = {
   },
   fair: {
     title: 'Fair signal',
-    message: 'This spot will do. Live video may take a moment to start.',
+    message: 'This spot will do.',
     isGoodSpot: true,
   },
   weak: {
