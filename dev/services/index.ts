@@ -1,8 +1,8 @@
 import type { DeviceServices } from '@/services/device.service';
 import { showToast } from '@/stores/toast.store';
 
+import { microphone } from './microphone';
 import { notifier, pushGateway } from './notifications';
-import { createPermission } from './permission';
 import { photoFileStore } from './photo-files';
 
 /** Stand-ins for what the browser preview lacks. */
@@ -18,7 +18,7 @@ export const createBrowserServices = (relayUrl: string): DeviceServices => ({
   photoFiles: photoFileStore,
   pushGateway,
   notifier,
-  microphone: createPermission('microphone'),
+  microphone,
   sharing: {
     sharePhoto: async (photoUri, fileName) =>
       Object.assign(document.createElement('a'), {

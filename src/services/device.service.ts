@@ -65,6 +65,17 @@ export interface Notifier extends Permission {
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
 }
 
+export interface AudioChunk {
+  /** Mono 16-bit little-endian PCM, about 100 ms. */
+  samples: ArrayBuffer;
+  sampleRate: number;
+}
+
+export interface Microphone extends Permission {
+  /** Opens the microphone. Resolves with the function that closes it, after which no chunk arrives. */
+  startCapture(onChunk: (chunk: AudioChunk) => void): Promise<() => void>;
+}
+
 export interface PhotoSharing {
   /** Opens the system share sheet with a copy of `photoUri` named `fileName`. */
   sharePhoto(photoUri: string, fileName: string): Promise<void>;
@@ -83,7 +94,7 @@ export interface DeviceServices {
   photoFiles: PhotoFileStore;
   pushGateway: PushGateway;
   notifier: Notifier;
-  microphone: Permission;
+  microphone: Microphone;
   sharing: PhotoSharing;
   crashReporter: CrashReporter;
   openSystemSettings(): Promise<void>;

@@ -58,6 +58,7 @@ export const createTestDeviceServices = (): DeviceServices => ({
     subscribeToTaps: jest.fn(() => jest.fn()),
   },
   microphone: {
+    startCapture: jest.fn(async () => jest.fn()),
     getPermission: jest.fn().mockResolvedValue('granted'),
     requestPermission: jest.fn().mockResolvedValue('granted'),
   },

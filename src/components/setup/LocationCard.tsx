@@ -16,13 +16,10 @@ const EXPLANATION =
   'Sunpost uses your phone’s location once, to note where the camera stands. It stays on this phone.';
 
 const FAILURE_MESSAGES: Partial<Record<LocationState, string>> = {
-  skipped: 'The camera works just as well without it.',
-  refused:
-    'Location was not allowed. The camera works just as well without it.',
-  blocked:
-    'Location is off for Sunpost. The camera works just as well without it.',
-  unavailable:
-    'Your phone could not find its position. You can go on without it.',
+  skipped: 'It is optional.',
+  refused: 'Not allowed. It is optional.',
+  blocked: 'Not allowed. It is optional.',
+  unavailable: 'No position found. It is optional.',
 };
 
 interface LocationCardProps {

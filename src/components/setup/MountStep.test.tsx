@@ -89,7 +89,7 @@ test('leaves the location empty after a refusal', async () => {
 
   await pressButton('Save location');
 
-  expect(screen.getByText(/^Location was not allowed/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not allowed/)).toBeOnTheScreen();
   expect(getCamera(CAMERA_ID).location).toBeUndefined();
 });
 
@@ -110,5 +110,5 @@ test('gives up on a position after the timeout', async () => {
 
   await act(() => jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS));
 
-  expect(screen.getByText(/could not find its position/)).toBeOnTheScreen();
+  expect(screen.getByText(/^No position found/)).toBeOnTheScreen();
 });
