@@ -6,56 +6,75 @@ import path from 'node:path';
 import { expect, test as base } from '@playwright/test';
 
 import { LiveUploader } from '../dev/camera/media/live-uploader';
+import { ReplayUploader } from '../dev/camera/media/replay-uploader';
 
 interface Uplink {
-  uploader: LiveUploader;
+  live: LiveUploader;
+  replay: ReplayUploader;
   fileNames: string[];
-  /** The status of each response in turn; 204 once they run out. */
-  statuses: number[];
+  /** The status of the first response for a file name. Every other response is 204. */
+  failures: Map<string, number>;
 }
 
 const test = base.extend<{ uplink: Uplink }>({
   uplink: async ({}, use) => {
     const fileNames: string[] = [];
-    const statuses: number[] = [];
+    const failures = new Map<string, number>();
     const server = createServer((request, response) => {
-      fileNames.push(path.basename(request.url ?? ''));
-      request
-        .resume()
-        .on('end', () => response.writeHead(statuses.shift() ?? 204).end());
+      const fileName = path.basename(request.url ?? '');
+      const status = failures.get(fileName) ?? 204;
+      failures.delete(fileName);
+      fileNames.push(fileName);
+      request.resume().on('end', () => response.writeHead(status).end());
     }).listen(0, '127.0.0.1');
     await once(server, 'listening');
-    const uplinkUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-    const uploader = new LiveUploader({
-      uplinkUrl,
+    const { port } = server.address() as AddressInfo;
+    const options = {
+      uplinkUrl: `http://127.0.0.1:${port}`,
       cameraToken: 'token',
       site: 'north',
-    });
-    await use({ uploader, fileNames, statuses });
-    uploader.stopAll();
+    } as const;
+    const [live, replay] = [
+      new LiveUploader(options),
+      new ReplayUploader(options),
+    ];
+    await use({ live, replay, fileNames, failures });
+    live.stopAll();
+    replay.stopAll();
     server.close();
   },
 });
 
 test('a failed live upload is repeated', async ({
-  uplink: { uploader, fileNames, statuses },
+  uplink: { live, fileNames, failures },
 }) => {
-  statuses.push(503, 204, 503);
+  failures.set('1.m4s', 503);
 
-  uploader.start('stream');
+  live.start('stream');
 
-  await expect
-    .poll(() => fileNames.slice(0, 5))
-    .toEqual(['init.mp4', 'init.mp4', '0.m4s', '0.m4s', '1.m4s']);
+  await expect.poll(() => fileNames.slice(4, 6)).toEqual(['1.m4s', '3.m4s']);
 });
 
-test('a 410 ends the live upload', async ({
-  uplink: { uploader, fileNames, statuses },
+test('a 410 ends the live upload', async ({ uplink: { live, failures } }) => {
+  failures.set('0.m4s', 410);
+
+  live.start('stream');
+
+  await expect.poll(() => live.isStreaming).toBe(false);
+});
+
+test('replay chunks are uploaded in order, with one init segment', async ({
+  uplink: { replay, fileNames },
 }) => {
-  statuses.push(204, 410);
+  for (const sequence of [0, 1, 2]) {
+    replay.uploadChunk({
+      streamId: 'stream',
+      sequence,
+      start: new Date(sequence * 2000).toISOString(),
+      durationMs: 2000,
+    });
+  }
 
-  uploader.start('stream');
-
-  await expect.poll(() => uploader.isStreaming).toBe(false);
-  expect(fileNames).toEqual(['init.mp4', '0.m4s']);
+  await expect.poll(() => fileNames.slice(2)).toEqual(['1.m4s', '2.m4s']);
+  expect(fileNames.slice(0, 2).sort()).toEqual(['0.m4s', 'init.mp4']);
 });

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Site } from './footage';
-import { createSegment } from './remux';
 import {
-  isStreamGone,
+  logStreamError,
   StreamClient,
   type UploaderOptions,
 } from './stream-client';
@@ -12,13 +11,9 @@ const SEGMENT_DURATION_MS = 1000;
 const INITIAL_SEGMENT_COUNT = 3;
 /** The length of the relay's playlist. A longer backlog would only keep the viewer behind real time. */
 const MAX_BACKLOG_SEGMENT_COUNT = 6;
-const RETRY_DELAY_MS = 500;
 
 /** Answers `live:start` and `live:stop`. A camera uploads one live stream at a time. */
 export class LiveUploader {
-  /** While true, uploads are held back, as on a congested 4G link. */
-  isStalled = false;
-
   private readonly client: StreamClient;
   private readonly site: Site;
   private stream?: { id: string; controller: AbortController };
@@ -26,6 +21,10 @@ export class LiveUploader {
   constructor(options: UploaderOptions) {
     this.client = new StreamClient(options);
     this.site = options.site;
+  }
+
+  set isStalled(isStalled: boolean) {
+    this.client.isStalled = isStalled;
   }
 
   get isStreaming(): boolean {
@@ -38,10 +37,8 @@ export class LiveUploader {
     const controller = new AbortController();
     this.stream = { id: streamId, controller };
     this.uploadStream(streamId, controller.signal).catch((error: unknown) => {
-      if (controller.signal.aborted) return;
-      this.stopAll();
-      if (!isStreamGone(error))
-        console.error(`Live stream ${streamId} failed: ${String(error)}`);
+      logStreamError(streamId, error, controller.signal);
+      if (!controller.signal.aborted) this.stopAll();
     });
   }
 
@@ -61,35 +58,40 @@ export class LiveUploader {
   ): Promise<void> {
     const streamStartMs =
       Date.now() - INITIAL_SEGMENT_COUNT * SEGMENT_DURATION_MS;
-    let hasInitSegment = false;
-    let sequence = 0;
-    for (;;) {
+    const getStartMs = (sequence: number) =>
+      streamStartMs + sequence * SEGMENT_DURATION_MS;
+    const uploadSecond = (sequence: number) =>
+      this.client.uploadSegment(
+        streamId,
+        sequence,
+        {
+          site: this.site,
+          start: new Date(getStartMs(sequence)),
+          streamOffsetSeconds: sequence,
+          durationSeconds: 1,
+        },
+        signal,
+      );
+
+    // The viewer waits for all of these, so none of them waits for another's response.
+    await Promise.all(
+      Array.from({ length: INITIAL_SEGMENT_COUNT }, (_, sequence) =>
+        uploadSecond(sequence),
+      ),
+    );
+
+    for (let sequence = INITIAL_SEGMENT_COUNT; ; sequence++) {
       const recordedCount = Math.floor(
         (Date.now() - streamStartMs) / SEGMENT_DURATION_MS,
       );
       if (recordedCount - sequence > MAX_BACKLOG_SEGMENT_COUNT)
         sequence = recordedCount - INITIAL_SEGMENT_COUNT;
-      const startMs = streamStartMs + sequence * SEGMENT_DURATION_MS;
       await sleep(
-        Math.max(0, startMs + SEGMENT_DURATION_MS - Date.now()),
+        Math.max(0, getStartMs(sequence + 1) - Date.now()),
         undefined,
         { signal },
       );
-
-      const { initSegment, mediaSegment } = await createSegment({
-        site: this.site,
-        start: new Date(startMs),
-        streamOffsetSeconds: sequence,
-        durationSeconds: 1,
-      });
-      const upload = async (fileName: string, data: Buffer) =>
-        !this.isStalled &&
-        this.client.uploadFile(streamId, fileName, data, signal);
-
-      hasInitSegment ||= await upload('init.mp4', initSegment);
-      if (hasInitSegment && (await upload(`${sequence}.m4s`, mediaSegment)))
-        sequence++;
-      else await sleep(RETRY_DELAY_MS, undefined, { signal });
+      await uploadSecond(sequence);
     }
   }
 }

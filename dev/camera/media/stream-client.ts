@@ -1,10 +1,16 @@
 import http from 'node:http';
 import https from 'node:https';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { AxiosInstance } from 'axios';
-import { create, HttpStatusCode, isAxiosError } from 'axios';
+import {
+  type AxiosInstance,
+  create,
+  HttpStatusCode,
+  isAxiosError,
+} from 'axios';
 
 import type { Site } from './footage';
+import { createSegment, type SegmentRequest } from './remux';
 
 export interface UploaderOptions {
   /** `{relay}/cameras/{cameraId}/uplink` */
@@ -14,12 +20,26 @@ export interface UploaderOptions {
 }
 
 const UPLOAD_TIMEOUT_MS = 10_000;
+const RETRY_DELAY_MS = 500;
 
-export const isStreamGone = (error: unknown): boolean =>
+const isStreamGone = (error: unknown): boolean =>
   isAxiosError(error) && error.status === HttpStatusCode.Gone;
+
+/** Logs `error`, unless it is the normal end of a stream: a 410, or an abort of `signal`. */
+export const logStreamError = (
+  streamId: string,
+  error: unknown,
+  signal: AbortSignal,
+): void => {
+  if (!signal.aborted && !isStreamGone(error))
+    console.error(`Stream ${streamId} failed: ${String(error)}`);
+};
 
 /** Uploads the files of a stream over kept-alive connections: a new one costs several 4G round trips. */
 export class StreamClient {
+  /** While true, uploads are held back, as on a congested 4G link. */
+  isStalled = false;
+
   private readonly client: AxiosInstance;
 
   constructor({ uplinkUrl, cameraToken }: UploaderOptions) {
@@ -37,19 +57,38 @@ export class StreamClient {
     });
   }
 
-  /** Resolves to false after a failure that is worth a retry. Rejects on a 410 or an abort. */
-  async uploadFile(
+  /** Retries until the relay has the file. Rejects on a 410 or an abort. */
+  private async uploadFile(
     streamId: string,
     fileName: string,
     data: Buffer,
     signal: AbortSignal,
-  ): Promise<boolean> {
-    try {
-      await this.client.put(`/${streamId}/${fileName}`, data, { signal });
-      return true;
-    } catch (error) {
-      if (signal.aborted || isStreamGone(error)) throw error;
-      return false;
+  ): Promise<void> {
+    for (;;) {
+      try {
+        if (!this.isStalled) {
+          await this.client.put(`/${streamId}/${fileName}`, data, { signal });
+          return;
+        }
+      } catch (error) {
+        if (isStreamGone(error)) throw error;
+      }
+      await sleep(RETRY_DELAY_MS, undefined, { signal });
     }
+  }
+
+  /** Uploads the init segment alongside segment 0, which saves a round trip. */
+  async uploadSegment(
+    streamId: string,
+    sequence: number,
+    request: SegmentRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { initSegment, mediaSegment } = await createSegment(request);
+    await Promise.all([
+      sequence === 0 &&
+        this.uploadFile(streamId, 'init.mp4', initSegment, signal),
+      this.uploadFile(streamId, `${sequence}.m4s`, mediaSegment, signal),
+    ]);
   }
 }

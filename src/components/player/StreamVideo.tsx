@@ -1,6 +1,6 @@
-import { useEventListener } from 'expo';
+import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useViewingMeter } from '@/hooks/use-viewing-meter';
@@ -10,10 +10,14 @@ interface StreamVideoProps {
   cameraId: string;
   uri: string;
   isMuted: boolean;
+  isPaused?: boolean;
   onFirstFrame: () => void;
   /** Called only when the position has advanced. */
   onProgress: (positionSeconds: number) => void;
   onError: () => void;
+  /** Called once the player has come to rest after `isPaused` was set. */
+  onPaused?: () => void;
+  onEnd?: () => void;
 }
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
@@ -34,21 +38,37 @@ export const StreamVideo = ({
   cameraId,
   uri,
   isMuted,
+  isPaused = false,
   onFirstFrame,
   onProgress,
   onError,
+  onPaused,
+  onEnd,
 }: StreamVideoProps) => {
   const player = useVideoPlayer({ uri, contentType: 'hls' }, (newPlayer) => {
     newPlayer.bufferOptions = BUFFER_OPTIONS;
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
   });
+  const [isReady, setIsReady] = useState(false);
+  const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const addPlayedSeconds = useViewingMeter(cameraId);
   const lastPosition = useRef<number>(undefined);
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
 
+  useEffect(() => {
+    if (isPaused) player.pause();
+    else if (isReady) player.play();
+  }, [player, isPaused, isReady]);
+
+  useEffect(() => {
+    if (isPaused && !isPlaying) onPaused?.();
+  }, [isPaused, isPlaying, onPaused]);
+
+  useEventListener(player, 'playToEnd', () => onEnd?.());
+
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'readyToPlay') player.play();
+    if (status === 'readyToPlay') setIsReady(true);
     if (status === 'error') onError();
   });
 
