@@ -1,6 +1,7 @@
 import { getPanelDirection } from '@/helpers/position';
 import { findPosition, locationPermission } from '@/services/location.service';
 import { getCamera } from '@/stores/cameras.store';
+import { showToast } from '@/stores/toast.store';
 
 import { updateCamera } from './cameras';
 import { setChecklistItem } from './setup';
@@ -16,12 +17,15 @@ export const saveCameraLocation = async (
   if (permissionState !== 'granted') return 'refused';
   const location = await findPosition();
   if (!location) return 'unavailable';
-  // The owner confirmed the panel for the other hemisphere.
-  if (
-    getPanelDirection(location) !==
-    getPanelDirection(getCamera(cameraId)?.location)
-  )
+  const direction = getPanelDirection(location);
+  if (direction !== getPanelDirection(getCamera(cameraId)?.location)) {
+    // The fix can arrive after the owner confirmed the other direction, or left the step.
     setChecklistItem(cameraId, 'panel', false);
+    showToast({
+      message: `Here the panel must face ${direction}`,
+      tone: 'warning',
+    });
+  }
   await updateCamera(cameraId, { location });
   return 'saved';
 };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { reportUnexpectedError, runInBackground } from '@/actions/background';
 import { type LocationResult, saveCameraLocation } from '@/actions/location';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { formatPosition } from '@/helpers/position';
@@ -15,7 +15,7 @@ type LocationState = LocationResult | 'idle' | 'skipped' | 'locating';
 const EXPLANATION =
   'Sunpost uses your phone’s location once, to note where the camera stands. It stays on this phone.';
 
-const FAILURE_MESSAGES: Partial<Record<LocationState, string>> = {
+const UNSAVED_MESSAGES: Partial<Record<LocationState, string>> = {
   skipped: 'It is optional.',
   refused: 'Not allowed. It is optional.',
   blocked: 'Not allowed. It is optional.',
@@ -30,7 +30,7 @@ interface LocationCardProps {
 export const LocationCard = ({ camera }: LocationCardProps) => {
   const [state, setState] = useState<LocationState>('idle');
   const isLocating = state === 'locating';
-  const failureMessage = FAILURE_MESSAGES[state];
+  const unsavedMessage = UNSAVED_MESSAGES[state];
 
   const saveLocation = () => {
     setState('locating');
@@ -44,28 +44,29 @@ export const LocationCard = ({ camera }: LocationCardProps) => {
     runInBackground(getDeviceServices().openSystemSettings());
   };
 
-  if (failureMessage) {
-    const action =
-      state === 'blocked'
-        ? { label: 'Open settings', onPress: openSettings }
-        : {
-            label: state === 'skipped' ? 'Add' : 'Try again',
-            onPress: () => setState('idle'),
-          };
+  if (unsavedMessage) {
+    const actions: Partial<Record<LocationState, ButtonProps>> = {
+      skipped: { label: 'Add', onPress: () => setState('idle') },
+      blocked: { label: 'Open settings', onPress: openSettings },
+    };
+    const action = actions[state] ?? {
+      label: 'Try again',
+      onPress: saveLocation,
+    };
     return (
       <Card aria-live="polite">
         <Row
           icon="map-marker-off"
           iconColor="muted"
           title={camera.location ? 'Location not updated' : 'No location saved'}
-          subtitle={failureMessage}
+          subtitle={unsavedMessage}
           trailing={<Button variant="secondary" size="small" {...action} />}
         />
       </Card>
     );
   }
 
-  if (camera.location) {
+  if (state === 'saved' && camera.location) {
     return (
       <Card aria-live="polite">
         <Row
@@ -73,18 +74,6 @@ export const LocationCard = ({ camera }: LocationCardProps) => {
           iconColor="vehicle"
           title="Location saved"
           subtitle={formatPosition(camera.location)}
-          trailing={
-            state !== 'saved' && (
-              <Button
-                label="Update"
-                aria-label="Update location"
-                variant="secondary"
-                size="small"
-                loading={isLocating}
-                onPress={saveLocation}
-              />
-            )
-          }
         />
       </Card>
     );
@@ -95,7 +84,7 @@ export const LocationCard = ({ camera }: LocationCardProps) => {
       <Row
         icon="map-marker"
         iconColor="vehicle"
-        title="Save this spot?"
+        title={camera.location ? 'Update the saved spot?' : 'Save this spot?'}
         subtitle={EXPLANATION}
       />
       <View className="flex-row gap-2 px-4 pb-4">

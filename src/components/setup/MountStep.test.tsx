@@ -6,6 +6,7 @@ import { useCamera } from '@/hooks/use-camera';
 import { getDeviceServices } from '@/services/device.service';
 import { POSITION_TIMEOUT_MS } from '@/services/location.service';
 import { getCamera } from '@/stores/cameras.store';
+import { useToastStore } from '@/stores/toast.store';
 import { CAMERA_ID } from '@/testing/builders';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -111,4 +112,24 @@ test('gives up on a position after the timeout', async () => {
   await act(() => jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS));
 
   expect(screen.getByText(/^No position found/)).toBeOnTheScreen();
+});
+
+test('announces a change of the panel direction', async () => {
+  setPosition(-34.9285, 138.6007);
+
+  await pressButton('Save location');
+
+  expect(useToastStore.getState().toast.message).toBe(
+    'Here the panel must face north',
+  );
+});
+
+test('saves the position on a second attempt', async () => {
+  setPermission('denied');
+  await pressButton('Save location');
+  setPermission('granted');
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Location saved')).toBeOnTheScreen();
 });

@@ -20,7 +20,9 @@ export const MountStep = ({ camera, onContinue }: SetupStepProps) => {
     {
       item: 'panel',
       title: `The panel faces ${getPanelDirection(camera.location)}`,
-      subtitle: 'With no shade around midday.',
+      subtitle: camera.location
+        ? 'With no shade around midday.'
+        : 'With no shade around midday. South of the equator, it faces north.',
     },
     {
       item: 'height',
