@@ -5,6 +5,9 @@ use std::sync::Arc;
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use parking_lot::Mutex;
 
+/// 2020-01-01. An earlier time comes from a camera whose clock was reset.
+pub const MIN_PLAUSIBLE_TIME: DateTime<Utc> = DateTime::from_timestamp(1_577_836_800, 0).unwrap();
+
 #[derive(Clone, Debug)]
 pub enum Clock {
     System,

@@ -20,7 +20,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::state::SharedState;
-use crate::{detection, links, live, notifications, passages, socketio, status, streams};
+use crate::{
+    detection, links, live, notifications, passages, recordings, socketio, status, streams,
+};
 pub use client_address::get_client_address;
 pub use openapi::render_openapi;
 
@@ -42,6 +44,7 @@ fn configure_routes(config: &mut ServiceConfig) {
         .configure(detection::configure)
         .configure(passages::configure)
         .configure(notifications::configure)
+        .configure(recordings::configure)
         .configure(live::configure)
         .configure(streams::configure);
 }

@@ -1,13 +1,14 @@
 //! Stores an uploaded passage exactly once.
 
 use bytes::Bytes;
-use chrono::{DateTime, Datelike, SubsecRound, Utc};
+use chrono::{DateTime, SubsecRound, Utc};
 use diesel::dsl::exists;
 use diesel::prelude::*;
 use uuid::Uuid;
 
 use super::{Passage, PassageCategory, PassageMetadata, PassageRow, RETENTION_PERIOD};
 use crate::cameras::{LockedCamera, lock_camera};
+use crate::clock::MIN_PLAUSIBLE_TIME;
 use crate::detection::DetectionState;
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::notifications::{self, Delivery};
@@ -18,8 +19,6 @@ use crate::text::truncate_text;
 
 const MAX_SENTENCE_LENGTH: usize = 140;
 const MAX_PASSAGES_PER_DAY: i32 = 10_000;
-/// An earlier `at` comes from a camera whose clock was reset.
-const MIN_PLAUSIBLE_YEAR: i32 = 2020;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum UploadOutcome {
@@ -55,7 +54,7 @@ pub async fn receive_passage(
 fn build_row(camera_id: Uuid, metadata: PassageMetadata, now: DateTime<Utc>) -> PassageRow {
     let category = PassageCategory::from_name(&metadata.category.unwrap_or_default());
     let sentence = metadata.sentence.and_then(|text| truncate_text(&text, MAX_SENTENCE_LENGTH));
-    let is_plausible = metadata.at <= now && metadata.at.year() >= MIN_PLAUSIBLE_YEAR;
+    let is_plausible = (MIN_PLAUSIBLE_TIME..=now).contains(&metadata.at);
     PassageRow {
         camera_id,
         id: metadata.id,

@@ -1,5 +1,11 @@
 //! The index of what each camera's memory card holds.
 
+mod calendar;
+mod index;
+mod ranges;
+mod routes;
 mod types;
 
+pub use index::{apply_update, find_recording};
+pub use routes::configure;
 pub use types::*;

@@ -1,7 +1,10 @@
 use chrono::{DateTime, NaiveDate, Utc};
+use diesel::prelude::*;
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
+
+use crate::schema::recording_segments;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -18,9 +21,25 @@ pub struct RecordingDays {
 }
 
 /// From `start` up to, and not including, `end`.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema)]
+#[derive(
+    Clone,
+    Copy,
+    Debug,
+    PartialEq,
+    Eq,
+    PartialOrd,
+    Ord,
+    Deserialize,
+    ToSchema,
+    Queryable,
+    Selectable,
+    Insertable,
+)]
+#[diesel(table_name = recording_segments)]
 pub struct TimeRange {
+    #[diesel(column_name = start_at)]
     pub start: DateTime<Utc>,
+    #[diesel(column_name = end_at)]
     pub end: DateTime<Utc>,
 }
 
@@ -33,4 +52,25 @@ pub struct RecordingsUpdate {
     /// `segments` replaces everything from this time on.
     pub replace_from: DateTime<Utc>,
     pub segments: Vec<TimeRange>,
+}
+
+/// The acknowledgement of `recordings:update`.
+#[derive(Debug, Serialize, ToSchema)]
+pub struct RecordingsAck {}
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct RecordingDaysQuery {
+    /// An IANA name. UTC by default.
+    pub time_zone: Option<String>,
+}
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct SegmentsQuery {
+    pub day: NaiveDate,
+    /// An IANA name. UTC by default.
+    pub time_zone: Option<String>,
 }

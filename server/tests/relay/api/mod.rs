@@ -16,6 +16,7 @@ mod passage_photos;
 mod passage_sync;
 mod passage_sync_properties;
 mod passage_upload;
+mod recordings;
 mod signal_probe;
 mod status;
 mod subscriber;
