@@ -29,5 +29,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 30_000,
+  maxWorkers: '100%',
+  // The first test of a file also waits for React Native's lazily loaded modules to be transpiled.
+  testTimeout: 120_000,
 };
