@@ -9,8 +9,10 @@ use crate::db::Database;
 use crate::links::AttemptLimiter;
 use crate::live::LiveStreams;
 use crate::passages::PhotoStore;
+use crate::replay::ReplayStreams;
 use crate::socketio::Hub;
 use crate::status::SignalProbes;
+use crate::talk::TalkLocks;
 
 pub type SharedState = web::Data<AppState>;
 
@@ -24,6 +26,8 @@ pub struct AppState {
     pub signal_probes: SignalProbes,
     pub hub: Hub,
     pub live: LiveStreams,
+    pub replay: ReplayStreams,
+    pub talk: TalkLocks,
 }
 
 impl AppState {
@@ -36,6 +40,8 @@ impl AppState {
             signal_probes: SignalProbes::default(),
             hub: Hub::default(),
             live: LiveStreams::default(),
+            replay: ReplayStreams::default(),
+            talk: TalkLocks::default(),
             config,
             clock,
         }))

@@ -21,7 +21,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::state::SharedState;
 use crate::{
-    detection, links, live, notifications, passages, recordings, socketio, status, streams,
+    detection, links, live, notifications, passages, recordings, replay, socketio, status, streams,
 };
 pub use client_address::get_client_address;
 pub use openapi::render_openapi;
@@ -46,6 +46,7 @@ fn configure_routes(config: &mut ServiceConfig) {
         .configure(notifications::configure)
         .configure(recordings::configure)
         .configure(live::configure)
+        .configure(replay::configure)
         .configure(streams::configure);
 }
 

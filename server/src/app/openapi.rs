@@ -7,7 +7,7 @@ use utoipa::openapi::{
 };
 use utoipa_actix_web::AppExt;
 
-use crate::{detection, error, links, notifications, recordings, status, streams};
+use crate::{detection, error, links, notifications, recordings, replay, status, streams, talk};
 
 const DEVICE_TOKEN_SCHEME: &str = "deviceToken";
 const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
@@ -24,9 +24,13 @@ const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
         notifications::Notification,
         recordings::RecordingsAck,
         recordings::RecordingsUpdate,
+        replay::ReplayFetch,
         status::StatusReport,
         status::StatusReportAck,
         streams::StreamCommand,
+        talk::TalkAck,
+        talk::TalkCommand,
+        talk::TalkRequest,
     ))
 )]
 struct BaseDocument;

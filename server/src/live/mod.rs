@@ -7,6 +7,7 @@ mod stream;
 mod types;
 
 pub use registry::{
-    LiveStreams, end_link_sessions, resend_pending_start, run_sweeper, store_segment, sweep_streams,
+    LiveStreams, end_link_sessions, has_session, record_talk, resend_pending_start, store_segment,
+    sweep_streams,
 };
 pub use routes::configure;

@@ -1,7 +1,6 @@
 //! The active live streams, and the commands that start and stop their cameras.
 
 use std::collections::HashMap;
-use std::time::Duration;
 
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
@@ -12,12 +11,9 @@ use uuid::Uuid;
 use super::stream::LiveStream;
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
-use crate::error::{ApiError, ErrorCode, Result};
-use crate::links::lock_link;
+use crate::error::Result;
 use crate::state::SharedState;
-use crate::streams::{SegmentKey, StreamCommand};
-
-const SWEEP_INTERVAL: Duration = Duration::from_millis(250);
+use crate::streams::{SegmentKey, StreamCommand, create_unreachable_error, ensure_still_linked};
 
 /// By camera ID. Commands are emitted under the lock, so a camera receives them in order.
 #[derive(Default)]
@@ -26,15 +22,8 @@ pub struct LiveStreams(Mutex<HashMap<Uuid, LiveStream>>);
 /// Joins the camera's stream or starts one, and waits until it can be played.
 pub async fn start_session(state: &SharedState, link: AuthenticatedLink) -> Result<LiveSession> {
     let (session, ready_receiver) = add_session(state, link);
-    ready_receiver.await.map_err(|_| {
-        ApiError::new(
-            ErrorCode::CameraUnreachable,
-            "camera did not upload the first segments in time",
-        )
-    })?;
-    // A revocation between the authentication and `add_session` found no session to end.
-    let link_check = state.database.run(move |connection| lock_link(connection, link)).await;
-    link_check.inspect_err(|_| end_session(state, link, session.id))?;
+    ready_receiver.await.map_err(|_| create_unreachable_error())?;
+    ensure_still_linked(state, link).await.inspect_err(|_| end_session(state, link, session.id))?;
     Ok(session)
 }
 
@@ -70,6 +59,16 @@ pub fn end_link_sessions(state: &SharedState, camera_id: Uuid, link_id: Uuid) {
     });
 }
 
+pub fn has_session(state: &SharedState, link: AuthenticatedLink, session_id: Uuid) -> bool {
+    update_stream(state, link.camera_id, |stream, _| stream.has_session(link.link_id, session_id))
+        .unwrap_or(false)
+}
+
+/// A speaking phone pauses its player, so its talk keeps the stream from going idle.
+pub fn record_talk(state: &SharedState, camera_id: Uuid) {
+    update_stream(state, camera_id, LiveStream::record_activity);
+}
+
 /// Returns false if `stream_id` is not the camera's active stream.
 pub fn store_segment(
     state: &SharedState,
@@ -92,14 +91,6 @@ pub fn resend_pending_start(state: &SharedState, camera_id: Uuid) {
             emit_command(state, camera_id, "live:start", stream);
         }
     });
-}
-
-/// Never returns.
-pub async fn run_sweeper(state: SharedState) {
-    loop {
-        tokio::time::sleep(SWEEP_INTERVAL).await;
-        sweep_streams(&state);
-    }
 }
 
 /// Applies the timeouts to streams that no request touches.

@@ -6,11 +6,11 @@ use uuid::Uuid;
 use super::registry::{end_session, start_session, update_stream};
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
-use crate::error::{ApiError, ErrorBody, ErrorCode, Result};
+use crate::error::{ErrorBody, Result};
 use crate::state::SharedState;
-use crate::status;
 use crate::streams::{
     SegmentKey, create_media_response, create_playlist_response, create_stream_not_found_error,
+    ensure_camera_online,
 };
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -35,9 +35,7 @@ async fn create_live_session(
     state: SharedState,
     link: AuthenticatedLink,
 ) -> Result<Json<LiveSession>> {
-    if !status::is_camera_online(&state, link.camera_id).await? {
-        return Err(ApiError::new(ErrorCode::CameraOffline, "camera is offline"));
-    }
+    ensure_camera_online(&state, link.camera_id).await?;
     start_session(&state, link).await.map(Json)
 }
 

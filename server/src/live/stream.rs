@@ -10,12 +10,10 @@ use uuid::Uuid;
 use super::buffer::{MIN_WINDOW_LENGTH, SegmentBuffer};
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
-use crate::streams::{Playlist, SegmentKey, generate_stream_token};
+use crate::streams::{Playlist, SegmentKey, UPLOAD_TIMEOUT, generate_stream_token};
 
 const SEGMENT_DURATION: TimeDelta = TimeDelta::seconds(1);
 const SESSION_DURATION: TimeDelta = TimeDelta::minutes(5);
-/// Leaves time for the 504 to reach the phone within 8 s.
-const START_TIMEOUT: TimeDelta = TimeDelta::seconds(7);
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(15);
 /// A new viewer restarts a stream whose last upload is this old, instead of joining it.
 const STALL_TIMEOUT: TimeDelta = TimeDelta::seconds(3);
@@ -71,6 +69,14 @@ impl LiveStream {
         !self.sessions.is_empty()
     }
 
+    pub fn has_session(&self, link_id: Uuid, session_id: Uuid) -> bool {
+        self.sessions.values().any(|session| session.id == session_id && session.link_id == link_id)
+    }
+
+    pub fn record_activity(&mut self, now: DateTime<Utc>) {
+        self.last_activity_at = now;
+    }
+
     /// The receiver completes when the stream can be played, and fails if the session ends first.
     pub fn add_session(
         &mut self,
@@ -93,7 +99,7 @@ impl LiveStream {
             token,
             Session { id, link_id, created_at: now, ready_sender: Some(ready_sender) },
         );
-        self.last_activity_at = now;
+        self.record_activity(now);
         self.notify_waiting_sessions();
         (live_session, ready_receiver)
     }
@@ -106,7 +112,7 @@ impl LiveStream {
         let is_idle = now - self.last_activity_at >= IDLE_TIMEOUT;
         self.remove_sessions(|session| {
             let lifetime =
-                if session.ready_sender.is_some() { START_TIMEOUT } else { SESSION_DURATION };
+                if session.ready_sender.is_some() { UPLOAD_TIMEOUT } else { SESSION_DURATION };
             is_idle || now - session.created_at >= lifetime
         });
     }
@@ -140,7 +146,7 @@ impl LiveStream {
 
     /// Returns `None` if `token` names no session.
     fn record_request(&mut self, token: &str, now: DateTime<Utc>) -> Option<()> {
-        self.sessions.contains_key(token).then(|| self.last_activity_at = now)
+        self.sessions.contains_key(token).then(|| self.record_activity(now))
     }
 
     fn notify_waiting_sessions(&mut self) {

@@ -10,7 +10,9 @@ use super::{
     packet::Payload,
     socket::Socket,
 };
-use crate::{auth, detection, error::Result, live, state::SharedState, status};
+use crate::{
+    auth, detection, error::Result, live, recordings, replay, state::SharedState, status, talk,
+};
 
 pub struct CameraEndpoint {
     pub state: SharedState,
@@ -42,6 +44,8 @@ impl Session for CameraSession {
             // A rotation between the first check and the registration found no socket to end.
             auth::authenticate_camera(&state, camera_id, &token).await?;
             live::resend_pending_start(&state, camera_id);
+            replay::resend_pending_fetches(&state, camera_id);
+            talk::resend_active_start(&state, camera_id);
             status::resend_active_probe(&state, camera_id);
             detection::resend_if_pending(&state, camera_id).await
         }
@@ -56,6 +60,12 @@ impl Session for CameraSession {
                 Ok(create_reply(
                     async move { status::record_report(&state, camera_id, report).await },
                 ))
+            }
+            "recordings:update" => {
+                let update = parse_payload(payload)?;
+                Ok(create_reply(async move {
+                    recordings::apply_update(&state, camera_id, update).await
+                }))
             }
             _ => Err(create_unknown_event_error()),
         }

@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 
+use bytes::Bytes;
 use parking_lot::RwLock;
 use serde::{Serialize, de::DeserializeOwned};
 use uuid::Uuid;
@@ -77,6 +78,13 @@ impl Hub {
         self.send_to_camera(
             camera_id,
             Command::Send(EncodedPacket::from_event(event_name, Payload::from_json(payload))),
+        )
+    }
+
+    pub fn emit_binary_to_camera(&self, camera_id: Uuid, event_name: &str, bytes: Bytes) -> bool {
+        self.send_to_camera(
+            camera_id,
+            Command::Send(EncodedPacket::from_event(event_name, Payload::Binary(bytes))),
         )
     }
 

@@ -1,19 +1,28 @@
 //! The endpoint at `/cameras/{cameraId}/socket.io`.
 
-use futures_util::FutureExt;
+use futures_util::{FutureExt, future};
 use uuid::Uuid;
 
 use super::{
-    endpoint::{Endpoint, Reply, Session, Task, create_unknown_event_error},
-    packet::Payload,
-    socket::Socket,
+    endpoint::{
+        Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error, parse_payload,
+    },
+    packet::{EncodedPacket, Payload},
+    socket::{Command, Socket},
 };
-use crate::{auth, error::Result, live, notifications, state::SharedState};
+use crate::{
+    auth::{self, AuthenticatedLink},
+    error::{ApiError, Result},
+    live, notifications, replay,
+    state::SharedState,
+    talk::{self, Speaker, TalkRefusal},
+};
 
 /// Ends the sockets and streams of a link. Call it after the link's deletion is committed.
 pub fn end_link_access(state: &SharedState, camera_id: Uuid, link_id: Uuid) {
     state.hub.disconnect_link(camera_id, link_id);
     live::end_link_sessions(state, camera_id, link_id);
+    replay::end_link_stream(state, camera_id, link_id);
 }
 
 pub struct PhoneEndpoint {
@@ -25,8 +34,9 @@ impl Endpoint for PhoneEndpoint {
     fn authenticate(self: Box<Self>, token: String, socket: Socket) -> Task<Box<dyn Session>> {
         let Self { state, camera_id } = *self;
         async move {
-            let link_id = auth::authenticate_link(&state, camera_id, &token).await?.link_id;
-            Ok(Box::new(PhoneSession { state, camera_id, link_id, socket }) as Box<dyn Session>)
+            let link = auth::authenticate_link(&state, camera_id, &token).await?;
+            let speaker = Speaker { link, connection_id: Uuid::new_v4() };
+            Ok(Box::new(PhoneSession { state, speaker, socket }) as Box<dyn Session>)
         }
         .boxed_local()
     }
@@ -34,14 +44,14 @@ impl Endpoint for PhoneEndpoint {
 
 struct PhoneSession {
     state: SharedState,
-    camera_id: Uuid,
-    link_id: Uuid,
+    speaker: Speaker,
     socket: Socket,
 }
 
 impl Session for PhoneSession {
     fn start(&self, token: String) -> Task {
-        let (state, camera_id, link_id) = (self.state.clone(), self.camera_id, self.link_id);
+        let state = self.state.clone();
+        let AuthenticatedLink { camera_id, link_id } = self.speaker.link;
         state.hub.register_phone(camera_id, link_id, self.socket.clone());
         async move {
             // A revocation between the first check and the registration found no socket to end.
@@ -51,13 +61,36 @@ impl Session for PhoneSession {
         .boxed_local()
     }
 
-    fn handle_event(&self, _event_name: &str, _payload: Payload) -> Result<Reply> {
-        Err(create_unknown_event_error())
+    /// Talk is handled at once and not in a task, so audio may follow `talk:start` without waiting.
+    fn handle_event(&self, event_name: &str, payload: Payload) -> Result<Reply> {
+        let Self { state, speaker, socket } = self;
+        match (event_name, payload) {
+            ("talk:start", payload) => {
+                let ack = talk::start_talk(state, *speaker, &parse_payload(payload)?)?;
+                if ack.reason == Some(TalkRefusal::Busy) {
+                    socket.send(Command::Send(EncodedPacket::from_event(
+                        "talk:busy",
+                        Payload::Empty,
+                    )));
+                }
+                Ok(create_reply(future::ok(ack)))
+            }
+            ("talk:audio", Payload::Binary(samples)) => {
+                talk::forward_audio(state, *speaker, samples).map(|()| None)
+            }
+            ("talk:audio", _) => Err(ApiError::invalid_request("talk:audio must be binary")),
+            ("talk:stop", _) => {
+                talk::stop_talk(state, *speaker);
+                Ok(None)
+            }
+            _ => Err(create_unknown_event_error()),
+        }
     }
 }
 
 impl Drop for PhoneSession {
     fn drop(&mut self) {
-        self.state.hub.unregister_phone(self.camera_id, &self.socket);
+        self.state.hub.unregister_phone(self.speaker.link.camera_id, &self.socket);
+        talk::stop_talk(&self.state, self.speaker);
     }
 }

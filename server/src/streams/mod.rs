@@ -1,18 +1,26 @@
 //! What live and replay streams share: the camera's uploads, and HLS over fragmented MP4.
 
+mod access;
 mod playlist;
 mod responses;
 mod routes;
+mod sweeper;
 
+use chrono::TimeDelta;
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+pub use access::{create_unreachable_error, ensure_camera_online, ensure_still_linked};
 pub use playlist::Playlist;
 pub use responses::{
     create_media_response, create_playlist_response, create_stream_not_found_error,
 };
 pub use routes::configure;
+pub use sweeper::{apply_timeouts, run_sweeper};
+
+/// How long a request waits for the camera's segments. The 504 must reach the phone within 8 s.
+pub const UPLOAD_TIMEOUT: TimeDelta = TimeDelta::seconds(7);
 
 /// The payload of `live:start` and `live:stop`.
 #[derive(Serialize, ToSchema)]

@@ -7,7 +7,7 @@ use m3u8_rs::{Map, MediaPlaylist, MediaPlaylistType, MediaSegment};
 const HLS_VERSION: usize = 6;
 
 /// A run of equal segments named `{sequence}.m4s`, beside an `init.mp4`.
-#[derive(Debug)]
+#[derive(Clone, Debug)]
 pub struct Playlist {
     /// The wall-clock time at which sequence 0 starts.
     pub start: DateTime<Utc>,
@@ -31,13 +31,19 @@ impl Playlist {
         }
     }
 
-    fn build_segment(&self, sequence: u32) -> MediaSegment {
+    /// Returns the segment's start and duration.
+    pub fn get_segment_span(&self, sequence: u32) -> (DateTime<Utc>, TimeDelta) {
         let start = self.start
             + TimeDelta::milliseconds(
                 self.segment_duration.num_milliseconds() * i64::from(sequence),
             );
         let duration =
             self.end.map_or(self.segment_duration, |end| self.segment_duration.min(end - start));
+        (start, duration)
+    }
+
+    fn build_segment(&self, sequence: u32) -> MediaSegment {
+        let (start, duration) = self.get_segment_span(sequence);
         let is_first = sequence == self.sequences.start;
         MediaSegment {
             uri: format!("{sequence}.m4s"),

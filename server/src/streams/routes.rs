@@ -8,8 +8,8 @@ use uuid::Uuid;
 use super::SegmentKey;
 use crate::auth::AuthenticatedCamera;
 use crate::error::{ApiError, ErrorBody, ErrorCode, Result};
-use crate::live;
 use crate::state::SharedState;
+use crate::{live, replay};
 
 const MAX_SEGMENT_BYTES: usize = 2 * 1024 * 1024;
 
@@ -79,7 +79,9 @@ async fn store_segment(
     if segment.is_empty() {
         return Err(ApiError::invalid_request("segment is empty"));
     }
-    if !live::store_segment(state, camera.camera_id, stream_id, key, segment) {
+    let is_stored = live::store_segment(state, camera.camera_id, stream_id, key, segment.clone())
+        || replay::store_segment(state, camera.camera_id, stream_id, key, segment);
+    if !is_stored {
         return Err(ApiError::new(ErrorCode::StreamEnded, "streamId names no active stream"));
     }
     Ok(HttpResponse::NoContent().finish())

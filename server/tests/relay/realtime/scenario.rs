@@ -3,7 +3,7 @@ use std::ops::Range;
 use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::{Value, json};
-use sunpost_relay::live;
+use sunpost_relay::streams;
 
 use crate::support::{SocketClient, TestApp, TestCamera, TestPhone, TestResponse};
 
@@ -91,7 +91,7 @@ impl Scenario {
     /// Advances the clock and applies the timeouts.
     pub fn advance_seconds(&self, seconds: i64) {
         self.app.advance(TimeDelta::seconds(seconds));
-        live::sweep_streams(&self.app.state);
+        streams::apply_timeouts(&self.app.state);
     }
 
     pub async fn drain_camera_event_names(&mut self) -> Vec<String> {

@@ -16,7 +16,7 @@ const RECEIVE_TIMEOUT: Duration = Duration::from_secs(20);
 #[derive(Debug)]
 pub struct Event {
     pub name: String,
-    /// `Null` for an event without a payload.
+    /// `Null` for an event without a payload, and an array of bytes for a binary one.
     pub payload: Value,
     pub ack_id: Option<u64>,
 }
@@ -55,6 +55,11 @@ impl SocketClient {
         }
         client.wait_for_handlers().await;
         Ok(client)
+    }
+
+    pub async fn emit_binary(&mut self, name: &str, bytes: &[u8]) {
+        self.send_text(format!("451-{}", json!([name, { "_placeholder": true, "num": 0 }]))).await;
+        self.stream.send(Message::binary(bytes.to_vec())).await.unwrap();
     }
 
     pub async fn emit_with_ack(&mut self, name: &str, payload: Value) -> Value {
@@ -111,11 +116,14 @@ impl SocketClient {
         let text = self.receive_text().await.expect("the socket closed");
         let (header, arguments) =
             text.split_at(text.find('[').unwrap_or_else(|| panic!("unexpected packet {text}")));
-        let arguments: Value = serde_json::from_str(arguments).unwrap();
+        let mut arguments: Value = serde_json::from_str(arguments).unwrap();
         if let Some(ack_id) = header.strip_prefix("43") {
             return Some((ack_id.parse().unwrap(), arguments[0].clone()));
         }
-        let ack_id = header.strip_prefix("42").unwrap().parse().ok();
+        if header == "451-" {
+            arguments[1] = json!(self.stream.next().await.unwrap().unwrap().into_data().to_vec());
+        }
+        let ack_id = header.strip_prefix("42").and_then(|ack_id| ack_id.parse().ok());
         self.events.push_back(Event {
             name: arguments[0].as_str().unwrap().to_owned(),
             payload: arguments[1].clone(),
