@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { retrySignalProbe } from '@/actions/signal-probe';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
@@ -8,13 +10,21 @@ import { SetupStep, type SetupStepProps } from './SetupStep';
 import { getSignalContent } from './signal/signal-content';
 import { SignalGauge } from './signal/SignalGauge';
 
+/** On a shorter screen the regular gauge would push the advice out of view. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export const SignalStep = ({ camera, onContinue }: SetupStepProps) => {
   const phase = useSignalPhase(camera.id);
   const content = getSignalContent(phase);
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <SetupStep
       title="Check the 4G signal"
-      message="Switch the camera on and hold it where you plan to mount it."
+      message={
+        phase.name === 'unreachable'
+          ? undefined
+          : 'Switch the camera on and hold it where you plan to mount it.'
+      }
       keepAwake
       footer={
         <>
@@ -37,7 +47,11 @@ export const SignalStep = ({ camera, onContinue }: SetupStepProps) => {
         </>
       }
     >
-      <SignalGauge phase={phase} content={content} />
+      <SignalGauge
+        phase={phase}
+        layout={isCompact ? 'compact' : 'regular'}
+        content={content}
+      />
       {content.tips && (
         <RowGroup>
           {content.tips.map((tip) => (
