@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { expect, getNotifications, linkCamera, test } from './support';
 
 test('the control page emits a passage that reaches the phone', async ({
@@ -73,4 +75,22 @@ test('restamps the passages queued under a wrong clock', async ({
     [camera.id],
   );
   expect(Math.abs(rows[0].at - startTime)).toBeLessThan(60_000);
+});
+
+test("reports the card's recordings, with one day of exactly 08:00 to 12:00", async ({
+  camera,
+  database,
+}) => {
+  const day = dayjs().subtract(3, 'day').startOf('day');
+
+  await camera.uploadHistory(4);
+
+  const { rows } = await database.query(
+    'SELECT start_at, end_at FROM recording_segments WHERE camera_id = $1 ORDER BY start_at',
+    [camera.id],
+  );
+  expect(rows[0]).toEqual({
+    start_at: day.hour(8).toDate(),
+    end_at: day.hour(12).toDate(),
+  });
 });

@@ -2,9 +2,12 @@ import axios, { type AxiosInstance } from 'axios';
 
 import { waitUntil } from '../scripts/wait-until';
 import type { CameraState } from './camera-state';
+import type { PassageOptions } from './capture';
 import type { CapturedPassage } from './passage-queue';
 import type { CameraCredentials } from './protocol';
-import type { CameraSnapshot, PassageOptions } from './simulated-camera';
+import type { CameraSnapshot } from './simulated-camera';
+import type { Utterance } from './talk-recorder';
+import { type Audio, decodeWav } from './wav';
 
 const SYNCHRONIZATION_TIMEOUT_MS = 120_000;
 
@@ -18,7 +21,10 @@ export class CameraController {
   readonly cameraToken: string;
   private readonly client: AxiosInstance;
 
-  constructor(simulatorUrl: string, credentials: CameraCredentials) {
+  constructor(
+    private readonly simulatorUrl: string,
+    credentials: CameraCredentials,
+  ) {
     this.id = credentials.cameraId;
     this.activationCode = credentials.activationCode;
     this.cameraToken = credentials.cameraToken;
@@ -41,7 +47,7 @@ export class CameraController {
     return this.sendCommand('/passages', options);
   }
 
-  /** Uploads about ten passages a day for the `dayCount` days up to `end`. */
+  /** Fills the card, and uploads about ten passages a day, for the `dayCount` days up to `end`. */
   uploadHistory(dayCount: number, end?: Date): Promise<CapturedPassage[]> {
     return this.sendCommand('/history', { dayCount, end });
   }
@@ -58,6 +64,22 @@ export class CameraController {
 
   reboot(): Promise<void> {
     return this.sendCommand('/reboot');
+  }
+
+  /** Replaces the card's content with `recordings`, oldest first, and stops recording. */
+  async setRecordings(
+    recordings: { start: Date | string; end: Date | string }[],
+  ): Promise<void> {
+    await this.client.put('/recordings', recordings);
+    await this.waitUntilSynchronized();
+  }
+
+  async readUtterance({ fileName }: Utterance): Promise<Audio> {
+    const { data } = await this.client.get<Buffer>(
+      `${this.simulatorUrl}/talk/${fileName}`,
+      { responseType: 'arraybuffer' },
+    );
+    return decodeWav(data);
   }
 
   waitUntilSynchronized(): Promise<void> {

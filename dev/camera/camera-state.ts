@@ -7,6 +7,8 @@ export const cameraStateSchema = z.strictObject({
   hasNetwork: z.boolean(),
   signal: z.enum(['none', 'weak', 'fair', 'good']),
   card: z.enum(['ok', 'full', 'missing', 'error']),
+  /** While false, the card keeps its recordings and adds none. */
+  isRecording: z.boolean(),
   /** `null` omits `batteryPct` and `charging` from status reports. */
   batteryPct: z.int().min(0).max(100).nullable(),
   charging: z.boolean(),
@@ -25,6 +27,7 @@ export const DEFAULT_CAMERA_STATE: CameraState = {
   hasNetwork: true,
   signal: 'good',
   card: 'ok',
+  isRecording: true,
   batteryPct: 82,
   charging: true,
   dataMonthMB: 520,

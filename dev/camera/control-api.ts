@@ -2,7 +2,8 @@ import express, { type ErrorRequestHandler, type Router } from 'express';
 import { z } from 'zod';
 
 import { cameraStateSchema } from './camera-state';
-import { passageOptionsSchema, type SimulatedCamera } from './simulated-camera';
+import { passageOptionsSchema } from './capture';
+import type { SimulatedCamera } from './simulated-camera';
 
 const historyOptionsSchema = z.strictObject({
   dayCount: z.int().min(1).max(30),
@@ -14,6 +15,12 @@ const backlogOptionsSchema = z.strictObject({
 });
 
 const clockOptionsSchema = z.strictObject({ time: z.coerce.date() });
+
+const recordingsSchema = z.array(
+  z
+    .strictObject({ start: z.coerce.date(), end: z.coerce.date() })
+    .refine(({ start, end }) => start < end, 'start must precede end'),
+);
 
 class ControlError extends Error {
   constructor(
@@ -106,6 +113,14 @@ export const createControlApi = (
 
   router.post('/:id/reboot', ({ params }, response) => {
     getPoweredCamera(params.id).reboot();
+    response.sendStatus(204);
+  });
+
+  router.put('/:id/recordings', ({ params, body }, response) => {
+    const recordings = recordingsSchema.parse(body);
+    const camera = getCamera(params.id);
+    camera.setState({ isRecording: false });
+    camera.replaceRecordings(recordings);
     response.sendStatus(204);
   });
 

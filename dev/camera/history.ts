@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import dayjs, { type Dayjs } from 'dayjs';
 
 import type { Site } from './media/footage';
+import type { Recording } from './memory-card';
 import type { CapturedPassage } from './passage-queue';
 import { listScenes, selectScene } from './scenes';
 
@@ -12,6 +13,30 @@ const ACTIVE_HOURS = [
 ];
 const MIN_DAILY_ACTIVITY = 0.25;
 const ANIMAL_SHARE = 0.5;
+
+/** The card's interruptions, as [days ago, local hour] of their start and end. */
+const RECORDING_GAPS = [
+  [
+    [9, 3.5],
+    [9, 5.75],
+  ],
+  [
+    [6, 14],
+    [6, 14.5],
+  ],
+  [
+    [4, 22.5],
+    [3, 8],
+  ],
+  [
+    [3, 12],
+    [2, 6.25],
+  ],
+  [
+    [1, 2.5],
+    [1, 4.75],
+  ],
+] as const;
 
 const computeHash = (seed: string) =>
   createHash('sha256').update(seed).digest('hex');
@@ -89,4 +114,27 @@ export const generateBacklog = (
     const hour = Math.floor(computeFraction(seed) * 24);
     return generatePassage(site, yesterday.hour(hour), seed);
   });
+};
+
+/** Returns the recordings of the `dayCount` local days up to `end`. Three days ago has only 08:00 to 12:00. */
+export const generateRecordings = (
+  dayCount: number,
+  end: Date,
+): Recording[] => {
+  const getInstant = ([daysAgo, hour]: readonly [number, number]) =>
+    dayjs(end)
+      .subtract(daysAgo, 'day')
+      .startOf('day')
+      .hour(Math.floor(hour))
+      .minute((hour % 1) * 60)
+      .toDate();
+
+  const recordings: Recording[] = [];
+  let start = getInstant([dayCount - 1, 0]);
+  for (const [gapStart, gapEnd] of RECORDING_GAPS) {
+    if (start < getInstant(gapStart))
+      recordings.push({ start, end: getInstant(gapStart) });
+    if (start < getInstant(gapEnd)) start = getInstant(gapEnd);
+  }
+  return [...recordings, { start, end }];
 };

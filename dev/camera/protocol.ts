@@ -18,11 +18,21 @@ interface RelayEvents {
     acknowledge: (response: Schemas['DetectionAck']) => void,
   ) => void;
   'signal:probe': () => void;
+  'talk:start': (format: Schemas['TalkCommand']) => void;
+  'talk:audio': (pcm: Buffer) => void;
+  'talk:stop': () => void;
+  'replay:fetch': (command: Schemas['ReplayFetch']) => void;
   'live:start': (command: Schemas['StreamCommand']) => void;
   'live:stop': (command: Schemas['StreamCommand']) => void;
 }
 
 interface CameraEvents {
+  'recordings:update': (
+    update: Schemas['RecordingsUpdate'],
+    acknowledge: (
+      response: Schemas['RecordingsAck'] | Schemas['ErrorBody'],
+    ) => void,
+  ) => void;
   'status:report': (
     report: Schemas['StatusReport'],
     acknowledge: (

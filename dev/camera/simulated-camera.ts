@@ -1,31 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
 import { io } from 'socket.io-client';
-import { z } from 'zod';
 
 import { CameraClock } from './camera-clock';
 import { type CameraState, DEFAULT_CAMERA_STATE } from './camera-state';
+import { CameraStreams } from './camera-streams';
+import { createPassage, type PassageOptions } from './capture';
 import { DetectionSettings } from './detection-settings';
-import { generateBacklog, generateHistory } from './history';
+import {
+  generateBacklog,
+  generateHistory,
+  generateRecordings,
+} from './history';
 import type { Site } from './media/footage';
-import { LiveUploader } from './media/live-uploader';
+import { MemoryCard, type Recording } from './memory-card';
 import { type CapturedPassage, PassageQueue } from './passage-queue';
 import type { CameraCredentials, UplinkSocket } from './protocol';
-import { categorySchema, selectRandomScene } from './scenes';
 import { buildStatusReport } from './status-report';
 import { StatusReporter } from './status-reporter';
-
-export const passageOptionsSchema = z.strictObject({
-  category: categorySchema,
-  id: z.uuid().optional(),
-  at: z.iso.datetime({ offset: true }).optional(),
-  sentence: z.string().optional(),
-  hasPhoto: z.boolean().optional(),
-  /** Captures even while detection is off, as faulty firmware would. */
-  force: z.boolean().optional(),
-});
-
-export type PassageOptions = z.infer<typeof passageOptionsSchema>;
+import { TalkRecorder } from './talk-recorder';
 
 export interface CameraOptions {
   credentials: CameraCredentials;
@@ -42,23 +33,21 @@ export class SimulatedCamera {
   private readonly statusReporter: StatusReporter;
   private readonly socket: UplinkSocket;
   private readonly passageQueue: PassageQueue;
-  private readonly liveUploader: LiveUploader;
+  private readonly streams: CameraStreams;
   private readonly detection: DetectionSettings;
+  private readonly card: MemoryCard;
+  private readonly talkRecorder: TalkRecorder;
   private state = DEFAULT_CAMERA_STATE;
 
   constructor(
     relayUrl: string,
+    talkDirectory: string,
     private readonly options: CameraOptions,
   ) {
     const { cameraId, cameraToken } = options.credentials;
     const uplinkPath = `/cameras/${cameraId}/uplink`;
     const uplinkUrl = relayUrl + uplinkPath;
     this.passageQueue = new PassageQueue(uplinkUrl, cameraToken);
-    this.liveUploader = new LiveUploader({
-      uplinkUrl,
-      cameraToken,
-      site: options.site,
-    });
     this.socket = io(relayUrl, {
       path: `${uplinkPath}/socket.io`,
       auth: { token: cameraToken },
@@ -67,6 +56,13 @@ export class SimulatedCamera {
       autoConnect: false,
     });
     this.detection = new DetectionSettings(this.socket);
+    this.streams = new CameraStreams(this.socket, {
+      uplinkUrl,
+      cameraToken,
+      site: options.site,
+    });
+    this.card = new MemoryCard(this.socket);
+    this.talkRecorder = new TalkRecorder(this.socket, talkDirectory);
     this.statusReporter = new StatusReporter({
       socket: this.socket,
       buildReport: () => buildStatusReport(this.state, this.detection.applied),
@@ -76,9 +72,10 @@ export class SimulatedCamera {
           this.clock.synchronize(relayTime, roundTripMs),
         );
         this.passageQueue.resume();
+        this.card.sendUpdate();
       },
     });
-    this.subscribeToRelay();
+    this.socket.on('disconnect', () => this.passageQueue.pause());
     this.setState(options.state ?? {});
   }
 
@@ -94,14 +91,21 @@ export class SimulatedCamera {
       isConnected: this.socket.connected,
       isSynchronized: this.isSynchronized(),
       isProbing: this.statusReporter.isProbing,
-      isStreaming: this.liveUploader.isStreaming,
+      isStreaming: this.streams.isLive,
+      replayFetches: this.streams.replayFetches,
+      talkDurationMs: this.talkRecorder.currentDurationMs,
+      utterances: this.talkRecorder.utterances,
       queuedPassageCount: this.passageQueue.length,
     };
   }
 
   setState(changes: Partial<CameraState>): void {
     this.state = { ...this.state, ...changes };
-    this.liveUploader.isStalled = this.state.isStreamStalled;
+    this.streams.setStalled(this.state.isStreamStalled);
+    this.card.setMode({
+      isReadable: this.state.card === 'ok' || this.state.card === 'full',
+      isRecording: this.state.isPoweredOn && this.state.isRecording,
+    });
     if (!this.canConnect()) this.socket.disconnect();
     this.detection.setHeld(this.state.isConfirmationHeld);
     if (this.socket.connected) this.statusReporter.sendReport();
@@ -115,26 +119,18 @@ export class SimulatedCamera {
     this.setState({});
   }
 
-  capturePassage({
-    category,
-    id = randomUUID(),
-    at = this.clock.getTime().toISOString(),
-    sentence,
-    hasPhoto = true,
-  }: PassageOptions): CapturedPassage {
-    const scene = selectRandomScene(this.options.site, category, new Date(at));
-    const passage = {
-      id,
-      at,
-      category,
-      sentence: sentence ?? scene.sentence,
-      photoFile: hasPhoto ? scene.file : null,
-    };
+  capturePassage(options: PassageOptions): CapturedPassage {
+    const passage = createPassage(
+      this.options.site,
+      this.clock.getTime(),
+      options,
+    );
     this.passageQueue.enqueue([passage]);
     return passage;
   }
 
   captureHistory(dayCount: number, end: Date): CapturedPassage[] {
+    this.replaceRecordings(generateRecordings(dayCount, end));
     const passages = generateHistory(this.options.site, dayCount, end);
     this.passageQueue.enqueue(passages);
     return passages;
@@ -146,6 +142,11 @@ export class SimulatedCamera {
     return passages;
   }
 
+  replaceRecordings(recordings: Recording[]): void {
+    this.card.replaceRecordings(recordings);
+    this.statusReporter.sendReport();
+  }
+
   private canConnect(): boolean {
     return this.state.isPoweredOn && this.state.hasNetwork;
   }
@@ -153,19 +154,10 @@ export class SimulatedCamera {
   /** True when the relay has everything that the camera is able to send. */
   private isSynchronized(): boolean {
     if (!this.socket.connected) return !this.canConnect();
-    return this.statusReporter.isAcknowledged && this.passageQueue.length === 0;
-  }
-
-  private subscribeToRelay(): void {
-    this.socket.on('disconnect', () => {
-      this.passageQueue.pause();
-      this.liveUploader.stopAll();
-    });
-    this.socket.on('live:start', ({ streamId }) =>
-      this.liveUploader.start(streamId),
-    );
-    this.socket.on('live:stop', ({ streamId }) =>
-      this.liveUploader.stop(streamId),
+    return (
+      this.statusReporter.isAcknowledged &&
+      this.card.isSynchronized &&
+      this.passageQueue.length === 0
     );
   }
 }

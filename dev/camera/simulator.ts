@@ -12,6 +12,8 @@ import { type CameraOptions, SimulatedCamera } from './simulated-camera';
 
 interface SimulatorOptions {
   relayUrl: string;
+  /** Receives a WAV file per push-to-talk utterance. */
+  talkDirectory: string;
   /** Default: an ephemeral port. */
   port?: number;
   /** Handles `POST /api/reset`. Default: removes every camera. */
@@ -42,6 +44,7 @@ const THEME_STYLESHEET = `:root { ${Object.entries(colors)
 /** Serves the control page and its API on loopback. */
 export const startSimulator = async ({
   relayUrl,
+  talkDirectory,
   port,
   onReset,
 }: SimulatorOptions): Promise<Simulator> => {
@@ -56,6 +59,7 @@ export const startSimulator = async ({
   for (const [urlPath, directory] of Object.entries(STATIC_DIRECTORIES)) {
     app.use(urlPath, express.static(directory));
   }
+  app.use('/talk', express.static(talkDirectory));
   app.get('/theme.css', (_request, response) => {
     response.type('css').send(THEME_STYLESHEET);
   });
@@ -72,7 +76,10 @@ export const startSimulator = async ({
     removeCameras,
     addCamera: async (options) => {
       const { credentials } = options;
-      cameras.set(credentials.cameraId, new SimulatedCamera(relayUrl, options));
+      cameras.set(
+        credentials.cameraId,
+        new SimulatedCamera(relayUrl, talkDirectory, options),
+      );
       const controller = new CameraController(server.url, credentials);
       await controller.waitUntilSynchronized();
       return controller;

@@ -20,6 +20,7 @@ import { RelayProcess } from './relay-process';
 import { deleteFixtures, seedFixtures } from './seed';
 import { isResponding, waitUntil } from './wait-until';
 
+const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/.data');
 const EXPO_START_TIMEOUT_MS = 300_000;
 
 interface Addresses {
@@ -48,7 +49,7 @@ const createRelay = ({ isLan, host, relayPort, expoPort }: Addresses) => {
   const originHosts = new Set(['localhost', LOOPBACK_ADDRESS, host]);
   return new RelayProcess({
     databaseUrl: DATABASE_URL,
-    photoDirectory: path.join(PROJECT_DIRECTORY, 'dev/.data/photos'),
+    photoDirectory: path.join(DATA_DIRECTORY, 'photos'),
     host: isLan ? '0.0.0.0' : LOOPBACK_ADDRESS,
     port: relayPort,
     environment: {
@@ -64,6 +65,7 @@ const startSeededSimulator = async (relay: RelayProcess, port: number) => {
   const database = new Pool({ connectionString: DATABASE_URL, max: 1 });
   const simulator: Simulator = await startSimulator({
     relayUrl: relay.url,
+    talkDirectory: path.join(DATA_DIRECTORY, 'talk'),
     port,
     onReset: async () => {
       await deleteFixtures({ database, relay, simulator });

@@ -32,21 +32,25 @@ export const startTemporaryBackend = async (
 ): Promise<TemporaryBackend> => {
   const databaseUrl = await createTemporaryDatabase();
   const database = new Pool({ connectionString: databaseUrl, max: 1 });
-  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'sunpost-photos-'));
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'sunpost-'));
+  const photoDirectory = path.join(dataDirectory, 'photos');
   const relay = new RelayProcess({
     ...relayOptions,
     databaseUrl,
     photoDirectory,
     port: await getPort(),
   });
-  const simulator = await startSimulator({ relayUrl: relay.url });
+  const simulator = await startSimulator({
+    relayUrl: relay.url,
+    talkDirectory: path.join(dataDirectory, 'talk'),
+  });
 
   const stop = async () => {
     await simulator.stop();
     await relay.stop('SIGKILL');
     await database.end();
     await dropDatabase(databaseUrl);
-    await rm(photoDirectory, { recursive: true });
+    await rm(dataDirectory, { recursive: true });
   };
 
   try {

@@ -25,6 +25,25 @@ const getStatusText = ({ state, isConnected, isProbing, isStreaming }) => {
   return isProbing ? 'Probing the signal' : 'Connected';
 };
 
+const updateTalk = (card, { talkDurationMs, utterances }) => {
+  getField(card, 'talk').textContent = talkDurationMs
+    ? `Speaking · ${(talkDurationMs / 1000).toFixed(1)} s`
+    : 'Silent';
+  const list = getField(card, 'utterances');
+  for (const { fileName, startedAt } of utterances.slice(
+    list.childElementCount,
+  )) {
+    const row = Object.assign(document.createElement('div'), {
+      className: 'row value',
+    });
+    const player = Object.assign(new Audio(`/talk/${fileName}`), {
+      controls: true,
+    });
+    row.append(new Date(startedAt).toLocaleTimeString('en-GB'), player);
+    list.prepend(row);
+  }
+};
+
 export const updateCard = (card, camera) => {
   const { state, detection, queuedPassageCount } = camera;
   const queueText = queuedPassageCount ? ` · ${queuedPassageCount} queued` : '';
@@ -35,6 +54,7 @@ export const updateCard = (card, camera) => {
     `${detection.enabled ? 'On' : 'Off'} · ${detection.level}`;
   getField(card, 'battery').textContent =
     state.batteryPct === null ? 'Not reported' : `${state.batteryPct}%`;
+  updateTalk(card, camera);
   for (const input of card.querySelectorAll('input')) {
     writeInput(input, state[input.name]);
   }

@@ -124,3 +124,16 @@ summary {
 [role='switch']:checked::before {
   translate: 20px;
 }
+
+.utterances {
+  max-height: 132px;
+  overflow-y: auto;
+}
+.utterances:empty {
+  display: none;
+}
+audio {
+  flex: 1;
+  min-width: 0;
+  height: 36px;
+}

@@ -68,6 +68,10 @@
           <div class="row">
             Detection <span class="value" data-field="detection"></span>
           </div>
+          <div class="row">
+            Loudspeaker <span class="value" data-field="talk"></span>
+          </div>
+          <div class="utterances" data-field="utterances"></div>
           <details>
             <summary>Faults</summary>
             <label class="row"
