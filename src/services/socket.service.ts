@@ -5,6 +5,8 @@ import type {
   DetectionSettings,
   Passage,
   PhoneNotification,
+  TalkAck,
+  TalkRequest,
 } from '@/api/types';
 import { createListeners } from '@/helpers/listeners';
 
@@ -24,8 +26,8 @@ interface RelayEvents {
 
 interface PhoneEvents {
   'talk:start': (
-    request: { sessionId: string; sampleRate: number },
-    acknowledge: (response: { granted: boolean }) => void,
+    request: TalkRequest,
+    acknowledge: (response: TalkAck) => void,
   ) => void;
   'talk:audio': (samples: ArrayBuffer) => void;
   'talk:stop': () => void;

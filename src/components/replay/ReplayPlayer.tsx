@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { resolveRelayUrl } from '@/api/client';
+import { PassagePhoto } from '@/components/passages/PassagePhoto';
+import { StreamVideo } from '@/components/player/StreamVideo';
+import type { FullScreen } from '@/hooks/use-full-screen';
+import { usePassages } from '@/hooks/use-passages';
+import type { ReplayPlayback } from '@/hooks/use-replay-playback';
+
+import { ReplayControls } from './ReplayControls';
+import { ReplayOverlay } from './ReplayOverlay';
+
+interface ReplayPlayerProps {
+  playback: ReplayPlayback;
+  fullScreen: FullScreen;
+}
+
+/** Playback of a passage starts shortly before it, and its photo is then the poster. */
+const POSTER_LOOKAHEAD_MS = 15_000;
+
+/** The last photo taken by `position`, which also has that hour's light. */
+const ReplayPoster = ({
+  cameraId,
+  position,
+}: {
+  cameraId: string;
+  position: number | undefined;
+}) => {
+  const latestTime = (position ?? Infinity) + POSTER_LOOKAHEAD_MS;
+  const passage = usePassages(cameraId).find(
+    ({ at }) => Date.parse(at) <= latestTime,
+  );
+  return (
+    <View aria-hidden testID="poster" className="absolute inset-0 bg-surface">
+      {passage && (
+        <PassagePhoto passage={passage} size="photo" className="flex-1" />
+      )}
+    </View>
+  );
+};
+
+/** The replay picture with its states and controls, filling its parent. */
+export const ReplayPlayer = ({ playback, fullScreen }: ReplayPlayerProps) => {
+  const { cameraId, controller, stream, phase, position, isMuted } = playback;
+  const [renderedUrl, setRenderedUrl] = useState<string>();
+  const hasFrame = stream !== undefined && stream.streamUrl === renderedUrl;
+
+  return (
+    <View className="flex-1 overflow-hidden bg-black">
+      {stream && (
+        <StreamVideo
+          key={stream.streamUrl}
+          cameraId={cameraId}
+          uri={resolveRelayUrl(stream.streamUrl)}
+          isMuted={isMuted}
+          isPaused={phase === 'paused'}
+          onFirstFrame={() => setRenderedUrl(stream.streamUrl)}
+          onProgress={controller.handleProgress}
+          onEnd={controller.handleEnd}
+          onError={controller.handlePlayerError}
+        />
+      )}
+      {!hasFrame && <ReplayPoster cameraId={cameraId} position={position} />}
+      <ReplayOverlay playback={playback} />
+      <ReplayControls playback={playback} fullScreen={fullScreen} />
+    </View>
+  );
+};

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Text } from '@/components/Text';
+import {
+  getHourStart,
+  getSeekTime,
+  SEEK_RANGE_SECONDS,
+} from '@/helpers/seek-range';
+import { formatTimeWithSeconds } from '@/helpers/time';
+
+interface SeekBarProps {
+  position: number;
+  /** Called on release only, since each seek opens a stream. */
+  onSeek: (position: number) => void;
+}
+
+const THUMB_SIZE = 14;
+/** Horizontal movement, in points, that starts a drag. A vertical one scrolls the screen. */
+const DRAG_THRESHOLD = 4;
+const ACCESSIBILITY_STEP_MS = 30_000;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** The wall-clock time, and a bar over its hour. Both follow the thumb during a drag. */
+export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
+  const [width, setWidth] = useState(0);
+  const [dragPosition, setDragPosition] = useState<number>();
+  const shownPosition = dragPosition ?? position;
+  const hourStart = getHourStart(shownPosition);
+  const shownSeconds = Math.floor((shownPosition - hourStart) / 1000);
+  const clock = formatTimeWithSeconds(shownPosition);
+  const getTimeAt = (x: number) =>
+    getSeekTime(hourStart, (x - THUMB_SIZE / 2) / (width - THUMB_SIZE));
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .withTestId('seek-drag')
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(({ x }) => setDragPosition(getTimeAt(x)))
+      .onEnd(({ x }, isReleased) => isReleased && onSeek(getTimeAt(x)))
+      .onFinalize(() => setDragPosition(undefined)),
+    Gesture.Tap()
+      .withTestId('seek-tap')
+      .runOnJS(true)
+      .onEnd(({ x }, isReleased) => isReleased && onSeek(getTimeAt(x))),
+  );
+
+  const handleAccessibilityAction = ({
+    nativeEvent,
+  }: AccessibilityActionEvent) =>
+    onSeek(
+      position +
+        (nativeEvent.actionName === 'increment' ? 1 : -1) *
+          ACCESSIBILITY_STEP_MS,
+    );
+
+  return (
+    <View className="flex-1 flex-row items-center gap-2">
+      <Text
+        testID="replay-clock"
+        variant="small"
+        weight="semibold"
+        tabular
+        maxFontSizeMultiplier={1.3}
+      >
+        {clock}
+      </Text>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label="Seek"
+          aria-valuemin={0}
+          aria-valuemax={SEEK_RANGE_SECONDS}
+          aria-valuenow={shownSeconds}
+          aria-valuetext={clock}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          className="h-11 flex-1 flex-row items-center"
+        >
+          <View className="absolute inset-x-0 h-1 rounded-full bg-foreground/35" />
+          <View
+            className="-mr-1 h-1 rounded-full bg-accent"
+            style={{ flexGrow: shownSeconds }}
+          />
+          <View
+            className="rounded-full bg-foreground"
+            style={{ width: THUMB_SIZE, height: THUMB_SIZE }}
+          />
+          <View style={{ flexGrow: SEEK_RANGE_SECONDS - shownSeconds }} />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+};
