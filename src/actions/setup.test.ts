@@ -65,7 +65,7 @@ it('keeps the checklist on the way back', () => {
   expect(getSetup().checklist).toEqual({ panel: true, height: true });
 });
 
-it('moves one step for a double tap', () => {
+it('ignores an event for a step that is no longer current', () => {
   seedSetup('mount');
   goToNextStep(CAMERA_ID, 'mount');
   goToNextStep(CAMERA_ID, 'mount');

@@ -1,20 +1,23 @@
 import {
   type ChecklistItem,
   createSetupState,
+  type EventTime,
   reduceSetup,
   type SetupEvent,
   type SetupStep,
-  type SetupTime,
 } from '@/helpers/setup-machine';
-import { getNow } from '@/stores/clock.store';
+import { useClockStore } from '@/stores/clock.store';
 import { setupStore } from '@/stores/setup.store';
+import { statusStore } from '@/stores/status.store';
 
-const getSetupTime = (): SetupTime => ({
-  relayNow: getNow(),
+const getEventTime = (cameraId: string): EventTime => ({
   phoneNow: Date.now(),
+  offsetMs: statusStore.getValue(cameraId)
+    ? useClockStore.getState().offsetMs
+    : undefined,
 });
 
-/** The event names its step, so that a double tap never also acts on the next one. */
+/** An event for a step that is no longer the current one is ignored. */
 const dispatchEvent = (
   cameraId: string,
   step: SetupStep,
@@ -22,12 +25,15 @@ const dispatchEvent = (
 ) => {
   const state = setupStore.getValue(cameraId);
   if (state?.step === step)
-    setupStore.setValue(cameraId, reduceSetup(state, event, getSetupTime()));
+    setupStore.setValue(
+      cameraId,
+      reduceSetup(state, event, getEventTime(cameraId)),
+    );
 };
 
 /** Starts from the first step, also when a setup is unfinished. */
 export const startSetup = (cameraId: string): void =>
-  setupStore.setValue(cameraId, createSetupState(getSetupTime()));
+  setupStore.setValue(cameraId, createSetupState(getEventTime(cameraId)));
 
 export const goToNextStep = (cameraId: string, currentStep: SetupStep): void =>
   dispatchEvent(cameraId, currentStep, { type: 'next' });

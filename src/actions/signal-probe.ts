@@ -1,28 +1,39 @@
 import { requestSignalProbe } from '@/api/status';
-import { probeStartStore } from '@/stores/setup.store';
+import { getProbedMs } from '@/helpers/setup-phases';
+import { probeTimeStore } from '@/stores/setup.store';
 
 import { runInBackground } from './background';
 import { refreshStatus } from './status';
 
-/** Far below the probe's 3 minutes, so that a lost request or a camera that connects late is soon probed. */
+/** Far below the probe's 3 minutes, so that a lost request is soon repeated. */
 export const PROBE_INTERVAL_MS = 15_000;
 
-/** Starts the wait for a report over. */
-export const retrySignalProbe = (cameraId: string): void => {
-  probeStartStore.setValue(cameraId, Date.now());
+/** Also fetches the status, in case the socket does not deliver it. */
+const sendProbe = (cameraId: string) => {
   runInBackground(requestSignalProbe(cameraId));
   runInBackground(refreshStatus(cameraId));
 };
 
-/** Keeps the camera reporting every 5 s. Returns the function that stops renewing the probe. */
+/** Starts the wait for a report over. */
+export const retrySignalProbe = (cameraId: string): void => {
+  probeTimeStore.setValue(cameraId, { earlierMs: 0, startedAt: Date.now() });
+  sendProbe(cameraId);
+};
+
+/** Keeps the camera reporting every 5 s. Returns the function that pauses the probe and keeps its time. */
 export const startSignalProbe = (cameraId: string): (() => void) => {
-  retrySignalProbe(cameraId);
-  const timer = setInterval(
-    () => runInBackground(requestSignalProbe(cameraId)),
-    PROBE_INTERVAL_MS,
-  );
+  const getElapsedMs = () =>
+    getProbedMs(probeTimeStore.getValue(cameraId), Date.now());
+  probeTimeStore.setValue(cameraId, {
+    earlierMs: getElapsedMs(),
+    startedAt: Date.now(),
+  });
+  sendProbe(cameraId);
+  const timer = setInterval(() => sendProbe(cameraId), PROBE_INTERVAL_MS);
   return () => {
     clearInterval(timer);
-    probeStartStore.clearValue(cameraId);
+    probeTimeStore.setValue(cameraId, { earlierMs: getElapsedMs() });
   };
 };
+
+export const resetProbeTime = probeTimeStore.clearValue;

@@ -6,10 +6,11 @@ export type ChecklistItem = 'panel' | 'height';
 export interface SetupState {
   step: SetupStep;
   checklist: Record<ChecklistItem, boolean>;
-  /** On the relay's clock, which also dates the passages that it is compared with. */
+  /** Both are on the phone's clock, so that a correction of the relay's offset never moves a countdown. */
   stepStartedAt: number;
-  /** On the phone's clock, so that a correction of the relay's offset never moves a countdown. */
   waitStartedAt: number;
+  /** The relay's clock offset when the step began, if it was known. */
+  offsetMs?: number;
 }
 
 export type SetupEvent =
@@ -18,19 +19,20 @@ export type SetupEvent =
   | { type: 'retry' }
   | { type: 'check'; item: ChecklistItem; isChecked: boolean };
 
-/** One instant on both clocks, in epoch milliseconds. */
-export interface SetupTime {
-  relayNow: number;
+export interface EventTime {
   phoneNow: number;
+  /** Unknown until the camera first reports, because the relay's time comes with the status. */
+  offsetMs: number | undefined;
 }
 
-const getStepStart = (step: SetupStep, { relayNow, phoneNow }: SetupTime) => ({
+const getStepStart = (step: SetupStep, { phoneNow, offsetMs }: EventTime) => ({
   step,
-  stepStartedAt: relayNow,
+  stepStartedAt: phoneNow,
   waitStartedAt: phoneNow,
+  offsetMs,
 });
 
-export const createSetupState = (time: SetupTime): SetupState => ({
+export const createSetupState = (time: EventTime): SetupState => ({
   ...getStepStart('signal', time),
   checklist: { panel: false, height: false },
 });
@@ -42,7 +44,7 @@ export const canAdvanceSetup = ({ step, checklist }: SetupState): boolean =>
 const moveStep = (
   state: SetupState,
   offset: 1 | -1,
-  time: SetupTime,
+  time: EventTime,
 ): SetupState => {
   const step = SETUP_STEPS[SETUP_STEPS.indexOf(state.step) + offset];
   return step ? { ...state, ...getStepStart(step, time) } : state;
@@ -51,7 +53,7 @@ const moveStep = (
 export const reduceSetup = (
   state: SetupState,
   event: SetupEvent,
-  time: SetupTime,
+  time: EventTime,
 ): SetupState => {
   switch (event.type) {
     case 'next':

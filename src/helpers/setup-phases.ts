@@ -1,9 +1,28 @@
-import type { SetupState, SetupTime } from './setup-machine';
+import type { SetupState } from './setup-machine';
 
 export const SIGNAL_TIMEOUT_MS = 3 * 60_000;
 /** A probed camera reports every 5 s. */
 export const MAX_READING_AGE_MS = 20_000;
 export const WALK_TIMEOUT_MS = 5 * 60_000;
+
+/** One instant on both clocks, in epoch milliseconds. */
+export interface SetupTime {
+  relayNow: number;
+  phoneNow: number;
+}
+
+/** The time spent probing: before the last pause, and since `startedAt` on the phone's clock unless paused. */
+export interface ProbeTime {
+  earlierMs: number;
+  startedAt?: number;
+}
+
+export const getProbedMs = (
+  probeTime: ProbeTime | undefined,
+  phoneNow: number,
+): number =>
+  (probeTime?.earlierMs ?? 0) +
+  Math.max(0, phoneNow - (probeTime?.startedAt ?? phoneNow));
 
 export interface SignalReading<Signal> {
   signal: Signal;
@@ -23,15 +42,14 @@ export type SignalPhase<Signal> =
 
 interface SignalInput<Signal> extends SetupTime {
   report: { signal: Signal; reportedAt: string } | null | undefined;
-  /** On the phone's clock. `undefined` while no probe runs. */
-  probeStartedAt: number | undefined;
+  probeTime: ProbeTime | undefined;
   isPhoneOffline: boolean;
 }
 
 /** The camera is unreachable once it has been both probed and silent for the timeout. */
 export const getSignalPhase = <Signal>({
   report,
-  probeStartedAt,
+  probeTime,
   isPhoneOffline,
   relayNow,
   phoneNow,
@@ -46,7 +64,7 @@ export const getSignalPhase = <Signal>({
   if (reading && reading.ageMs <= MAX_READING_AGE_MS)
     return { name: 'measured', reading };
 
-  const probedMs = Math.max(0, phoneNow - (probeStartedAt ?? phoneNow));
+  const probedMs = getProbedMs(probeTime, phoneNow);
   const remainingMs =
     SIGNAL_TIMEOUT_MS - Math.min(probedMs, reading?.ageMs ?? Infinity);
   return remainingMs > 0
@@ -61,12 +79,13 @@ export type WalkPhase<Passage> =
 
 /** `passages` is newest first. The first one captured since the step began counts, however late it arrives. */
 export const getWalkPhase = <Passage extends { at: string }>(
-  { stepStartedAt, waitStartedAt }: SetupState,
+  { stepStartedAt, waitStartedAt, offsetMs }: SetupState,
   passages: readonly Passage[],
-  phoneNow: number,
+  { relayNow, phoneNow }: SetupTime,
 ): WalkPhase<Passage> => {
+  const relayStart = stepStartedAt + (offsetMs ?? relayNow - phoneNow);
   const earlierIndex = passages.findIndex(
-    ({ at }) => Date.parse(at) < stepStartedAt,
+    ({ at }) => Date.parse(at) < relayStart,
   );
   const passage =
     passages[(earlierIndex === -1 ? passages.length : earlierIndex) - 1];

@@ -1,4 +1,4 @@
-import type { SetupTime } from '@/helpers/setup-machine';
+import type { SetupTime } from '@/helpers/setup-phases';
 import { useClockStore } from '@/stores/clock.store';
 
 import { useNow } from './use-now';

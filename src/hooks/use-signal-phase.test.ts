@@ -27,7 +27,10 @@ const setHasNetwork = (hasNetwork) =>
 const receiveReport = (overrides) =>
   act(async () => {
     const status = buildStatus(overrides);
-    relay.on(`GET /cameras/${CAMERA_ID}/status`, { data: status });
+    const offsetMs = Date.parse(status.relayTime) - Date.now();
+    relay.on(`GET /cameras/${CAMERA_ID}/status`, () => ({
+      data: { ...status, relayTime: getPastTime(-offsetMs) },
+    }));
     receiveStatusEvent(CAMERA_ID, status);
     await jest.advanceTimersByTimeAsync(0);
   });
@@ -114,10 +117,19 @@ it('tells an offline phone from a silent camera', async () => {
   expect(getPhase().name).toBe('phone-offline');
 });
 
-it('does not count the time that the phone was offline', async () => {
+it('pauses the 3 minutes while the phone is offline', async () => {
+  await advanceTime(120_000);
   await setHasNetwork(false);
   await advanceTime(SIGNAL_TIMEOUT_MS);
   await setHasNetwork(true);
+  expect(getPhase()).toEqual({ name: 'waiting', remainingMs: 60_000 });
+});
+
+it('starts the 3 minutes over when the step is entered again', async () => {
+  await advanceTime(120_000);
+  view.unmount();
+  view = renderHook(() => useSignalPhase(CAMERA_ID));
+  await advanceTime(0);
   expect(getPhase()).toEqual({
     name: 'waiting',
     remainingMs: SIGNAL_TIMEOUT_MS,

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { startSignalProbe } from '@/actions/signal-probe';
+import { resetProbeTime, startSignalProbe } from '@/actions/signal-probe';
 import type { SignalQuality } from '@/api/types';
 import { getSignalPhase, type SignalPhase } from '@/helpers/setup-phases';
-import { probeStartStore } from '@/stores/setup.store';
+import { probeTimeStore } from '@/stores/setup.store';
 import { statusStore } from '@/stores/status.store';
 
 import { useIsOffline } from './use-is-offline';
@@ -22,9 +22,11 @@ export const useSignalPhase = (
     [cameraId, shouldProbe],
   );
 
+  useEffect(() => () => resetProbeTime(cameraId), [cameraId]);
+
   return getSignalPhase({
     report: statusStore.useValue(cameraId),
-    probeStartedAt: probeStartStore.useValue(cameraId),
+    probeTime: probeTimeStore.useValue(cameraId),
     isPhoneOffline,
     ...useSetupTime(),
   });

@@ -1,7 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { storePassages } from '@/actions/passage-cache';
-import { syncPassages } from '@/actions/passages';
 import { restartWalkCountdown } from '@/actions/setup';
 import { WALK_TIMEOUT_MS } from '@/helpers/setup-phases';
 import { useClockStore } from '@/stores/clock.store';
@@ -12,7 +11,7 @@ import { seedSetup } from '@/testing/setup-state';
 import { seedCamera } from '@/testing/stores';
 
 import { useSetup } from './use-setup';
-import { useWalkPhase } from './use-walk-phase';
+import { useWalkPhase, WALK_SYNC_INTERVAL_MS } from './use-walk-phase';
 
 jest.useFakeTimers();
 
@@ -27,7 +26,8 @@ const receivePassage = async (ageMs) => {
 };
 
 beforeEach(() => {
-  seedCamera({ passages: [buildPassage()] });
+  mockRelay();
+  seedCamera({ passages: [buildPassage({ at: getPastTime(3_600_000) })] });
   seedSetup('walk');
   view = renderHook(() => useWalkPhase(CAMERA_ID, useSetup(CAMERA_ID)));
 });
@@ -76,8 +76,14 @@ it('succeeds with a passage whose event was missed', async () => {
   await advanceTime(10_000);
   const passage = buildPassage({ at: getPastTime(5000) });
   serveCamera(mockRelay(), CAMERA_ID, [passage]);
-  await act(() => syncPassages(CAMERA_ID));
+  await advanceTime(WALK_SYNC_INTERVAL_MS);
   expect(getPhase()).toEqual({ name: 'succeeded', passage });
+});
+
+it("succeeds on a phone 10 minutes ahead that learns the relay's time only during the step", async () => {
+  act(() => useClockStore.setState({ offsetMs: -600_000 }));
+  await receivePassage(600_000);
+  expect(getPhase().name).toBe('succeeded');
 });
 
 it('succeeds with a passage that arrives after the timeout', async () => {

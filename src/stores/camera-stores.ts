@@ -6,7 +6,7 @@ import { passagesStore } from './passages.store';
 import { photoIndexStore } from './photo-index.store';
 import { removePhotoUris } from './photos.store';
 import { seenPassagesStore } from './seen-passages.store';
-import { probeStartStore, setupStore } from './setup.store';
+import { probeTimeStore, setupStore } from './setup.store';
 import { shownNotificationsStore } from './shown-notifications.store';
 import { statusStore, unconfirmedStatusStore } from './status.store';
 import { viewingStore } from './viewing.store';
@@ -23,7 +23,7 @@ const PERSISTED_STORES = [
 ];
 const MEMORY_STORES = [
   deviceTokensStore,
-  probeStartStore,
+  probeTimeStore,
   unconfirmedStatusStore,
   ...Object.values(loadStateStores),
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { SETUP_STEPS, type SetupState } from '@/helpers/setup-machine';
+import type { ProbeTime } from '@/helpers/setup-phases';
 
 import {
   createCameraStore,
@@ -16,9 +17,9 @@ export const setupStore = createCameraStore<SetupState | null>(
       checklist: z.object({ panel: z.boolean(), height: z.boolean() }),
       stepStartedAt: z.number(),
       waitStartedAt: z.number(),
+      offsetMs: z.number().optional(),
     })
     .nullable(),
 );
 
-/** When the running signal probe began, on the phone's clock. */
-export const probeStartStore = createMemoryCameraStore<number>();
+export const probeTimeStore = createMemoryCameraStore<ProbeTime>();

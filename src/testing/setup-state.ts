@@ -1,5 +1,4 @@
 import type { SetupState, SetupStep } from '@/helpers/setup-machine';
-import { getNow } from '@/stores/clock.store';
 import { setupStore } from '@/stores/setup.store';
 
 import { CAMERA_ID } from './builders';
@@ -9,7 +8,7 @@ export const seedSetup = (step: SetupStep): SetupState => {
   const setup = {
     step,
     checklist: { panel: true, height: true },
-    stepStartedAt: getNow(),
+    stepStartedAt: Date.now(),
     waitStartedAt: Date.now(),
   };
   setupStore.setValue(CAMERA_ID, setup);
