@@ -1,5 +1,5 @@
 import { changeDetection } from '@/actions/detection';
-import { restartWalkCountdown } from '@/actions/setup';
+import type { DetectionSettings } from '@/api/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetectionFailure } from '@/components/detection/DetectionFailure';
@@ -7,25 +7,23 @@ import { PendingBadge } from '@/components/detection/PendingBadge';
 import { Row } from '@/components/Row';
 import { getPendingNotes } from '@/helpers/detection-display';
 import { useCameraStatus } from '@/hooks/use-camera-status';
-import { useDetection } from '@/hooks/use-detection';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
 interface WalkDetectionCardProps {
   cameraId: string;
+  detection: DetectionSettings;
 }
 
-/** Renders until detection is both requested and confirmed to be on. */
-export const WalkDetectionCard = ({ cameraId }: WalkDetectionCardProps) => {
-  const detection = useDetection(cameraId);
+export const WalkDetectionCard = ({
+  cameraId,
+  detection,
+}: WalkDetectionCardProps) => {
   const isCameraOnline = useCameraStatus(cameraId)?.online === true;
   const isPhoneOffline = useIsOffline();
-  if (!detection || (detection.enabled && detection.confirmedSettings.enabled))
-    return null;
 
-  const enableDetection = () => {
-    void changeDetection(cameraId, { enabled: true });
-    restartWalkCountdown(cameraId);
-  };
+  const offNote = isPhoneOffline
+    ? 'Cannot be changed while this phone is offline'
+    : 'It will not see you.';
 
   const pendingNote = getPendingNotes(detection, isCameraOnline).enabled;
   return (
@@ -35,7 +33,7 @@ export const WalkDetectionCard = ({ cameraId }: WalkDetectionCardProps) => {
         iconColor="warning"
         title={detection.enabled ? 'Turning detection on' : 'Detection off'}
         badge={pendingNote !== undefined && <PendingBadge />}
-        subtitle={pendingNote ?? 'It will not see you.'}
+        subtitle={pendingNote ?? offNote}
         trailing={
           !detection.enabled && (
             <Button
@@ -43,7 +41,7 @@ export const WalkDetectionCard = ({ cameraId }: WalkDetectionCardProps) => {
               aria-label="Turn on detection"
               size="small"
               disabled={isPhoneOffline}
-              onPress={enableDetection}
+              onPress={() => changeDetection(cameraId, { enabled: true })}
             />
           )
         }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createSetupState } from '@/helpers/setup-machine';
 import { WALK_TIMEOUT_MS } from '@/helpers/setup-phases';
 import { getDeviceServices } from '@/services/device.service';
+import { detectionStore } from '@/stores/detection.store';
 import { passagesStore } from '@/stores/passages.store';
 import { setupStore } from '@/stores/setup.store';
 import {
@@ -102,6 +103,28 @@ it('offers to turn detection on, and shows the change as pending', async () => {
   expect(
     screen.getByText('Still off until the camera confirms'),
   ).toBeOnTheScreen();
+});
+
+it('restarts the countdown once the camera confirms that detection is on', async () => {
+  await openStep({ detection: buildDetection({ enabled: false }) });
+  await advanceTime(60_000);
+
+  await act(async () =>
+    detectionStore.setValue(CAMERA_ID, buildDetection({ version: 1 })),
+  );
+
+  expect(screen.getByText('5:00')).toBeOnTheScreen();
+});
+
+it('names a silent camera, not the walk, as the cause of a timeout', async () => {
+  await openStep({ status: null });
+
+  await advanceTime(WALK_TIMEOUT_MS);
+
+  expect(
+    screen.getByText('The camera has not connected yet'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/^Walk across/)).toBeNull();
 });
 
 it('gives its reason before it asks for the notification permission', async () => {

@@ -1,16 +1,18 @@
+import { useEffect } from 'react';
+
 import { restartWalkCountdown } from '@/actions/setup';
 import { Button } from '@/components/Button';
 import { NotificationPermissionCard } from '@/components/camera/NotificationPermissionCard';
 import { Illustration } from '@/components/Illustration';
 import { IosNotificationNote } from '@/components/IosNotificationNote';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
 import type { SetupState } from '@/helpers/setup-machine';
+import { useDetection } from '@/hooks/use-detection';
 import { useSetup } from '@/hooks/use-setup';
 import { useWalkPhase } from '@/hooks/use-walk-phase';
 
 import { FirstPassage } from './FirstPassage';
 import { SetupStep, type SetupStepProps } from './SetupStep';
+import { WalkAdvice } from './WalkAdvice';
 import { WalkCountdown } from './WalkCountdown';
 import { WalkDetectionCard } from './WalkDetectionCard';
 import { WalkOutcome } from './WalkOutcome';
@@ -36,6 +38,16 @@ const WalkPhaseView = ({
   onLeave,
 }: WalkPhaseViewProps) => {
   const phase = useWalkPhase(camera.id, setup);
+  const detection = useDetection(camera.id);
+  const isDetectionOff =
+    detection !== undefined &&
+    !(detection.enabled && detection.confirmedSettings.enabled);
+
+  // The time during which the camera could not see anyone does not count.
+  useEffect(() => {
+    if (!isDetectionOff) return;
+    return () => restartWalkCountdown(camera.id);
+  }, [camera.id, isDetectionOff]);
 
   switch (phase.name) {
     case 'waiting':
@@ -49,8 +61,10 @@ const WalkPhaseView = ({
             <Button label="Finish later" variant="plain" onPress={onLeave} />
           }
         >
-          <WalkDetectionCard cameraId={camera.id} />
-          <Illustration name="walk" />
+          {isDetectionOff && (
+            <WalkDetectionCard cameraId={camera.id} detection={detection} />
+          )}
+          {!isDetectionOff && <Illustration name="walk" />}
           <WalkCountdown cameraId={camera.id} remainingMs={phase.remainingMs} />
           <NotificationPrompt />
         </SetupStep>
@@ -96,21 +110,10 @@ const WalkPhaseView = ({
             title="No passage yet"
             message="Nothing has arrived in 5 minutes."
           />
-          <WalkDetectionCard cameraId={camera.id} />
-          <RowGroup>
-            <Row
-              icon="walk"
-              iconColor="warning"
-              title="Walk across, not towards it"
-              subtitle="It notices sideways movement best."
-            />
-            <Row
-              icon="angle-acute"
-              iconColor="warning"
-              title="Tilt the camera down a little"
-              subtitle="It should see the ground 5 m away."
-            />
-          </RowGroup>
+          {isDetectionOff && (
+            <WalkDetectionCard cameraId={camera.id} detection={detection} />
+          )}
+          {!isDetectionOff && <WalkAdvice cameraId={camera.id} />}
           <NotificationPrompt />
         </SetupStep>
       );
