@@ -5,14 +5,38 @@ import { captureFrame, readPlayback } from './support/video';
 
 const FRAMES_PER_SECOND = 15;
 
+const getLiveBadge = (page: Page) => page.getByText('LIVE', { exact: true });
+
 const watchLive = async (page: Page) => {
   await page.getByRole('button', { name: 'Watch live' }).click();
-  await expect(page.getByText('LIVE', { exact: true })).toBeVisible({
-    timeout: 10_000,
-  });
+  await expect(getLiveBadge(page)).toBeVisible({ timeout: 10_000 });
 };
 
-test.beforeEach(({ page, camera }) => linkCamera(page, camera));
+const expectMovingVideo = async (page: Page) => {
+  await expect(getLiveBadge(page)).toBeVisible();
+  const { frameCount } = await readPlayback(page);
+  await expect
+    .poll(async () => (await readPlayback(page)).frameCount)
+    .toBeGreaterThan(frameCount + FRAMES_PER_SECOND);
+};
+
+const setAppVisibility = (
+  page: Page,
+  visibilityState: DocumentVisibilityState,
+) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+
+test.beforeEach(async ({ page, camera, allowConsoleError }) => {
+  // A player's last request can arrive after its session has ended.
+  allowConsoleError(/status of 404.*\/live\//);
+  await linkCamera(page, camera);
+});
 
 test('"Watch live" plays moving video with sound within 10 s', async ({
   page,
@@ -46,4 +70,101 @@ test('closing the live view stops the camera’s upload', async ({
   await expect
     .poll(async () => (await camera.getSnapshot()).isStreaming)
     .toBe(false);
+});
+
+test('the video keeps playing when muted and in full screen', async ({
+  page,
+}) => {
+  await watchLive(page);
+
+  await page.getByRole('button', { name: 'Mute' }).click();
+  await page.getByRole('button', { name: 'Full screen' }).click();
+
+  await expect(
+    page.getByRole('button', { name: 'Exit full screen' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Hold to speak' }),
+  ).toBeVisible();
+  await expectMovingVideo(page);
+  expect((await readPlayback(page)).isAudible).toBe(false);
+});
+
+test('a stalled upload turns "LIVE" into "Reconnecting…", until it recovers', async ({
+  page,
+  camera,
+}) => {
+  await watchLive(page);
+
+  await camera.setState({ isStreamStalled: true });
+  await expect(page.getByText('Reconnecting…')).toBeVisible({
+    timeout: 10_000,
+  });
+  await expect(getLiveBadge(page)).toBeHidden();
+
+  await camera.setState({ isStreamStalled: false });
+  await expectMovingVideo(page);
+});
+
+test('the picture returns by itself after a relay restart', async ({
+  page,
+  relay,
+  allowConsoleError,
+}) => {
+  allowConsoleError(
+    /ERR_CONNECTION|ERR_EMPTY_RESPONSE|WebSocket|status of (404|50\d)/,
+  );
+  await watchLive(page);
+
+  const newSession = page.waitForResponse(
+    (response) => response.url().endsWith('/live') && response.status() === 200,
+    { timeout: 60_000 },
+  );
+  await relay.restart();
+  await newSession;
+
+  await expectMovingVideo(page);
+});
+
+test('the upload outlasts a backgrounded phone only while another one watches', async ({
+  page,
+  camera,
+  createPhone,
+}) => {
+  const secondPhone = await createPhone();
+  await linkCamera(secondPhone, camera);
+  await watchLive(page);
+  await watchLive(secondPhone);
+
+  await setAppVisibility(page, 'hidden');
+  await expect(page.locator('video')).toHaveCount(0);
+  await expectMovingVideo(secondPhone);
+  expect((await camera.getSnapshot()).isStreaming).toBe(true);
+
+  await setAppVisibility(secondPhone, 'hidden');
+  await expect
+    .poll(async () => (await camera.getSnapshot()).isStreaming, {
+      timeout: 15_000,
+    })
+    .toBe(false);
+});
+
+test('the stream stops after five minutes, and "Continue?" starts it again', async ({
+  page,
+  camera,
+}) => {
+  await page.clock.install();
+  await page.reload();
+  await watchLive(page);
+
+  await page.clock.fastForward('05:00');
+  await expect(page.getByRole('heading', { name: 'Continue?' })).toBeVisible();
+  await expect
+    .poll(async () => (await camera.getSnapshot()).isStreaming)
+    .toBe(false);
+
+  // The relay's clock did not advance, so the phone's returns to it.
+  await page.clock.setSystemTime(Date.now());
+  await page.getByRole('button', { name: 'Continue watching' }).click();
+  await expectMovingVideo(page);
 });

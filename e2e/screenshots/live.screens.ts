@@ -1,14 +1,25 @@
 import { expect, linkCamera, test } from '../support';
+import { holdTalkButton, installToneMicrophone } from '../support/microphone';
 import { captureScreen } from './capture';
 import { captureFullScreen } from './full-screen';
 
 test('Live', async ({ page, camera, allowConsoleError }) => {
   allowConsoleError(/status of (404|504)/);
   await camera.emitPassage({ category: 'animal' });
+  await installToneMicrophone(page);
   await linkCamera(page, camera);
   await page.getByRole('button', { name: 'Watch live' }).click();
   await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
   await captureScreen(page, 'live');
+
+  await holdTalkButton(page);
+  await expect(page.getByText('Speaking…')).toBeVisible();
+  await expect
+    .poll(async () => (await camera.getSnapshot()).talkDurationMs)
+    .toBeGreaterThan(1500);
+  await captureScreen(page, 'live-speaking');
+  await page.mouse.up();
+  await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
 
   await captureFullScreen(page, 'live-full-screen');
 
@@ -26,13 +37,22 @@ test('Live', async ({ page, camera, allowConsoleError }) => {
   await captureScreen(page, 'live-camera-offline');
 });
 
-test('Live after five minutes', async ({ page, camera, allowConsoleError }) => {
+test('Live with the microphone denied, and after five minutes', async ({
+  page,
+  camera,
+  allowConsoleError,
+}) => {
   allowConsoleError(/status of 404/);
   await camera.emitPassage({ category: 'animal' });
+  await page.addInitScript(() =>
+    localStorage.setItem('dev.permission.microphone', 'blocked'),
+  );
   await page.clock.install();
   await linkCamera(page, camera);
   await page.getByRole('button', { name: 'Watch live' }).click();
   await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
+  await captureScreen(page, 'live-microphone-denied');
+  await captureFullScreen(page, 'live-full-screen-microphone-denied');
   await page.clock.fastForward('05:00');
   await expect(page.getByText('Continue?')).toBeVisible();
   await captureScreen(page, 'live-continue');

@@ -7,14 +7,17 @@ import { createLiveStore } from '@/stores/live.store';
 import { runInBackground } from './background';
 
 /** Time without a new frame after which the picture no longer counts as live. */
-export const STALL_TIMEOUT_MS = 1500;
+export const STALL_TIMEOUT_MS = 1000;
 /** Time that a session gets to deliver a frame before it is replaced. */
 export const FRAME_TIMEOUT_MS = 8000;
 export const RECONNECT_DELAY_MS = 2000;
 /** Time without a frame after which reconnecting gives way to the `failed` phase. */
 export const RECONNECT_TIMEOUT_MS = 30_000;
 
-type TimerName = 'stall' | 'reconnect' | 'failure' | 'expiry';
+const UNSTARTED_PHASES: LivePhase[] = ['idle', 'connecting', 'failed'];
+const FRAME_TIMERS = ['stall', 'reconnect', 'failure'] as const;
+
+type TimerName = (typeof FRAME_TIMERS)[number] | 'expiry';
 
 /** Holds a live session for one player: opens it, replaces it when the stream breaks, and ends it. */
 export class LiveController {
@@ -23,6 +26,7 @@ export class LiveController {
   private readonly timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
   /** Identifies the request whose response is still expected. */
   private requestId = 0;
+  private resolvePause?: () => void;
 
   constructor(private readonly cameraId: string) {}
 
@@ -35,9 +39,7 @@ export class LiveController {
   suspend = (): void => {
     const { phase } = this.store.getState();
     if (phase === 'expired') return;
-    this.reset(
-      phase === 'playing' || phase === 'reconnecting' ? 'suspended' : 'idle',
-    );
+    this.reset(UNSTARTED_PHASES.includes(phase) ? 'idle' : 'suspended');
   };
 
   resume = (): void => {
@@ -47,21 +49,45 @@ export class LiveController {
     else if (phase === 'suspended') this.connect('reconnecting');
   };
 
+  /** Keeps the session, and resolves once the player has come to rest. */
+  pause(): Promise<void> {
+    return new Promise((resolve) => {
+      if (!this.store.getState().session) return resolve();
+      this.resolvePause = resolve;
+      FRAME_TIMERS.forEach((name) => clearTimeout(this.timers.get(name)));
+      this.store.setState({ phase: 'paused' });
+    });
+  }
+
+  unpause(): void {
+    const { phase, playerIndex } = this.store.getState();
+    if (phase !== 'paused') return;
+    this.store.setState({ phase: 'resuming', playerIndex: playerIndex + 1 });
+    this.restartFrameTimers();
+  }
+
+  handlePaused = (): void => this.resolvePause?.();
+
   /** Called whenever the playback position has advanced. */
   handleProgress = (): void => {
     const { phase, session } = this.store.getState();
-    if (!session) return;
+    if (!session || phase === 'paused') return;
     if (phase !== 'playing') this.store.setState({ phase: 'playing' });
+    this.restartFrameTimers();
+  };
+
+  handlePlayerError = (): void => {
+    const { phase, session } = this.store.getState();
+    if (session && phase !== 'paused') this.scheduleReconnect();
+  };
+
+  private restartFrameTimers(): void {
     this.setTimer('stall', STALL_TIMEOUT_MS, () =>
       this.store.setState({ phase: 'reconnecting' }),
     );
     this.setTimer('reconnect', FRAME_TIMEOUT_MS, () => void this.openSession());
     this.setTimer('failure', RECONNECT_TIMEOUT_MS, this.handleTimeout);
-  };
-
-  handlePlayerError = (): void => {
-    if (this.store.getState().session) this.scheduleReconnect();
-  };
+  }
 
   /** After the JavaScript thread was paused, this timer can be overdue together with the expiry, which then wins. */
   private handleTimeout = (): void =>

@@ -10,11 +10,17 @@ export interface FullScreen {
   exitFullScreen: () => void;
 }
 
-/** The calling screen's landscape mode. Leaving the screen and Android's back button both end it. */
-export const useFullScreen = (isInitiallyFullScreen = false): FullScreen => {
-  const [isFullScreen, setIsFullScreen] = useState(isInitiallyFullScreen);
+/**
+ * The calling screen's landscape mode. Leaving the screen and Android's back button both end it.
+ * With `closeScreen`, the screen has no portrait mode: it opens in full screen, and exiting calls `closeScreen`.
+ */
+export const useFullScreen = (closeScreen?: () => void): FullScreen => {
+  const [isFullScreen, setIsFullScreen] = useState(closeScreen !== undefined);
   const enterFullScreen = useCallback(() => setIsFullScreen(true), []);
-  const exitFullScreen = useCallback(() => setIsFullScreen(false), []);
+  const exitFullScreen = useCallback(
+    () => (closeScreen ? closeScreen() : setIsFullScreen(false)),
+    [closeScreen],
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -30,9 +36,9 @@ export const useFullScreen = (isInitiallyFullScreen = false): FullScreen => {
       return () => {
         backSubscription?.remove();
         useFullScreenStore.setState({ isFullScreen: false });
-        exitFullScreen();
+        if (!closeScreen) setIsFullScreen(false);
       };
-    }, [isFullScreen, exitFullScreen]),
+    }, [isFullScreen, exitFullScreen, closeScreen]),
   );
 
   return { isFullScreen, enterFullScreen, exitFullScreen };

@@ -7,12 +7,14 @@ import type { LiveState } from '@/stores/live.store';
 import { useIsScreenVisible } from './use-is-screen-visible';
 import type { StreamRestriction } from './use-stream-restriction';
 import { useStreamRestriction } from './use-stream-restriction';
+import { useViewedMegabytes } from './use-viewed-megabytes';
 
 export interface LivePlayback extends LiveState {
   cameraId: string;
   controller: LiveController;
   restriction?: StreamRestriction;
   isMuted: boolean;
+  viewedMB: number;
   toggleMute: () => void;
 }
 
@@ -22,6 +24,7 @@ export const useLivePlayback = (cameraId: string): LivePlayback => {
   const state = useStore(controller.store);
   const restriction = useStreamRestriction(cameraId);
   const shouldStream = useIsScreenVisible() && !restriction;
+  const viewedMB = useViewedMegabytes(cameraId);
   const [isMuted, setIsMuted] = useState(false);
 
   useEffect(() => {
@@ -35,6 +38,7 @@ export const useLivePlayback = (cameraId: string): LivePlayback => {
     cameraId,
     controller,
     restriction,
+    viewedMB,
     isMuted,
     toggleMute: () => setIsMuted(!isMuted),
   };

@@ -37,11 +37,11 @@ const pressButton = async (name) => {
   await advanceTime();
 };
 
-const openLive = async (seed = {}) => {
+const openLive = async (seed = {}, query = '') => {
   seedCamera(seed);
   renderRouter(
     { index: () => null, 'live/[cameraId]': LiveScreen },
-    { initialUrl: `/live/${CAMERA_ID}` },
+    { initialUrl: `/live/${CAMERA_ID}${query}` },
   );
   await advanceTime();
 };
@@ -118,6 +118,15 @@ it('keeps the same player in full screen', async () => {
 
   expect(useFullScreenStore.getState().isFullScreen).toBe(true);
   expect(getVideoPlayer()).toBe(player);
+});
+
+it('closes on leaving full screen when it was opened in full screen', async () => {
+  await openLive({}, '?layout=full-screen');
+
+  await pressButton('Exit full screen');
+
+  expect(screen).toHavePathname('/');
+  expect(useFullScreenStore.getState().isFullScreen).toBe(false);
 });
 
 it('ends the session on leaving', async () => {

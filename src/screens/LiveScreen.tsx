@@ -10,11 +10,13 @@ import { LiveRail } from '@/components/live/LiveRail';
 import { LiveStats } from '@/components/live/LiveStats';
 import { PlayerLayout } from '@/components/player/PlayerLayout';
 import { Screen } from '@/components/Screen';
+import { TalkRail } from '@/components/talk/TalkRail';
 import { goBack } from '@/hooks/navigation';
 import { useCamera } from '@/hooks/use-camera';
 import { useFullScreen } from '@/hooks/use-full-screen';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLivePlayback } from '@/hooks/use-live-playback';
+import { useTalk } from '@/hooks/use-talk';
 
 export const LiveScreen = () => {
   const { cameraId, layout } = useLocalSearchParams<{
@@ -23,9 +25,10 @@ export const LiveScreen = () => {
   }>();
   const camera = useCamera(cameraId);
   const playback = useLivePlayback(cameraId);
+  const talk = useTalk(playback);
   const isVisible = useIsScreenVisible();
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen(
-    layout === 'full-screen',
+    layout === 'full-screen' ? goBack : undefined,
   );
   const { restriction } = playback;
   const header = (
@@ -63,6 +66,7 @@ export const LiveScreen = () => {
         leftRail={
           <LiveRail playback={playback} onExitFullScreen={exitFullScreen} />
         }
+        rightRail={<TalkRail talk={talk} />}
       >
         <ScrollView
           contentContainerClassName="grow"
@@ -71,6 +75,7 @@ export const LiveScreen = () => {
           <LiveStats playback={playback} />
           <LiveControls
             playback={playback}
+            talk={talk}
             onEnterFullScreen={enterFullScreen}
           />
         </ScrollView>

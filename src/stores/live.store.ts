@@ -7,6 +7,8 @@ export type LivePhase =
   | 'idle'
   | 'connecting'
   | 'playing'
+  | 'paused'
+  | 'resuming'
   | 'reconnecting'
   | 'suspended'
   | 'failed'
@@ -15,6 +17,8 @@ export type LivePhase =
 export interface LiveState {
   phase: LivePhase;
   session?: LiveSession;
+  /** Rises after each pause: a new player starts at the live edge on every platform, which a seek does not. */
+  playerIndex: number;
   /** Epoch milliseconds on the relay's clock. Set by the first session; a reconnect does not extend it. */
   expiresAt?: number;
   /** The cause of the `failed` phase; undefined when the stream itself stalled. */
@@ -25,4 +29,4 @@ export type LiveStore = StoreApi<LiveState>;
 
 /** Each live player has a store of its own, since one screen can open while another is still closing. */
 export const createLiveStore = (): LiveStore =>
-  createStore<LiveState>(() => ({ phase: 'idle' }));
+  createStore<LiveState>(() => ({ phase: 'idle', playerIndex: 0 }));

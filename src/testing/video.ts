@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { MockVideoPlayer } from '../../__mocks__/expo-video';
 
+/** The first view is the current one; a second is the paused view that it replaces. */
 const getVideoView = () =>
-  screen.getByTestId('video', { includeHiddenElements: true });
+  screen.getAllByTestId('video', { includeHiddenElements: true })[0]!;
 
 export const getVideoPlayer = (): MockVideoPlayer =>
   getVideoView().props.player;

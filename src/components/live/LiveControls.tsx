@@ -1,10 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { MuteButton } from '@/components/player/MuteButton';
+import { LevelMeter } from '@/components/talk/LevelMeter';
+import { TalkButton } from '@/components/talk/TalkButton';
+import { TalkCaption } from '@/components/talk/TalkCaption';
 import { Text } from '@/components/Text';
 import type { LivePlayback } from '@/hooks/use-live-playback';
+import type { Talk } from '@/hooks/use-talk';
 
 interface CaptionedProps extends PropsWithChildren {
   caption: string;
@@ -21,28 +25,46 @@ const Captioned = ({ caption, children }: CaptionedProps) => (
 
 interface LiveControlsProps {
   playback: LivePlayback;
+  talk: Talk;
   onEnterFullScreen: () => void;
 }
 
+const COMPACT_WINDOW_HEIGHT = 640;
+
 export const LiveControls = ({
   playback,
+  talk,
   onEnterFullScreen,
-}: LiveControlsProps) => (
-  <View className="grow flex-row items-center p-4">
-    <Captioned caption={playback.isMuted ? 'Muted' : 'Sound on'}>
-      <MuteButton
-        isMuted={playback.isMuted}
-        size="large"
-        onPress={playback.toggleMute}
-      />
-    </Captioned>
-    <Captioned caption="Full screen">
-      <IconButton
-        icon="fullscreen"
-        label="Full screen"
-        size="large"
-        onPress={onEnterFullScreen}
-      />
-    </Captioned>
-  </View>
-);
+}: LiveControlsProps) => {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  // On iOS, a change of mute resets the audio session, which would end the capture.
+  const isTalking = playback.phase === 'paused';
+  const isSilent = playback.isMuted || isTalking;
+  return (
+    <View
+      className={`grow justify-center px-3 ${isCompact ? 'gap-4 py-2' : 'gap-6 pb-16 pt-4'}`}
+    >
+      <LevelMeter store={talk.store} />
+      <View className="flex-row items-center">
+        <Captioned caption={isSilent ? 'Muted' : 'Sound on'}>
+          <MuteButton
+            isMuted={isSilent}
+            size="large"
+            disabled={isTalking}
+            onPress={playback.toggleMute}
+          />
+        </Captioned>
+        <TalkButton talk={talk} size={isCompact ? 100 : 128} />
+        <Captioned caption="Full screen">
+          <IconButton
+            icon="fullscreen"
+            label="Full screen"
+            size="large"
+            onPress={onEnterFullScreen}
+          />
+        </Captioned>
+      </View>
+      <TalkCaption state={talk.state} />
+    </View>
+  );
+};

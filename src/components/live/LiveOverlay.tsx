@@ -14,6 +14,8 @@ export const LiveOverlay = ({
 
   switch (phase) {
     case 'playing':
+    case 'paused':
+    case 'resuming':
       return null;
     case 'idle':
     case 'connecting':

@@ -22,6 +22,7 @@ export const LiveRail = ({ playback, onExitFullScreen }: LiveRailProps) => {
       />
       <MuteButton
         isMuted={playback.isMuted}
+        disabled={playback.phase === 'paused'}
         size="large"
         onPress={playback.toggleMute}
       />

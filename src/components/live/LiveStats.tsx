@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Stat } from '@/components/Stat';
+import { formatDataEstimate } from '@/helpers/amounts';
 import { getBatteryDisplay, SIGNAL_DISPLAY } from '@/helpers/status-display';
 import { useCameraStatus } from '@/hooks/use-camera-status';
 import { useLiveCountdown } from '@/hooks/use-live-countdown';
@@ -14,7 +15,7 @@ export const LiveStats = ({ playback }: LiveStatsProps) => {
   const status = useCameraStatus(playback.cameraId);
   const countdown = useLiveCountdown(playback);
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-around gap-x-3 gap-y-1 bg-surface px-2 py-3">
+    <View className="min-h-11 flex-row flex-wrap items-center justify-around gap-x-2 gap-y-1 bg-surface px-2 py-3">
       <Stat name="Time" icon="timer-outline" value={`${countdown} left`} />
       {status && <Stat name="4G signal" {...SIGNAL_DISPLAY[status.signal]} />}
       {typeof status?.batteryPct === 'number' && (
@@ -23,6 +24,11 @@ export const LiveStats = ({ playback }: LiveStatsProps) => {
           {...getBatteryDisplay(status.batteryPct, status.charging === true)}
         />
       )}
+      <Stat
+        name="4G data used"
+        icon="swap-vertical"
+        value={formatDataEstimate(playback.viewedMB)}
+      />
     </View>
   );
 };

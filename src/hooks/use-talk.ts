@@ -1,0 +1,59 @@
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { runInBackground } from '@/actions/background';
+import { TalkController } from '@/actions/talk';
+import { getDeviceServices } from '@/services/device.service';
+import type { TalkStore } from '@/stores/talk.store';
+
+import type { LivePlayback } from './use-live-playback';
+import { usePermission } from './use-permission';
+
+export interface Talk {
+  state: 'denied' | 'unavailable' | 'ready' | 'starting' | 'speaking';
+  store: TalkStore;
+  startTalking: () => void;
+  stopTalking: () => void;
+}
+
+export const useTalk = ({
+  cameraId,
+  controller: live,
+  session,
+}: LivePlayback): Talk => {
+  const controller = useMemo(
+    () => new TalkController(cameraId, live),
+    [cameraId, live],
+  );
+  const phase = useStore(controller.store, (state) => state.phase);
+  const { state: permission, requestPermission } = usePermission(
+    getDeviceServices().microphone,
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') controller.stop();
+    });
+    return () => subscription.remove();
+  }, [controller]);
+
+  // The finger leaves the button to answer the prompt, so the press that asks never opens the microphone.
+  const startTalking = () =>
+    permission === 'granted'
+      ? controller.start()
+      : runInBackground(requestPermission());
+
+  const getState = (): Talk['state'] => {
+    if (permission === 'denied' || permission === 'blocked') return 'denied';
+    if (!session) return 'unavailable';
+    return phase === 'idle' ? 'ready' : phase;
+  };
+
+  return {
+    state: getState(),
+    store: controller.store,
+    startTalking,
+    stopTalking: controller.stop,
+  };
+};
