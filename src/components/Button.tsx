@@ -14,7 +14,14 @@ const VARIANTS = {
   link: { className: 'bg-transparent', color: 'accent' },
 } as const;
 
-const DISABLED_VARIANT = { className: 'bg-raised', color: 'muted' } as const;
+/** A filled button loses its colour; the others keep their background and dim their label. */
+const getDisabledAppearance = (variant: keyof typeof VARIANTS) =>
+  variant === 'primary' || variant === 'danger'
+    ? ({ className: 'bg-raised', color: 'muted' } as const)
+    : ({
+        className: VARIANTS[variant].className,
+        color: 'placeholder',
+      } as const);
 
 const SIZES = {
   large: {
@@ -31,6 +38,11 @@ const SIZES = {
     className: 'min-h-11 rounded-button px-4',
     text: 'small',
     iconSize: 18,
+  },
+  compact: {
+    className: 'min-h-11 rounded-button px-2',
+    text: 'small',
+    iconSize: 20,
   },
 } as const;
 
@@ -60,7 +72,9 @@ export const Button = ({
   className = '',
   ...props
 }: ButtonProps) => {
-  const appearance = disabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const appearance = disabled
+    ? getDisabledAppearance(variant)
+    : VARIANTS[variant];
   const { iconSize, text, className: sizeClassName } = SIZES[size];
   return (
     <Touchable

@@ -2,6 +2,12 @@ import { formatCodeEdit } from './code-input';
 
 test.each([
   ['a fifth character', 'K7M2', 'K7M29', 'K7M2-9'],
+  [
+    'a paste with the same last character',
+    'K7M2-9XQ4-TB8R',
+    'abcdefgh234R',
+    'ABCD-EFGH-234R',
+  ],
   ['a lower-case character', 'K7', 'K7m', 'K7M'],
   ['a typed dash', 'K7M2', 'K7M2-', 'K7M2'],
   ['a deletion of a whole group', 'K7M2-9', 'K7M2-', 'K7M2'],

@@ -15,4 +15,4 @@ export const openPassage = ({
   router.push(`/passage/${cameraId}/${id}`);
 
 export const openSetup = (cameraId: string): void =>
-  router.push(`/setup/${cameraId}`);
+  router.navigate(`/setup/${cameraId}`);

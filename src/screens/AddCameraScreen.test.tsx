@@ -37,7 +37,7 @@ test('links the camera and opens its setup', async () => {
   submitForm(LINK_REPLY);
 
   await waitFor(() =>
-    expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`),
+    expect(router.navigate).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`),
   );
   expect(getCameras()).toMatchObject([{ name: 'North field' }]);
 });
@@ -114,7 +114,7 @@ test('sends one request when submitted twice', async () => {
 
   fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
-  await waitFor(() => expect(router.push).toHaveBeenCalled());
+  await waitFor(() => expect(router.navigate).toHaveBeenCalled());
   expect(relay.getRequests(LINK_ROUTE)).toHaveLength(1);
 });
 

@@ -195,5 +195,5 @@ test('runs the setup again from its first step', async () => {
   pressButton(/Run setup again/);
 
   expect(setupStore.getValue(CAMERA_ID)?.step).toBe('signal');
-  expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
+  expect(router.navigate).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
 });

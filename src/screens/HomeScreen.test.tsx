@@ -115,5 +115,5 @@ test('resumes an unfinished setup', async () => {
 
   fireEvent.press(screen.getByText('Finish setup'));
 
-  expect(router.push).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
+  expect(router.navigate).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createSetupState, type SetupStep } from '@/helpers/setup-machine';
 import { setupStore } from '@/stores/setup.store';
@@ -51,11 +51,13 @@ test('goes back one step', async () => {
 });
 
 test('goes back one step on Android’s back button', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderStep('mount');
   const pressBack = addListener.mock.lastCall?.[1] as () => boolean;
 
   await act(async () => pressBack());
+  platform.restore();
 
   expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
 });
@@ -81,4 +83,15 @@ test('returns to Home for a revoked camera', async () => {
   await renderStep('signal', { camera: buildCamera({ isRevoked: true }) });
 
   expect(router.dismissTo).toHaveBeenCalledWith('/');
+});
+
+test('ignores the second half of a double tap', async () => {
+  jest.useFakeTimers();
+  await renderStep('mount');
+
+  await pressButton('Previous step');
+  await pressButton('Close setup');
+
+  expect(router.back).not.toHaveBeenCalled();
+  jest.useRealTimers();
 });

@@ -1,6 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { View } from 'react-native';
 
 import { finishSetup, goToNextStep, goToPreviousStep } from '@/actions/setup';
 import { Header } from '@/components/Header';
@@ -17,8 +17,13 @@ import { SETUP_STEPS, type SetupStep } from '@/helpers/setup-machine';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCamera } from '@/hooks/use-camera';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 import { useSetup } from '@/hooks/use-setup';
 import type { Camera } from '@/stores/cameras.store';
+
+/** Each step has its buttons in the same position, so a new step ignores the second half of a double tap. */
+const DOUBLE_TAP_MS = 400;
 
 const STEP_COMPONENTS: Record<SetupStep, ComponentType<SetupStepProps>> = {
   signal: SignalStep,
@@ -33,19 +38,9 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
   const caption = `Step ${stepNumber} of ${SETUP_STEPS.length}`;
   useAnnouncement(caption);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isFirstStep) return;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          goToPreviousStep(camera.id, step);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [camera.id, step, isFirstStep]),
-  );
+  const goBackOneStep = () => goToPreviousStep(camera.id, step);
+  useHardwareBack(isFirstStep ? undefined : goBackOneStep);
+  const isStepNew = useHasJustChanged(step, DOUBLE_TAP_MS);
 
   const header = (
     <>
@@ -56,7 +51,7 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
         <Header
           caption={caption}
           backLabel="Previous step"
-          onBack={() => goToPreviousStep(camera.id, step)}
+          onBack={goBackOneStep}
           trailing={
             <IconButton icon="close" label="Close setup" onPress={goBack} />
           }
@@ -72,9 +67,14 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
       ? finishSetup(camera.id)
       : goToNextStep(camera.id, step);
   return (
-    <Screen header={header} scrollable={false}>
-      <Step camera={camera} onContinue={completeStep} onLeave={goBack} />
-    </Screen>
+    <View
+      className="flex-1"
+      style={{ pointerEvents: isStepNew ? 'none' : 'auto' }}
+    >
+      <Screen header={header} scrollable={false}>
+        <Step camera={camera} onContinue={completeStep} onLeave={goBack} />
+      </Screen>
+    </View>
   );
 };
 

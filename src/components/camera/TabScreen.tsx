@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useSelectedCamera } from '@/hooks/use-selected-camera';
 import type { Camera } from '@/stores/cameras.store';
+import { useFullScreenStore } from '@/stores/full-screen.store';
 
 import { CameraPicker } from './CameraPicker';
 import { CameraSwitcher } from './CameraSwitcher';
@@ -24,6 +25,7 @@ interface TabScreenProps {
 export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
   const camera = useSelectedCamera();
   const isFocused = useIsFocused();
+  const isFullScreen = useFullScreenStore((state) => state.isFullScreen);
   if (!camera) return null;
 
   const header = (
@@ -47,7 +49,7 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
     <View className={isFocused ? 'flex-1' : 'web:invisible flex-1'}>
       <Screen
         hasTabBar
-        header={header}
+        header={!isFullScreen && header}
         scrollable={camera.isRevoked || scrollable}
         contentKey={camera.id}
         refreshControl={<PullToRefresh cameraId={camera.id} />}

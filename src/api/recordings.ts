@@ -1,0 +1,28 @@
+import { requestCamera } from './client';
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+const getTimeZone = (): string =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** The days that hold a recording, as `YYYY-MM-DD` in the phone's time zone, oldest first. */
+export const fetchRecordingDays = async (
+  cameraId: string,
+): Promise<string[]> => {
+  const { days } = await requestCamera<Schemas['RecordingDays']>(cameraId, {
+    url: '/recording-days',
+    params: { timeZone: getTimeZone() },
+  });
+  return days;
+};
+
+/** The recordings of `day`, clipped to it, oldest first. */
+export const fetchSegments = (
+  cameraId: string,
+  day: string,
+): Promise<Schemas['RecordingSegment'][]> =>
+  requestCamera(cameraId, {
+    url: '/segments',
+    params: { day, timeZone: getTimeZone() },
+  });

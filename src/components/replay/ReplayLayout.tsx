@@ -1,0 +1,49 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import { PlayerLayout } from '@/components/player/PlayerLayout';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { useFullScreen } from '@/hooks/use-full-screen';
+import type { ReplayPlayback } from '@/hooks/use-replay-playback';
+
+import { PlayPauseButton } from './PlayPauseButton';
+import { ReplayPlayer } from './ReplayPlayer';
+import { ReplayRail } from './ReplayRail';
+
+interface ReplayLayoutProps extends PropsWithChildren {
+  playback: ReplayPlayback;
+}
+
+/** The player, with `children` scrolling under it in portrait. */
+export const ReplayLayout = ({ playback, children }: ReplayLayoutProps) => {
+  const fullScreen = useFullScreen();
+  const insets = useSafeAreaInsets();
+  // In portrait the tab's frame and the tab bar have already taken the safe areas.
+  return (
+    <SafeAreaInsetsContext.Provider
+      value={
+        fullScreen.isFullScreen ? insets : { ...insets, top: 0, bottom: 0 }
+      }
+    >
+      <PlayerLayout
+        isFullScreen={fullScreen.isFullScreen}
+        header={null}
+        picture={<ReplayPlayer playback={playback} fullScreen={fullScreen} />}
+        leftRail={<ReplayRail playback={playback} fullScreen={fullScreen} />}
+        rightRail={<PlayPauseButton playback={playback} size="large" />}
+      >
+        <ScrollView
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="gap-3 px-4 py-3"
+          refreshControl={<PullToRefresh cameraId={playback.cameraId} />}
+        >
+          {children}
+        </ScrollView>
+      </PlayerLayout>
+    </SafeAreaInsetsContext.Provider>
+  );
+};

@@ -1,0 +1,89 @@
+import { useEffect, useMemo } from 'react';
+
+import { ErrorCard } from '@/components/ErrorCard';
+import { Skeleton } from '@/components/Skeleton';
+import { containsTime, getCalendarDay, getDayRange } from '@/helpers/timeline';
+import { usePassages } from '@/hooks/use-passages';
+import { useDaySegments } from '@/hooks/use-recordings';
+import type { ReplayPlayback } from '@/hooks/use-replay-playback';
+
+import { DayPicker } from './DayPicker';
+import { PassageStepper } from './PassageStepper';
+import { Timeline } from './Timeline';
+
+interface DayBrowserProps {
+  cameraId: string;
+  days: string[];
+  playback: ReplayPlayback;
+  position: number;
+}
+
+/** Everything under the player. The selected day is the playhead's, so it follows playback across midnight. */
+export const DayBrowser = ({
+  cameraId,
+  days,
+  playback: { controller, phase, stream, restriction },
+  position,
+}: DayBrowserProps) => {
+  const day = getCalendarDay(position);
+  const { data: segments, error, retry } = useDaySegments(cameraId, day);
+  const passages = usePassages(cameraId);
+  const isRestricted = restriction !== undefined;
+
+  const recordedPassages = useMemo(() => {
+    const ranges = days.flatMap((other) =>
+      other === day && segments ? segments : [getDayRange(other)],
+    );
+    return passages.filter(({ at }) => {
+      const time = Date.parse(at);
+      return ranges.some((range) => containsTime(range, time));
+    });
+  }, [passages, days, day, segments]);
+
+  // A day opens at midnight, and moves on to its first recording once that is known.
+  const isCued = phase === 'paused' && !stream;
+  const firstStart = segments?.[0]?.start;
+  useEffect(() => {
+    if (isCued && firstStart !== undefined && position < firstStart)
+      controller.cue(firstStart);
+  }, [controller, isCued, position, firstStart]);
+
+  const openDay = (nextDay: string) => {
+    if (nextDay !== day) controller.cue(getDayRange(nextDay).start);
+  };
+  const playFrom = (time: number) => {
+    if (!isRestricted) controller.playFrom(time);
+  };
+
+  return (
+    <>
+      <DayPicker days={days} selectedDay={day} onSelect={openDay} />
+      {segments && (
+        <Timeline
+          day={day}
+          segments={segments}
+          passages={passages}
+          position={position}
+          disabled={isRestricted}
+          onSelect={playFrom}
+        />
+      )}
+      {!segments && error !== undefined && (
+        <ErrorCard
+          title="This day could not be loaded"
+          error={error}
+          onRetry={retry}
+        />
+      )}
+      {!segments && error === undefined && (
+        <Skeleton className="h-48 rounded-card" />
+      )}
+      <PassageStepper
+        passages={recordedPassages}
+        position={position}
+        disabled={isRestricted}
+        onSelect={playFrom}
+      />
+    </>
+  );
+};

@@ -1,0 +1,76 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import {
+  type ComposedGesture,
+  GestureDetector,
+} from 'react-native-gesture-handler';
+
+import type { Passage } from '@/api/types';
+import { formatUnambiguousTime } from '@/helpers/time';
+import { snapToDay, type TimeRange } from '@/helpers/timeline';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** The horizontal travel that starts a drag; a vertical one scrolls the screen instead. */
+export const DRAG_OFFSETS: [number, number] = [-6, 6];
+
+/** What the day bar and the hour ruler share. */
+export interface TimeTrackProps {
+  day: TimeRange;
+  segments: TimeRange[];
+  /** The day's passages in drawing order: the last is on top. */
+  passages: readonly Passage[];
+  /** The playhead, or the dragged time during a drag. */
+  time: number;
+  width: number;
+  /** Moves the playhead without streaming; `undefined` ends the drag. */
+  onDrag: (time: number | undefined) => void;
+  onSelect: (time: number) => void;
+}
+
+interface TimeSliderProps
+  extends PropsWithChildren, Pick<TimeTrackProps, 'day' | 'time' | 'onSelect'> {
+  label: string;
+  /** One step of a screen reader's adjust gesture. */
+  stepMs: number;
+  height: number;
+  gesture: ComposedGesture;
+}
+
+/** The touch target of a track, and its screen reader interface. */
+export const TimeSlider = ({
+  label,
+  day,
+  time,
+  stepMs,
+  height,
+  gesture,
+  onSelect,
+  children,
+}: TimeSliderProps) => (
+  <GestureDetector gesture={gesture} touchAction="pan-y">
+    <View
+      accessible
+      collapsable={false}
+      role="slider"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={Math.round((day.end - day.start) / 60_000)}
+      aria-valuenow={Math.round((time - day.start) / 60_000)}
+      aria-valuetext={formatUnambiguousTime(time)}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onSelect(
+          snapToDay(
+            day,
+            time + (actionName === 'increment' ? stepMs : -stepMs),
+            stepMs,
+          ),
+        )
+      }
+      style={{ height }}
+    >
+      {children}
+    </View>
+  </GestureDetector>
+);
