@@ -203,3 +203,12 @@ test('loads the days on Retry after an error', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Today' })).toBeOnTheScreen();
 });
+
+test('says why another day cannot be shown offline', async () => {
+  await renderReplay();
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Friday 8 January' }));
+
+  expect(screen.getByText('This day needs a connection')).toBeOnTheScreen();
+});

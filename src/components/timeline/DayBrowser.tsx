@@ -1,7 +1,5 @@
 import { useEffect, useMemo } from 'react';
 
-import { ErrorCard } from '@/components/ErrorCard';
-import { Skeleton } from '@/components/Skeleton';
 import { containsTime, getCalendarDay, getDayRange } from '@/helpers/timeline';
 import { usePassages } from '@/hooks/use-passages';
 import { useDaySegments } from '@/hooks/use-recordings';
@@ -10,6 +8,7 @@ import type { ReplayPlayback } from '@/hooks/use-replay-playback';
 import { DayPicker } from './DayPicker';
 import { PassageStepper } from './PassageStepper';
 import { Timeline } from './Timeline';
+import { TimelinePlaceholder } from './TimelinePlaceholder';
 
 interface DayBrowserProps {
   cameraId: string;
@@ -68,16 +67,7 @@ export const DayBrowser = ({
           onSelect={playFrom}
         />
       )}
-      {!segments && error !== undefined && (
-        <ErrorCard
-          title="This day could not be loaded"
-          error={error}
-          onRetry={retry}
-        />
-      )}
-      {!segments && error === undefined && (
-        <Skeleton className="h-48 rounded-card" />
-      )}
+      {!segments && <TimelinePlaceholder error={error} onRetry={retry} />}
       <PassageStepper
         passages={recordedPassages}
         position={position}
