@@ -145,7 +145,7 @@ describe('pause', () => {
     expect(relay.requests[1].data.at).toBe('2027-01-08T09:30:20.000Z');
   });
 
-  it('cancels a stream that is still loading', async () => {
+  it('cancels a stream that is still being requested', async () => {
     controller.playFrom(getTime('09:30:00'));
     await runCommand('pause');
     expect(getState()).toMatchObject({ phase: 'paused', stream: undefined });

@@ -52,9 +52,9 @@ export class ReplayController {
   };
 
   pause = (): void => {
-    const { phase } = this.store.getState();
-    if (phase === 'loading') return this.suspend();
+    const { phase, stream } = this.store.getState();
     if (!isReplayActive(phase)) return;
+    if (!stream) return this.suspend();
     this.clearTimers();
     this.pausedAt = Date.now();
     this.store.setState({ phase: 'paused' });
