@@ -7,7 +7,7 @@ import { createLiveStore } from '@/stores/live.store';
 import { runInBackground } from './background';
 
 /** Time without a new frame after which the picture no longer counts as live. */
-export const STALL_TIMEOUT_MS = 1000;
+export const STALL_TIMEOUT_MS = 750;
 /** Time that a session gets to deliver a frame before it is replaced. */
 export const FRAME_TIMEOUT_MS = 8000;
 export const RECONNECT_DELAY_MS = 2000;

@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useFullScreenStore } from '@/stores/full-screen.store';
+
+import { useHardwareBack } from './use-hardware-back';
 
 export interface FullScreen {
   isFullScreen: boolean;
@@ -22,23 +23,17 @@ export const useFullScreen = (closeScreen?: () => void): FullScreen => {
     [closeScreen],
   );
 
+  useHardwareBack(isFullScreen ? exitFullScreen : undefined);
+
   useFocusEffect(
     useCallback(() => {
       if (!isFullScreen) return;
       useFullScreenStore.setState({ isFullScreen: true });
-      const backSubscription =
-        Platform.OS === 'android'
-          ? BackHandler.addEventListener('hardwareBackPress', () => {
-              exitFullScreen();
-              return true;
-            })
-          : undefined;
       return () => {
-        backSubscription?.remove();
         useFullScreenStore.setState({ isFullScreen: false });
         if (!closeScreen) setIsFullScreen(false);
       };
-    }, [isFullScreen, exitFullScreen, closeScreen]),
+    }, [isFullScreen, closeScreen]),
   );
 
   return { isFullScreen, enterFullScreen, exitFullScreen };

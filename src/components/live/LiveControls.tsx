@@ -42,7 +42,7 @@ export const LiveControls = ({
   const isSilent = playback.isMuted || isTalking;
   return (
     <View
-      className={`grow justify-center px-3 ${isCompact ? 'gap-4 py-2' : 'gap-6 pb-16 pt-4'}`}
+      className={`grow justify-center px-3 ${isCompact ? 'gap-4 py-2' : 'gap-7 pb-16 pt-4'}`}
     >
       <LevelMeter store={talk.store} />
       <View className="flex-row items-center">
