@@ -63,10 +63,10 @@ test('a 410 ends the live upload', async ({ uplink: { live, failures } }) => {
   await expect.poll(() => live.isStreaming).toBe(false);
 });
 
-test('replay chunks are uploaded in order, with one init segment', async ({
+test('replay read-ahead follows the first two chunks, in order', async ({
   uplink: { replay, fileNames },
 }) => {
-  for (const sequence of [0, 1, 2]) {
+  for (const sequence of [0, 1, 2, 3]) {
     replay.uploadChunk({
       streamId: 'stream',
       sequence,
@@ -75,6 +75,6 @@ test('replay chunks are uploaded in order, with one init segment', async ({
     });
   }
 
-  await expect.poll(() => fileNames.slice(2)).toEqual(['1.m4s', '2.m4s']);
-  expect(fileNames.slice(0, 2).sort()).toEqual(['0.m4s', 'init.mp4']);
+  await expect.poll(() => fileNames.slice(3)).toEqual(['2.m4s', '3.m4s']);
+  expect(fileNames.slice(0, 3).sort()).toEqual(['0.m4s', '1.m4s', 'init.mp4']);
 });

@@ -13,19 +13,22 @@ export interface ReplayFetch {
   durationMs: number;
 }
 
-interface StreamQueue {
-  requests: ReplayFetch[];
-  controller: AbortController;
-}
-
 /** Of every chunk but a stream's last. */
 const CHUNK_DURATION_SECONDS = 2;
+/** A player shows no frame before it has this many chunks. */
+const STARTUP_CHUNK_COUNT = 2;
 
-/** Answers `replay:fetch`. A stream's chunks go one at a time, so the one that is played first has the whole uplink. */
+/**
+ * Answers `replay:fetch`. A viewer waits for a stream's first chunks, so they go at once.
+ * Read-ahead goes one chunk at a time, and only while no such chunk is under way.
+ */
 export class ReplayUploader {
   private readonly client: StreamClient;
   private readonly site: Site;
-  private readonly queues = new Map<string, StreamQueue>();
+  private readonly startupUploads = new Set<Promise<void>>();
+  private readAheadQueue: ReplayFetch[] = [];
+  private isReadingAhead = false;
+  private controller = new AbortController();
 
   constructor(options: UploaderOptions) {
     this.client = new StreamClient(options);
@@ -37,41 +40,56 @@ export class ReplayUploader {
   }
 
   uploadChunk(request: ReplayFetch): void {
-    const queue = this.queues.get(request.streamId);
-    if (queue) queue.requests.push(request);
-    else
-      void this.drainQueue(request.streamId, {
-        requests: [request],
-        controller: new AbortController(),
-      });
+    if (request.sequence < STARTUP_CHUNK_COUNT) {
+      const upload: Promise<void> = this.sendChunk(request).then(
+        () => void this.startupUploads.delete(upload),
+      );
+      this.startupUploads.add(upload);
+    } else {
+      this.readAheadQueue.push(request);
+      if (!this.isReadingAhead) void this.drainReadAheadQueue();
+    }
   }
 
   stopAll(): void {
-    this.queues.forEach(({ controller }) => controller.abort());
+    this.readAheadQueue = [];
+    this.controller.abort();
+    this.controller = new AbortController();
   }
 
-  /** A 410 drops the rest of the queue. */
-  private async drainQueue(
-    streamId: string,
-    queue: StreamQueue,
-  ): Promise<void> {
-    const { signal } = queue.controller;
-    this.queues.set(streamId, queue);
+  private async drainReadAheadQueue(): Promise<void> {
+    this.isReadingAhead = true;
+    for (;;) {
+      while (this.startupUploads.size > 0)
+        await Promise.all(this.startupUploads);
+      const request = this.readAheadQueue.shift();
+      if (!request) break;
+      await this.sendChunk(request);
+    }
+    this.isReadingAhead = false;
+  }
+
+  /** Never rejects. A 410 drops the stream's queued chunks. */
+  private async sendChunk({
+    streamId,
+    sequence,
+    start,
+    durationMs,
+  }: ReplayFetch): Promise<void> {
+    const { signal } = this.controller;
+    const request = {
+      site: this.site,
+      start: new Date(start),
+      streamOffsetSeconds: sequence * CHUNK_DURATION_SECONDS,
+      durationSeconds: Math.ceil(durationMs / 1000),
+    };
     try {
-      // The iterator also visits the requests that are pushed meanwhile.
-      for (const { sequence, start, durationMs } of queue.requests) {
-        const request = {
-          site: this.site,
-          start: new Date(start),
-          streamOffsetSeconds: sequence * CHUNK_DURATION_SECONDS,
-          durationSeconds: Math.ceil(durationMs / 1000),
-        };
-        await this.client.uploadSegment(streamId, sequence, request, signal);
-      }
+      await this.client.uploadSegment(streamId, sequence, request, signal);
     } catch (error) {
       logStreamError(streamId, error, signal);
-    } finally {
-      this.queues.delete(streamId);
+      this.readAheadQueue = this.readAheadQueue.filter(
+        (queued) => queued.streamId !== streamId,
+      );
     }
   }
 }
