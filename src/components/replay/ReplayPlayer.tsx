@@ -7,6 +7,7 @@ import { StreamVideo } from '@/components/player/StreamVideo';
 import type { FullScreen } from '@/hooks/use-full-screen';
 import { usePassages } from '@/hooks/use-passages';
 import type { ReplayPlayback } from '@/hooks/use-replay-playback';
+import { isReplayActive } from '@/stores/replay.store';
 
 import { ReplayControls } from './ReplayControls';
 import { ReplayOverlay } from './ReplayOverlay';
@@ -19,21 +20,27 @@ interface ReplayPlayerProps {
 /** Playback of a passage starts shortly before it, and its photo is then the poster. */
 const POSTER_LOOKAHEAD_MS = 15_000;
 
+interface ReplayPosterProps {
+  cameraId: string;
+  position: number | undefined;
+  /** Between two streams, an earlier photo would pass for part of the recording. */
+  isBetweenStreams: boolean;
+}
+
 /** The last photo taken by `position`, which also has that hour's light. */
 const ReplayPoster = ({
   cameraId,
-  position,
-}: {
-  cameraId: string;
-  position: number | undefined;
-}) => {
-  const latestTime = (position ?? Infinity) + POSTER_LOOKAHEAD_MS;
+  position = Infinity,
+  isBetweenStreams,
+}: ReplayPosterProps) => {
   const passage = usePassages(cameraId).find(
-    ({ at }) => Date.parse(at) <= latestTime,
+    ({ at }) => Date.parse(at) <= position + POSTER_LOOKAHEAD_MS,
   );
+  const isShown =
+    passage && (!isBetweenStreams || Date.parse(passage.at) >= position);
   return (
     <View aria-hidden testID="poster" className="absolute inset-0 bg-surface">
-      {passage && (
+      {isShown && (
         <PassagePhoto passage={passage} size="photo" className="flex-1" />
       )}
     </View>
@@ -61,7 +68,13 @@ export const ReplayPlayer = ({ playback, fullScreen }: ReplayPlayerProps) => {
           onError={controller.handlePlayerError}
         />
       )}
-      {!hasFrame && <ReplayPoster cameraId={cameraId} position={position} />}
+      {!hasFrame && (
+        <ReplayPoster
+          cameraId={cameraId}
+          position={position}
+          isBetweenStreams={renderedUrl !== undefined && isReplayActive(phase)}
+        />
+      )}
       <ReplayOverlay playback={playback} />
       <ReplayControls playback={playback} fullScreen={fullScreen} />
     </View>

@@ -8,7 +8,7 @@ import {
   getSeekTime,
   SEEK_RANGE_SECONDS,
 } from '@/helpers/seek-range';
-import { formatTimeWithSeconds } from '@/helpers/time';
+import { formatTimeWithSeconds, getRepeatedHourSuffix } from '@/helpers/time';
 
 interface SeekBarProps {
   position: number;
@@ -29,7 +29,8 @@ export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
   const shownPosition = dragPosition ?? position;
   const hourStart = getHourStart(shownPosition);
   const shownSeconds = Math.floor((shownPosition - hourStart) / 1000);
-  const clock = formatTimeWithSeconds(shownPosition);
+  const clock =
+    formatTimeWithSeconds(shownPosition) + getRepeatedHourSuffix(shownPosition);
   const getTimeAt = (x: number) =>
     getSeekTime(hourStart, (x - THUMB_SIZE / 2) / (width - THUMB_SIZE));
 
@@ -64,6 +65,7 @@ export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
         weight="semibold"
         tabular
         maxFontSizeMultiplier={1.3}
+        className="max-w-[50%]"
       >
         {clock}
       </Text>
