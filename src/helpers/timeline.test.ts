@@ -1,11 +1,14 @@
 import { setTimeZone } from '@/testing/time-zone';
 
 import {
+  findNearestItem,
   getDayRange,
+  getEarlierStep,
   getRangeFraction,
   listAxisLabels,
   listTickTimes,
   snapToDay,
+  snapToRecording,
 } from './timeline';
 
 const HOUR_MS = 3_600_000;
@@ -58,4 +61,49 @@ test('ticks stop at the edges of the day', () => {
   expect(
     listTickTimes(day, { start: -HOUR_MS, end: 1.5 * HOUR_MS }, HOUR_MS),
   ).toEqual([0, HOUR_MS]);
+});
+
+describe('with recordings of 02:00-03:00, 08:00-12:00 and 14:20-14:24', () => {
+  const segments = [
+    [120, 180],
+    [480, 720],
+    [860, 864],
+  ].map(([start = 0, end = 0]) => ({
+    start: start * 60_000,
+    end: end * 60_000,
+  }));
+
+  test.each([
+    [568, 570],
+    [715, 705],
+    [861, 860],
+    [863, 860],
+  ])('snapToRecording moves minute %d to %d', (minute, expected) => {
+    expect(
+      snapToRecording(day, segments, minute * 60_000, HOUR_MS / 4) / 60_000,
+    ).toBe(expected);
+  });
+
+  test.each([
+    [10, 9],
+    [8, 2],
+  ])('getEarlierStep moves hour %d to %d', (hour, expected) => {
+    expect(
+      getEarlierStep(day, segments, hour * HOUR_MS, HOUR_MS) / HOUR_MS,
+    ).toBe(expected);
+  });
+});
+
+test.each([
+  ['09:41:30', '2027-01-10T09:42:00Z'],
+  ['09:50:00', undefined],
+])('findNearestItem within 5 minutes of %s finds %s', (time, expected) => {
+  const items = [
+    { at: '2027-01-10T09:42:00Z' },
+    { at: '2027-01-10T09:39:00Z' },
+  ];
+
+  expect(
+    findNearestItem(items, Date.parse(`2027-01-10T${time}Z`), 300_000)?.at,
+  ).toBe(expected);
 });

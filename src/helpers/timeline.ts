@@ -82,3 +82,40 @@ export const listAxisLabels = (
   })),
   { label: '24:00', time: day.end },
 ];
+
+/** Like `snapToDay`, but a time inside a recording never snaps out of it. */
+export const snapToRecording = (
+  day: TimeRange,
+  segments: TimeRange[],
+  time: number,
+  stepMs: number,
+): number => {
+  const snappedTime = snapToDay(day, time, stepMs);
+  const segment = segments.find((candidate) => containsTime(candidate, time));
+  if (!segment || containsTime(segment, snappedTime)) return snappedTime;
+  return Math.max(segment.start, snappedTime - stepMs);
+};
+
+/** One step earlier. A time in a gap would play the next recording, so it moves on into the previous one. */
+export const getEarlierStep = (
+  day: TimeRange,
+  segments: TimeRange[],
+  time: number,
+  stepMs: number,
+): number => {
+  const earlierTime = snapToDay(day, time - stepMs, stepMs);
+  const segment = segments.findLast(({ start }) => start <= earlierTime);
+  if (!segment || containsTime(segment, earlierTime)) return earlierTime;
+  return Math.max(segment.start, segment.end - stepMs);
+};
+
+/** The item closest to `time` within `maxDistanceMs`. Of equally close items, the last wins. */
+export const findNearestItem = <Item extends { at: string }>(
+  items: readonly Item[],
+  time: number,
+  maxDistanceMs: number,
+): Item | undefined => {
+  const getDistance = ({ at }: Item) => Math.abs(Date.parse(at) - time);
+  const minDistance = Math.min(maxDistanceMs, ...items.map(getDistance));
+  return items.findLast((item) => getDistance(item) === minDistance);
+};

@@ -109,7 +109,7 @@ test('plays from a tap on the day, to the quarter hour', async () => {
 
   act(() =>
     fireGestureHandler(getByGestureTestId('day-bar-tap'), [
-      { state: State.ACTIVE, x: (9.55 / 24) * TIMELINE_WIDTH },
+      { state: State.ACTIVE, x: (9.55 / 24) * TIMELINE_WIDTH, y: 25 },
     ]),
   );
 
@@ -142,10 +142,11 @@ test('steps by an hour for a screen reader', async () => {
   expect(await getRequestedTimes()).toEqual(['2027-01-10T09:00:00.000Z']);
 });
 
-test('plays the previous passage from 10 s before it, past one in a gap', async () => {
+test('plays the previous passage from 10 s before it, past those in a gap', async () => {
   const times = [
     '2027-01-10T11:00:00Z',
     '2027-01-10T07:00:00Z',
+    '2027-01-08T20:00:00Z',
     '2027-01-08T10:00:00Z',
   ];
   await renderReplay({ passages: times.map((at) => buildPassage({ at })) });

@@ -47,6 +47,11 @@ const CameraReplay = ({ cameraId }: { cameraId: string }) => {
       controller.cue(getInitialPosition(cameraId, lastDay));
   }, [position, at, lastDay, cameraId, controller]);
 
+  const hasFootage = isCardReadable && daysQuery.data?.length !== 0;
+  useEffect(() => {
+    if (!hasFootage) controller.suspend();
+  }, [hasFootage, controller]);
+
   if (!isCardReadable || !lastDay || position === undefined) {
     return (
       <ReplayPlaceholder

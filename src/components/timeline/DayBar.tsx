@@ -2,12 +2,14 @@ import { memo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
+import { getReplayStart } from '@/helpers/replay-passages';
 import { colors } from '@/helpers/theme';
 import {
+  findNearestItem,
   getRangeFraction,
   getTimeAtFraction,
   listAxisLabels,
-  snapToDay,
+  snapToRecording,
 } from '@/helpers/timeline';
 
 import { SegmentBars } from './SegmentBars';
@@ -52,7 +54,18 @@ export const DayBar = ({
   onSelect,
 }: TimeTrackProps) => {
   const getTimeAt = (x: number) =>
-    snapToDay(day, getTimeAtFraction(day, x / width), SNAP_STEP_MS);
+    snapToRecording(
+      day,
+      segments,
+      getTimeAtFraction(day, x / width),
+      SNAP_STEP_MS,
+    );
+  const getTappedTime = (x: number, y: number) => {
+    const passage =
+      y < BAR.y &&
+      findNearestItem(passages, getTimeAtFraction(day, x / width), HOUR_MS);
+    return passage ? getReplayStart(passage) : getTimeAt(x);
+  };
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -66,7 +79,7 @@ export const DayBar = ({
       .withTestId('day-bar-tap')
       .runOnJS(true)
       .maxDistance(10)
-      .onStart(({ x }) => onSelect(getTimeAt(x))),
+      .onStart(({ x, y }) => onSelect(getTappedTime(x, y))),
   );
   const cursorX = getRangeFraction(day, time) * width - CURSOR.width / 2;
 
@@ -74,6 +87,7 @@ export const DayBar = ({
     <TimeSlider
       label="Day timeline"
       day={day}
+      segments={segments}
       time={time}
       stepMs={HOUR_MS}
       height={HEIGHT}

@@ -26,18 +26,22 @@ export const DayBrowser = ({
 }: DayBrowserProps) => {
   const day = getCalendarDay(position);
   const { data: segments, error, retry } = useDaySegments(cameraId, day);
+  // Without these, "Previous passage" could ask for a gap, which plays this day again.
+  const previousDay = days.findLast((cardDay) => cardDay < day) ?? day;
+  const { data: previousSegments } = useDaySegments(cameraId, previousDay);
   const passages = usePassages(cameraId);
   const isRestricted = restriction !== undefined;
 
   const recordedPassages = useMemo(() => {
-    const ranges = days.flatMap((other) =>
-      other === day && segments ? segments : [getDayRange(other)],
+    const knownSegments = { [previousDay]: previousSegments, [day]: segments };
+    const ranges = days.flatMap(
+      (cardDay) => knownSegments[cardDay] ?? [getDayRange(cardDay)],
     );
     return passages.filter(({ at }) => {
       const time = Date.parse(at);
       return ranges.some((range) => containsTime(range, time));
     });
-  }, [passages, days, day, segments]);
+  }, [passages, days, day, segments, previousDay, previousSegments]);
 
   // A day opens at midnight, and moves on to its first recording once that is known.
   const isCued = phase === 'paused' && !stream;

@@ -15,11 +15,13 @@ import {
 } from '@/helpers/time';
 import {
   containsTime,
+  findNearestItem,
   getCenteredRange,
   getRangeFraction,
   getTimeAtFraction,
   listTickTimes,
   snapToDay,
+  snapToRecording,
 } from '@/helpers/timeline';
 
 import { SegmentBars } from './SegmentBars';
@@ -31,6 +33,8 @@ const WINDOW_MS = 60 * MINUTE_MS;
 const TICK_STEP_MS = 2 * MINUTE_MS;
 const LABEL_STEP_MS = 10 * MINUTE_MS;
 const PIN_SIZE = 24;
+/** About the width of a pin. */
+const PIN_REACH_MS = 5 * MINUTE_MS;
 const BAR = { y: 30, height: 42 };
 const BAR_BOTTOM = BAR.y + BAR.height;
 const HEIGHT = 94;
@@ -59,14 +63,15 @@ export const HourRuler = ({
       MINUTE_MS,
     );
   const getTappedTime = (x: number, y: number) => {
-    const pin =
-      y < BAR.y
-        ? pins.findLast((candidate) => Math.abs(candidate.x - x) <= PIN_SIZE)
-        : undefined;
-    return pin
-      ? getReplayStart(pin.passage)
-      : snapToDay(day, getTimeAtFraction(range, x / width), MINUTE_MS);
+    const tappedTime = getTimeAtFraction(range, x / width);
+    const passage =
+      y < BAR.y && findNearestItem(passages, tappedTime, PIN_REACH_MS);
+    return passage
+      ? getReplayStart(passage)
+      : snapToRecording(day, segments, tappedTime, MINUTE_MS);
   };
+  // The time label covers this passage's pin, so it shows the icon in its place.
+  const coveredPassage = findNearestItem(passages, time, PIN_REACH_MS);
   const gesture = Gesture.Race(
     Gesture.Pan()
       .withTestId('hour-ruler-drag')
@@ -89,6 +94,7 @@ export const HourRuler = ({
     <TimeSlider
       label="Hour ruler"
       day={day}
+      segments={segments}
       time={time}
       stepMs={5 * MINUTE_MS}
       height={HEIGHT}
@@ -144,7 +150,19 @@ export const HourRuler = ({
           />
         </View>
       ))}
-      <View className="absolute top-0 h-6 justify-center self-center rounded-full bg-foreground px-2">
+      <View
+        className="absolute top-0 h-6 flex-row items-center gap-0.5 self-center rounded-full px-2"
+        style={{
+          backgroundColor: colors[coveredPassage?.category ?? 'foreground'],
+        }}
+      >
+        {coveredPassage && (
+          <Icon
+            name={CATEGORY_DISPLAY[coveredPassage.category].icon}
+            size={14}
+            color="background"
+          />
+        )}
         <Text
           variant="caption"
           weight="bold"

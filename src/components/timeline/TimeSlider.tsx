@@ -7,7 +7,7 @@ import {
 
 import type { Passage } from '@/api/types';
 import { formatUnambiguousTime } from '@/helpers/time';
-import { snapToDay, type TimeRange } from '@/helpers/timeline';
+import { getEarlierStep, snapToDay, type TimeRange } from '@/helpers/timeline';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -29,7 +29,9 @@ export interface TimeTrackProps {
 }
 
 interface TimeSliderProps
-  extends PropsWithChildren, Pick<TimeTrackProps, 'day' | 'time' | 'onSelect'> {
+  extends
+    PropsWithChildren,
+    Pick<TimeTrackProps, 'day' | 'segments' | 'time' | 'onSelect'> {
   label: string;
   /** One step of a screen reader's adjust gesture. */
   stepMs: number;
@@ -41,6 +43,7 @@ interface TimeSliderProps
 export const TimeSlider = ({
   label,
   day,
+  segments,
   time,
   stepMs,
   height,
@@ -61,11 +64,9 @@ export const TimeSlider = ({
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onSelect(
-          snapToDay(
-            day,
-            time + (actionName === 'increment' ? stepMs : -stepMs),
-            stepMs,
-          ),
+          actionName === 'increment'
+            ? snapToDay(day, time + stepMs, stepMs)
+            : getEarlierStep(day, segments, time, stepMs),
         )
       }
       style={{ height }}
