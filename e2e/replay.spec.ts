@@ -37,7 +37,7 @@ test('plays a day from a tap at 09:30, with pause, seek and full screen', async 
   await test.step('play', async () => {
     await tapSlider(
       page.getByRole('slider', { name: 'Day timeline' }),
-      9.5 / 24,
+      dayjs(getInstant('09:30')).diff(day) / day.add(1, 'day').diff(day),
     );
     await expectDecodedPlayback(page);
     expect(await readStreamStarts(camera)).toEqual([getInstant('09:30')]);
@@ -76,6 +76,26 @@ test('plays a day from a tap at 09:30, with pause, seek and full screen', async 
       .toBeGreaterThan(600);
     expect(await readPlayback(page)).toMatchObject({ isPaused: false });
   });
+});
+
+test('replays a passage that has just happened', async ({
+  page,
+  camera,
+  database,
+}) => {
+  await camera.uploadHistory(1);
+  await linkCamera(page, camera);
+  const { at } = await camera.emitPassage({ category: 'person' });
+  const { rowCount } = await database.query(
+    'SELECT 1 FROM recording_segments WHERE camera_id = $1 AND end_at >= $2',
+    [camera.id, at],
+  );
+  expect(rowCount, 'recordings that reach the passage').toBe(1);
+  await getPassageRows(page).first().click();
+
+  await page.getByRole('button', { name: 'Watch in replay' }).click();
+
+  await expectDecodedPlayback(page);
 });
 
 test('jumps over a gap, and ends after the last recording', async ({

@@ -5,6 +5,8 @@ export interface Recording {
   end: Date;
 }
 
+const BURST_INTERVAL_MS = 5_000;
+const BURST_UPDATE_COUNT = 13;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
 /** The card's index of recordings, which it mirrors to the relay with `recordings:update`. */
@@ -15,9 +17,13 @@ export class MemoryCard {
   /** False once the relay has everything but the growth of the current recording. */
   private needsFullUpdate = true;
   private pendingUpdateCount = 0;
+  private burstTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly socket: UplinkSocket) {
-    socket.on('disconnect', () => (this.needsFullUpdate = true));
+    socket.on('disconnect', () => {
+      this.needsFullUpdate = true;
+      clearTimeout(this.burstTimer);
+    });
   }
 
   get isSynchronized(): boolean {
@@ -70,6 +76,17 @@ export class MemoryCard {
         this.pendingUpdateCount -= 1;
         if (error || 'code' in response) this.needsFullUpdate = true;
       });
+  }
+
+  /** Updates now and every 5 s for a minute, so that a passage can be replayed as soon as it is notified. */
+  sendUpdateBurst(remainingCount = BURST_UPDATE_COUNT): void {
+    clearTimeout(this.burstTimer);
+    if (!this.socket.connected || remainingCount === 0) return;
+    this.sendUpdate();
+    this.burstTimer = setTimeout(
+      () => this.sendUpdateBurst(remainingCount - 1),
+      BURST_INTERVAL_MS,
+    );
   }
 
   private listRecordings(): Recording[] {

@@ -125,6 +125,7 @@ export class SimulatedCamera {
       this.clock.getTime(),
       options,
     );
+    this.card.sendUpdateBurst();
     this.passageQueue.enqueue([passage]);
     return passage;
   }
