@@ -30,6 +30,7 @@ const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
         streams::StreamCommand,
         talk::TalkAck,
         talk::TalkCommand,
+        talk::TalkEnded,
         talk::TalkRequest,
     ))
 )]

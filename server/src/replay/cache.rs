@@ -33,17 +33,18 @@ pub struct ChunkCache {
 }
 
 struct Slot {
-    fetched_at: DateTime<Utc>,
+    /// The fetch, or the last upload of an earlier chunk: a slow camera works through a queue.
+    waiting_since: DateTime<Utc>,
     sender: watch::Sender<Option<Bytes>>,
 }
 
 impl Slot {
     fn new(now: DateTime<Utc>) -> Self {
-        Self { fetched_at: now, sender: watch::Sender::new(None) }
+        Self { waiting_since: now, sender: watch::Sender::new(None) }
     }
 
     fn has_waited(&self, duration: TimeDelta, now: DateTime<Utc>) -> bool {
-        self.sender.borrow().is_none() && now - self.fetched_at >= duration
+        self.sender.borrow().is_none() && now - self.waiting_since >= duration
     }
 }
 
@@ -95,6 +96,9 @@ impl ChunkCache {
 
     /// Drops a segment that the player no longer needs.
     pub fn store_segment(&mut self, key: SegmentKey, segment: Bytes, now: DateTime<Utc>) {
+        if key != SegmentKey::Init {
+            self.slots.range_mut(key..).for_each(|(_, slot)| slot.waiting_since = now);
+        }
         if is_near(key, self.position) || self.slots.contains_key(&key) {
             self.slots
                 .entry(key)
@@ -133,7 +137,7 @@ impl ChunkCache {
                 .get(&key)
                 .is_none_or(|slot| sequence == position && slot.has_waited(REFETCH_DELAY, now));
             if should_fetch {
-                self.slots.entry(key).or_insert_with(|| Slot::new(now)).fetched_at = now;
+                self.slots.entry(key).or_insert_with(|| Slot::new(now)).waiting_since = now;
                 fetches.push(self.build_fetch(sequence));
             }
         }

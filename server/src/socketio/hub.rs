@@ -50,6 +50,19 @@ impl Hub {
         }
     }
 
+    pub fn emit_to_link(
+        &self,
+        camera_id: Uuid,
+        link_id: Uuid,
+        event_name: &str,
+        payload: &impl Serialize,
+    ) {
+        let packet = EncodedPacket::from_event(event_name, Payload::from_json(payload));
+        for socket in self.list_link_sockets(camera_id, link_id) {
+            socket.send(Command::Send(packet.clone()));
+        }
+    }
+
     /// `on_ack` runs once for each of the link's sockets that acknowledges.
     pub fn emit_to_link_with_ack<
         A: DeserializeOwned + 'static,

@@ -6,7 +6,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use parking_lot::Mutex;
 use uuid::Uuid;
 
-use super::{TalkAck, TalkCommand, TalkRefusal, TalkRequest};
+use super::{TalkAck, TalkCommand, TalkEndReason, TalkEnded, TalkRefusal, TalkRequest};
 use crate::auth::AuthenticatedLink;
 use crate::error::{ApiError, Result};
 use crate::live;
@@ -29,15 +29,22 @@ pub struct Speaker {
 pub struct TalkLocks(Mutex<HashMap<Uuid, TalkLock>>);
 
 struct TalkLock {
-    connection_id: Uuid,
+    speaker: Speaker,
     command: TalkCommand,
     started_at: DateTime<Utc>,
     last_audio_at: DateTime<Utc>,
 }
 
 impl TalkLock {
-    fn is_expired(&self, now: DateTime<Utc>) -> bool {
-        now - self.last_audio_at >= SILENCE_TIMEOUT || now - self.started_at >= MAX_DURATION
+    fn is_held_by(&self, speaker: Speaker) -> bool {
+        self.speaker.connection_id == speaker.connection_id
+    }
+
+    fn get_expiry_reason(&self, now: DateTime<Utc>) -> Option<TalkEndReason> {
+        if now - self.started_at >= MAX_DURATION {
+            return Some(TalkEndReason::TimeLimit);
+        }
+        (now - self.last_audio_at >= SILENCE_TIMEOUT).then_some(TalkEndReason::Silence)
     }
 }
 
@@ -56,13 +63,12 @@ fn acquire_lock(
     speaker: Speaker,
     request: &TalkRequest,
 ) -> Result<(), TalkRefusal> {
-    let (Speaker { link, connection_id }, now) = (speaker, state.clock.now());
+    let (link, now) = (speaker.link, state.clock.now());
     if !live::has_session(state, link, request.session_id) {
         return Err(TalkRefusal::NoSession);
     }
     let mut locks = state.talk.0.lock();
-    let held_lock = locks.get(&link.camera_id);
-    if held_lock.is_some_and(|lock| lock.connection_id != connection_id && !lock.is_expired(now)) {
+    if locks.get(&link.camera_id).is_some_and(|lock| !lock.is_held_by(speaker)) {
         return Err(TalkRefusal::Busy);
     }
     if locks.remove(&link.camera_id).is_some() {
@@ -72,10 +78,8 @@ fn acquire_lock(
     if !state.hub.emit_to_camera(link.camera_id, "talk:start", &command) {
         return Err(TalkRefusal::CameraUnreachable);
     }
-    locks.insert(
-        link.camera_id,
-        TalkLock { connection_id, command, started_at: now, last_audio_at: now },
-    );
+    locks
+        .insert(link.camera_id, TalkLock { speaker, command, started_at: now, last_audio_at: now });
     Ok(())
 }
 
@@ -84,14 +88,17 @@ pub fn forward_audio(state: &SharedState, speaker: Speaker, samples: Bytes) -> R
     if !samples.len().is_multiple_of(BYTES_PER_SAMPLE) {
         return Err(ApiError::invalid_request("talk:audio must hold whole 16-bit samples"));
     }
-    let (camera_id, now) = (speaker.link.camera_id, state.clock.now());
-    if let Some(lock) = state.talk.0.lock().get_mut(&camera_id)
-        && lock.connection_id == speaker.connection_id
-        && !lock.is_expired(now)
-    {
-        lock.last_audio_at = now;
-        state.hub.emit_binary_to_camera(camera_id, "talk:audio", samples);
+    let camera_id = speaker.link.camera_id;
+    let mut locks = state.talk.0.lock();
+    let Some(lock) = locks.get_mut(&camera_id).filter(|lock| lock.is_held_by(speaker)) else {
+        return Ok(());
+    };
+    if state.hub.emit_binary_to_camera(camera_id, "talk:audio", samples) {
+        lock.last_audio_at = state.clock.now();
         live::record_talk(state, camera_id);
+    } else {
+        locks.remove(&camera_id);
+        emit_interruption(state, speaker, TalkEndReason::CameraUnreachable);
     }
     Ok(())
 }
@@ -100,7 +107,7 @@ pub fn forward_audio(state: &SharedState, speaker: Speaker, samples: Bytes) -> R
 pub fn stop_talk(state: &SharedState, speaker: Speaker) {
     let camera_id = speaker.link.camera_id;
     let mut locks = state.talk.0.lock();
-    if locks.get(&camera_id).is_some_and(|lock| lock.connection_id == speaker.connection_id) {
+    if locks.get(&camera_id).is_some_and(|lock| lock.is_held_by(speaker)) {
         locks.remove(&camera_id);
         emit_stop(state, camera_id);
     }
@@ -115,9 +122,16 @@ pub fn resend_active_start(state: &SharedState, camera_id: Uuid) {
 
 pub fn sweep_locks(state: &SharedState) {
     let now = state.clock.now();
-    for (camera_id, _) in state.talk.0.lock().extract_if(|_, lock| lock.is_expired(now)) {
-        emit_stop(state, camera_id);
-    }
+    state.talk.0.lock().retain(|_, lock| {
+        let reason = lock.get_expiry_reason(now);
+        reason.inspect(|reason| emit_interruption(state, lock.speaker, *reason)).is_none()
+    });
+}
+
+fn emit_interruption(state: &SharedState, speaker: Speaker, reason: TalkEndReason) {
+    let AuthenticatedLink { camera_id, link_id } = speaker.link;
+    emit_stop(state, camera_id);
+    state.hub.emit_to_link(camera_id, link_id, "talk:ended", &TalkEnded { reason });
 }
 
 fn emit_stop(state: &SharedState, camera_id: Uuid) {

@@ -37,3 +37,17 @@ pub struct TalkCommand {
     /// Of the mono, 16-bit, little-endian PCM in the `talk:audio` events that follow.
     pub sample_rate: u32,
 }
+
+/// The payload of the `talk:ended` event, which tells a phone that the relay has ended its talk.
+#[derive(Serialize, ToSchema)]
+pub struct TalkEnded {
+    pub reason: TalkEndReason,
+}
+
+#[derive(Clone, Copy, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum TalkEndReason {
+    Silence,
+    TimeLimit,
+    CameraUnreachable,
+}

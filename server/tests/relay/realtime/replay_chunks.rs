@@ -78,6 +78,19 @@ async fn a_request_repeats_an_unanswered_fetch() {
 }
 
 #[actix_web::test]
+async fn a_slow_camera_is_asked_for_each_chunk_once() {
+    let (mut scenario, Viewing { stream_id, session }) = start_replay().await;
+
+    for sequence in 1..9 {
+        let request = scenario.spawn_chunk_request(&session, sequence);
+        assert_eq!(scenario.receive_fetched_sequence().await, sequence + 3);
+        scenario.advance_seconds(3);
+        scenario.upload_segments(&stream_id, sequence..sequence + 1).await;
+        request.await.unwrap().assert_status(200);
+    }
+}
+
+#[actix_web::test]
 async fn a_late_chunk_is_still_served() {
     let (scenario, Viewing { stream_id, session }) = start_replay().await;
     scenario.advance_seconds(10);

@@ -20,7 +20,7 @@ impl Viewer {
     /// Returns once the relay has handled the audio.
     async fn send_audio(&mut self, bytes: &[u8]) {
         self.socket.emit_binary("talk:audio", bytes).await;
-        self.socket.drain_events().await;
+        self.socket.wait_for_handlers().await;
     }
 
     async fn stop_talk(&mut self) {
@@ -141,6 +141,29 @@ async fn an_utterance_is_cut_after_60_seconds() {
     speak_for(&scenario, &mut speaker, 1).await;
 
     assert_eq!(scenario.drain_camera_event_names().await, ["talk:stop"]);
+}
+
+#[actix_web::test]
+async fn the_speaker_is_told_when_silence_ends_its_lock() {
+    let (scenario, mut speaker, _) = start_speaking().await;
+
+    scenario.advance_seconds(3);
+
+    assert_eq!(speaker.socket.drain_payloads("talk:ended").await, [json!({ "reason": "silence" })]);
+}
+
+#[actix_web::test]
+async fn the_speaker_is_told_when_the_camera_has_gone() {
+    let (mut scenario, mut speaker, _) = start_speaking().await;
+    scenario.app.state.hub.disconnect_camera(scenario.camera.id);
+    scenario.camera_socket.wait_for_close().await;
+
+    speaker.send_audio(&[1, 2]).await;
+
+    assert_eq!(
+        speaker.socket.drain_payloads("talk:ended").await,
+        [json!({ "reason": "camera_unreachable" })]
+    );
 }
 
 #[actix_web::test]

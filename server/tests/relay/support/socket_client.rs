@@ -107,7 +107,7 @@ impl SocketClient {
     }
 
     /// The relay refuses an unknown event only after it has handled all that the client sent before.
-    async fn wait_for_handlers(&mut self) {
+    pub async fn wait_for_handlers(&mut self) {
         self.emit_with_ack("barrier", Value::Null).await;
     }
 
