@@ -8,13 +8,15 @@ import { runInBackground } from './background';
 
 /** Time without a new frame after which the picture no longer counts as live. */
 export const STALL_TIMEOUT_MS = 750;
+/** The same for the new player after a pause, which has to load the stream first. */
+export const RESUME_TIMEOUT_MS = 3000;
 /** Time that a session gets to deliver a frame before it is replaced. */
 export const FRAME_TIMEOUT_MS = 8000;
 export const RECONNECT_DELAY_MS = 2000;
 /** Time without a frame after which reconnecting gives way to the `failed` phase. */
 export const RECONNECT_TIMEOUT_MS = 30_000;
 
-const UNSTARTED_PHASES: LivePhase[] = ['idle', 'connecting', 'failed'];
+const UNSTARTED_PHASES: LivePhase[] = ['idle', 'connecting'];
 const FRAME_TIMERS = ['stall', 'reconnect', 'failure'] as const;
 
 type TimerName = (typeof FRAME_TIMERS)[number] | 'expiry';
@@ -38,7 +40,7 @@ export class LiveController {
   /** Ends the session and keeps its expiry: only `start` grants another five minutes. */
   suspend = (): void => {
     const { phase } = this.store.getState();
-    if (phase === 'expired') return;
+    if (phase === 'expired' || phase === 'failed') return;
     this.reset(UNSTARTED_PHASES.includes(phase) ? 'idle' : 'suspended');
   };
 
@@ -63,7 +65,7 @@ export class LiveController {
     const { phase, playerIndex } = this.store.getState();
     if (phase !== 'paused') return;
     this.store.setState({ phase: 'resuming', playerIndex: playerIndex + 1 });
-    this.restartFrameTimers();
+    this.restartFrameTimers(RESUME_TIMEOUT_MS);
   }
 
   handlePaused = (): void => this.resolvePause?.();
@@ -73,7 +75,7 @@ export class LiveController {
     const { phase, session } = this.store.getState();
     if (!session || phase === 'paused') return;
     if (phase !== 'playing') this.store.setState({ phase: 'playing' });
-    this.restartFrameTimers();
+    this.restartFrameTimers(STALL_TIMEOUT_MS);
   };
 
   handlePlayerError = (): void => {
@@ -81,8 +83,8 @@ export class LiveController {
     if (session && phase !== 'paused') this.scheduleReconnect();
   };
 
-  private restartFrameTimers(): void {
-    this.setTimer('stall', STALL_TIMEOUT_MS, () =>
+  private restartFrameTimers(stallTimeoutMs: number): void {
+    this.setTimer('stall', stallTimeoutMs, () =>
       this.store.setState({ phase: 'reconnecting' }),
     );
     this.setTimer('reconnect', FRAME_TIMEOUT_MS, () => void this.openSession());
@@ -149,6 +151,7 @@ export class LiveController {
     this.timers.forEach((timer) => clearTimeout(timer));
     this.closeSession();
     this.store.setState({ phase, error });
+    if (phase === 'failed') this.store.setState({ expiresAt: undefined });
   }
 
   private setTimer(

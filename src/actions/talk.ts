@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { getAudioLevel, LEVEL_HISTORY_LENGTH } from '@/helpers/audio-level';
 import { type AudioChunk, getDeviceServices } from '@/services/device.service';
 import {
@@ -12,6 +14,9 @@ import type { LiveController } from './live';
 
 /** The relay ends the talk lock then, without telling the phone. */
 export const MAX_TALK_DURATION_MS = 60_000;
+
+/** The chunk that is being captured at the release holds the last syllable, and arrives within this time. */
+export const LAST_CHUNK_TIMEOUT_MS = 150;
 
 const BUSY_TOAST: Toast = {
   message: 'Someone is already speaking',
@@ -36,6 +41,8 @@ class Utterance {
   isEnded = false;
   /** True once `talk:start` has been sent. */
   hasRequestedLock = false;
+  /** Set between the release and the last chunk. */
+  releaseTimer?: ReturnType<typeof setTimeout>;
   readonly ended: Promise<void>;
   private resolveEnded = () => {};
 
@@ -48,12 +55,13 @@ class Utterance {
 
   end(toast?: Toast): void {
     if (toast) showToast(toast);
+    clearTimeout(this.releaseTimer);
     this.isEnded = true;
     this.resolveEnded();
   }
 }
 
-/** Streams the microphone to the camera between `start` and `stop`, with the live player paused. */
+/** Streams the microphone to the camera between `start` and `release`, with the live player paused. */
 export class TalkController {
   readonly store = createTalkStore();
 
@@ -68,7 +76,8 @@ export class TalkController {
 
   start = (): void => {
     const { session } = this.live.store.getState();
-    if (!session || this.utterance?.isEnded === false) return;
+    if (!session) return;
+    this.stop();
     const socket = getSocket(this.cameraId);
     if (!socket?.connected) return showToast(UNREACHABLE_TOAST);
     const utterance = new Utterance(socket, session.id);
@@ -76,6 +85,17 @@ export class TalkController {
     this.queue = this.queue.then(() => this.runUtterance(utterance));
   };
 
+  release = (): void => {
+    const { utterance } = this;
+    if (utterance && this.store.getState().phase === 'speaking') {
+      utterance.releaseTimer ??= setTimeout(
+        () => utterance.end(),
+        LAST_CHUNK_TIMEOUT_MS,
+      );
+    } else this.stop();
+  };
+
+  /** Closes the microphone without waiting for the last chunk. */
   stop = (): void => this.utterance?.end();
 
   private async runUtterance(utterance: Utterance): Promise<void> {
@@ -96,8 +116,9 @@ export class TalkController {
   }
 
   private async captureAudio(utterance: Utterance): Promise<void> {
+    const paused = this.live.pause();
     // On iOS, the player resets the audio session as it pauses, which would end a capture that had already begun.
-    await Promise.race([this.live.pause(), utterance.ended]);
+    if (Platform.OS === 'ios') await Promise.race([paused, utterance.ended]);
     if (utterance.isEnded) return;
     const stopCapture = await getDeviceServices().microphone.startCapture(
       (chunk) => this.sendChunk(utterance, chunk),
@@ -126,6 +147,7 @@ export class TalkController {
       );
     }
     socket.emit('talk:audio', samples);
+    if (utterance.releaseTimer) utterance.end();
     this.store.setState(({ levels }) => ({
       levels: [...levels, getAudioLevel(samples)].slice(-LEVEL_HISTORY_LENGTH),
     }));

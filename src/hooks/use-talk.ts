@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -31,6 +31,8 @@ export const useTalk = ({
     getDeviceServices().microphone,
   );
 
+  const [hasAsked, setHasAsked] = useState(false);
+
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') controller.stop();
@@ -42,10 +44,12 @@ export const useTalk = ({
   const startTalking = () =>
     permission === 'granted'
       ? controller.start()
-      : runInBackground(requestPermission());
+      : runInBackground(requestPermission().then(() => setHasAsked(true)));
 
   const getState = (): Talk['state'] => {
-    if (permission === 'denied' || permission === 'blocked') return 'denied';
+    // Android also reports `denied` once an "Only this time" grant has lapsed, and then prompts again.
+    if (permission === 'blocked' || (permission === 'denied' && hasAsked))
+      return 'denied';
     if (!session) return 'unavailable';
     return phase === 'idle' ? 'ready' : phase;
   };
@@ -54,6 +58,6 @@ export const useTalk = ({
     state: getState(),
     store: controller.store,
     startTalking,
-    stopTalking: controller.stop,
+    stopTalking: controller.release,
   };
 };

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useLocalSearchParams } from 'expo-router';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { MAX_TALK_DURATION_MS } from '@/actions/talk';
+import { LAST_CHUNK_TIMEOUT_MS, MAX_TALK_DURATION_MS } from '@/actions/talk';
 import { getDeviceServices } from '@/services/device.service';
 import { openSocket } from '@/services/socket.service';
 import { useConnectionStore } from '@/stores/connection.store';
@@ -35,8 +35,14 @@ const openLive = async () => {
 // `fireGestureHandler` always completes a gesture, so it cannot hold one.
 const holdButton = () =>
   act(async () => getByGestureTestId('talk-hold').handlers.onStart());
-const releaseButton = () =>
+const liftFinger = () =>
   act(async () => getByGestureTestId('talk-hold').handlers.onFinalize());
+const waitForLastChunk = () =>
+  act(() => jest.advanceTimersByTimeAsync(LAST_CHUNK_TIMEOUT_MS));
+const releaseButton = async () => {
+  await liftFinger();
+  await waitForLastChunk();
+};
 
 const captureChunk = (amplitude = 1000) => {
   const samples = new Int16Array(1600).fill(amplitude).buffer;
@@ -88,10 +94,28 @@ describe('while the button is held', () => {
     ]);
   });
 
-  it('has paused the player before it opened the microphone', () => {
-    expect(getVideoPlayer().pause.mock.invocationCallOrder[0]).toBeLessThan(
-      microphone.startCapture.mock.invocationCallOrder[0],
-    );
+  it('sends the chunk that was being captured at the release, and no later one', async () => {
+    await liftFinger();
+
+    const lastChunk = captureChunk(1);
+    captureChunk(2);
+    await waitForLastChunk();
+
+    expect(socket.emit.mock.calls.slice(1)).toEqual([
+      ['talk:audio', lastChunk],
+      ['talk:stop'],
+    ]);
+  });
+
+  it('waits for the pause before it opens the microphone on iOS only', () => {
+    const [pauseOrder] = getVideoPlayer().pause.mock.invocationCallOrder;
+    const [captureOrder] = microphone.startCapture.mock.invocationCallOrder;
+
+    expect(pauseOrder < captureOrder).toBe(Platform.OS === 'ios');
+  });
+
+  it('pauses the player', () => {
+    expect(getVideoPlayer().playing).toBe(false);
     expect(screen.getByText('Speaking…')).toBeOnTheScreen();
     expect(screen.queryByText('LIVE')).toBeNull();
   });
@@ -204,6 +228,17 @@ it('asks for the microphone on first use, without opening it', async () => {
   expect(microphone.startCapture).not.toHaveBeenCalled();
 });
 
+it('asks once more after a lapsed grant, and is disabled by a refusal', async () => {
+  microphone.getPermission.mockResolvedValue('denied');
+  microphone.requestPermission.mockResolvedValue('denied');
+  await openLive();
+  expect(screen.getByRole('button', { name: 'Hold to speak' })).toBeEnabled();
+
+  await holdButton();
+
+  expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+});
+
 it('disables the button when access is denied, with a hint that opens the settings', async () => {
   microphone.getPermission.mockResolvedValue('blocked');
   await openLive();
@@ -228,6 +263,7 @@ it('starts and stops through a screen reader’s action', async () => {
   await activateButton();
   expect(screen.getByText('Speaking…')).toBeOnTheScreen();
   await activateButton();
+  await waitForLastChunk();
 
   expect(stopCapture).toHaveBeenCalledTimes(1);
 });

@@ -92,14 +92,14 @@ it('replaces "LIVE" when the position stops advancing', async () => {
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
 });
 
-it('adds the time played, but not a jump, to the data estimate', async () => {
+it('adds the time played to the data estimate, whatever jumps the position makes', async () => {
   await openLive();
   startPlayback();
-  [1, 60, 1].forEach(advancePlayback);
+  [0.25, 0.25, -0.75, 0.25, 60].forEach(advancePlayback);
 
   await pressButton('Close live view');
 
-  expect(viewingStore.getValue(CAMERA_ID)).toEqual({ '2027-01-10': 2.25 });
+  expect(viewingStore.getValue(CAMERA_ID)).toEqual({ '2027-01-10': 1.5 });
 });
 
 it('mutes the player', async () => {

@@ -21,7 +21,6 @@ interface StreamVideoProps {
 }
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
-/** A longer step between two time updates is a seek, not playback. */
 const MAX_PLAYBACK_STEP_SECONDS = 2;
 /** Whatever is buffered has crossed the camera's metered link, watched or not. */
 const BUFFER_OPTIONS = {
@@ -76,8 +75,9 @@ export const StreamVideo = ({
     const stepSeconds = currentTime - (lastPosition.current ?? currentTime);
     lastPosition.current = currentTime;
     if (!player.playing || stepSeconds === 0) return;
-    if (stepSeconds > 0 && stepSeconds <= MAX_PLAYBACK_STEP_SECONDS)
-      addPlayedSeconds(stepSeconds);
+    // The position jumps on a seek, and on Android each time that the live window slides.
+    const isJump = stepSeconds < 0 || stepSeconds > MAX_PLAYBACK_STEP_SECONDS;
+    addPlayedSeconds(isJump ? PROGRESS_INTERVAL_SECONDS : stepSeconds);
     onProgress(currentTime);
   });
 
