@@ -24,3 +24,4 @@ export type PushRegistration = Schemas['PushRegistration'];
 export type ErrorBody = Schemas['ErrorBody'];
 export type TalkRequest = Schemas['TalkRequest'];
 export type TalkAck = Schemas['TalkAck'];
+export type TalkEnded = Schemas['TalkEnded'];

@@ -6,6 +6,7 @@ import type {
   Passage,
   PhoneNotification,
   TalkAck,
+  TalkEnded,
   TalkRequest,
 } from '@/api/types';
 import { createListeners } from '@/helpers/listeners';
@@ -22,6 +23,7 @@ interface RelayEvents {
     acknowledge: () => void,
   ) => void;
   'talk:busy': () => void;
+  'talk:ended': (payload: TalkEnded) => void;
 }
 
 interface PhoneEvents {
