@@ -151,3 +151,41 @@ test('replaces the entry of a passage that a summary shows again', async () => {
   const [[first], [second]] = getShowNotification().mock.calls;
   expect(second.id).toBe(first.id);
 });
+
+const receiveAlert = (kind) =>
+  receiveNotification({
+    id: kind,
+    kind,
+    passageId: undefined,
+    category: undefined,
+    thumbUrl: undefined,
+  });
+
+test.each([
+  ['camera_offline', 'my-camera'],
+  ['camera_online', 'my-camera'],
+  ['battery_low', 'my-camera'],
+  ['card_fault', 'my-camera'],
+  ['phone_linked', 'linked-phones'],
+])(
+  'shows alert %s on the health channel, leading to %s',
+  async (kind, screen) => {
+    await receiveAlert(kind);
+
+    expect(getShowNotification()).toHaveBeenCalledWith(
+      expect.objectContaining({
+        channel: 'health',
+        target: { cameraId: CAMERA_ID, screen },
+      }),
+    );
+  },
+);
+
+test('replaces the offline alert when the camera is back', async () => {
+  await receiveAlert('camera_offline');
+
+  await receiveAlert('camera_online');
+
+  const [[first], [second]] = getShowNotification().mock.calls;
+  expect(second.id).toBe(first.id);
+});

@@ -38,17 +38,32 @@ const getChannel = ({ category }: PhoneNotification): NotificationChannel => {
 };
 
 const getTarget = ({
+  kind,
   cameraId,
   passageId,
-}: PhoneNotification): NotificationTarget =>
-  passageId
-    ? { cameraId, screen: 'passage', passageId }
-    : { cameraId, screen: 'my-camera' };
+}: PhoneNotification): NotificationTarget => {
+  if (passageId) return { cameraId, screen: 'passage', passageId };
+  return {
+    cameraId,
+    screen: kind === 'phone_linked' ? 'linked-phones' : 'my-camera',
+  };
+};
+
+/** A summary replaces the entry of the passage that it shows, and "back online" replaces "offline". */
+const getEntryId = ({
+  id,
+  kind,
+  cameraId,
+  passageId,
+}: PhoneNotification): string =>
+  kind === 'camera_offline' || kind === 'camera_online'
+    ? `${cameraId}-online-state`
+    : (passageId ?? id);
 
 const showNotificationOnce = async (
   notification: PhoneNotification,
 ): Promise<void> => {
-  const { id, cameraId, passageId } = notification;
+  const { id, cameraId } = notification;
   const shownIds = shownNotificationsStore.getValue(cameraId) ?? [];
   if (shownIds.includes(id)) return;
 
@@ -56,8 +71,7 @@ const showNotificationOnce = async (
   const camera = getCamera(cameraId);
   if (!camera?.notifyEnabled || camera.isRevoked) return;
   await getDeviceServices().notifier.showNotification({
-    // A summary replaces the entry of the passage that it shows.
-    id: passageId ?? id,
+    id: getEntryId(notification),
     channel: getChannel(notification),
     title: camera.name,
     body: notification.body,

@@ -41,3 +41,21 @@ test("selects the notification's camera", () => {
 
   expect(useCamerasStore.getState().selectedCameraId).toBe('camera-2');
 });
+
+test('opens My Camera from a health alert', () => {
+  tapNotification({ cameraId: 'camera-2', screen: 'my-camera' });
+
+  expect(router.dismissTo).toHaveBeenCalledWith('/my-camera');
+});
+
+test('opens Linked phones from a link alert', () => {
+  tapNotification({ cameraId: 'camera-2', screen: 'linked-phones' });
+
+  expect(router.push).toHaveBeenCalledWith('/linked-phones');
+});
+
+test("does not open another camera for a removed camera's alert", () => {
+  tapNotification({ cameraId: 'removed-camera', screen: 'my-camera' });
+
+  expect(router.dismissTo).not.toHaveBeenCalled();
+});

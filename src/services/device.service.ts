@@ -42,7 +42,7 @@ export type NotificationChannel = 'visitors' | 'activity' | 'health';
 /** What a tap on a notification opens. */
 export interface NotificationTarget {
   cameraId: string;
-  screen: 'passage' | 'passages' | 'my-camera' | 'linked-phones';
+  screen: 'passage' | 'my-camera' | 'linked-phones';
   passageId?: string;
 }
 

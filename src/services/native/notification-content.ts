@@ -22,7 +22,8 @@ const buildAndroidContent = async (
       ...(await prepareAndroidOptions(channel)),
       timestamp,
       showTimestamp: true,
-      onlyAlertOnce: true,
+      // A repeated passage is silent; a change of the camera's state is not.
+      onlyAlertOnce: channel !== 'health',
       ...(photoUri
         ? {
             largeIcon: photoUri,
