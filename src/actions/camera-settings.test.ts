@@ -4,7 +4,13 @@ import { CAMERA_ID } from '@/testing/builders';
 import { buildErrorReply, deferReply, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
 
-import { renameCamera, setNotificationsEnabled } from './camera-settings';
+import {
+  endSnooze,
+  renameCamera,
+  setCategoryEnabled,
+  setNotificationsEnabled,
+  startSnooze,
+} from './camera-settings';
 
 jest.useFakeTimers();
 
@@ -79,5 +85,55 @@ describe('setNotificationsEnabled', () => {
     reply.resolve({ status: 204 });
     await lastChange;
     expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE, PUT_PUSH_ROUTE]);
+  });
+});
+
+describe('categories and snooze', () => {
+  const SNOOZE_END = '2027-01-11T07:00:00.000Z';
+  const getRegistration = () => relay.getRequests(PUT_PUSH_ROUTE).at(-1).data;
+
+  it('registers the categories that remain on', async () => {
+    await Promise.all([
+      setCategoryEnabled(CAMERA_ID, 'animal', false),
+      setCategoryEnabled(CAMERA_ID, 'vehicle', false),
+    ]);
+    expect(getRegistration().enabledCategories).toEqual(['person']);
+  });
+
+  it('turns a category on again', async () => {
+    await setCategoryEnabled(CAMERA_ID, 'animal', false);
+    await setCategoryEnabled(CAMERA_ID, 'animal', true);
+    expect(getRegistration().enabledCategories).toEqual([
+      'person',
+      'vehicle',
+      'animal',
+    ]);
+  });
+
+  it('keeps both when notifications are turned off and on', async () => {
+    await setCategoryEnabled(CAMERA_ID, 'animal', false);
+    await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
+    await setNotificationsEnabled(CAMERA_ID, false);
+    await setNotificationsEnabled(CAMERA_ID, true);
+    expect(getRegistration()).toMatchObject({
+      enabledCategories: ['person', 'vehicle'],
+      snoozedUntil: SNOOZE_END,
+    });
+  });
+
+  it('ends a snooze', async () => {
+    await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
+    await endSnooze(CAMERA_ID);
+    expect(getRegistration().snoozedUntil).toBeUndefined();
+  });
+
+  it('still shows the snooze when the relay could not end it', async () => {
+    await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
+    relay.on(PUT_PUSH_ROUTE, 'timeout');
+    await expect(endSnooze(CAMERA_ID)).rejects.toMatchObject({
+      code: 'timeout',
+    });
+    await flushPromises();
+    expect(getCamera(CAMERA_ID).snoozedUntil).toBe(SNOOZE_END);
   });
 });

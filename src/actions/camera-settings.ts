@@ -1,11 +1,18 @@
 import { renameLink } from '@/api/links';
-import { type Camera, getCamera } from '@/stores/cameras.store';
+import {
+  type Camera,
+  getCamera,
+  type SwitchableCategory,
+} from '@/stores/cameras.store';
 
 import { runInBackground } from './background';
 import { updateCamera } from './cameras';
 import { syncPushRegistration } from './push';
 
-type PushSettings = Pick<Camera, 'notifyEnabled'>;
+type PushSettings = Pick<
+  Camera,
+  'notifyEnabled' | 'mutedCategories' | 'snoozedUntil'
+>;
 
 /** The relay titles this phone's notifications with the name. A failure rejects and stores nothing. */
 export const renameCamera = async (
@@ -22,9 +29,11 @@ const activeChanges = new Map<
   { count: number; accepted: PushSettings }
 >();
 
-const getPushSettings = ({ notifyEnabled }: Camera): PushSettings => ({
+const getPushSettings = ({
   notifyEnabled,
-});
+  mutedCategories,
+  snoozedUntil,
+}: Camera): PushSettings => ({ notifyEnabled, mutedCategories, snoozedUntil });
 
 /** Shows the change at once. If the relay does not take the last one, restores what it accepted and rejects. */
 const changePushSettings = async (
@@ -57,3 +66,25 @@ export const setNotificationsEnabled = (
   cameraId: string,
   isEnabled: boolean,
 ): Promise<void> => changePushSettings(cameraId, { notifyEnabled: isEnabled });
+
+export const setCategoryEnabled = (
+  cameraId: string,
+  category: SwitchableCategory,
+  isEnabled: boolean,
+): Promise<void> => {
+  const otherCategories = (getCamera(cameraId)?.mutedCategories ?? []).filter(
+    (muted) => muted !== category,
+  );
+  return changePushSettings(cameraId, {
+    mutedCategories: isEnabled
+      ? otherCategories
+      : [...otherCategories, category],
+  });
+};
+
+/** `until` is in epoch milliseconds on the relay's clock. */
+export const startSnooze = (cameraId: string, until: number): Promise<void> =>
+  changePushSettings(cameraId, { snoozedUntil: new Date(until).toISOString() });
+
+export const endSnooze = (cameraId: string): Promise<void> =>
+  changePushSettings(cameraId, { snoozedUntil: undefined });

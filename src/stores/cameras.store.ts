@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+/** The categories that have a notification switch. `other` follows `animal`. */
+export const SWITCHABLE_CATEGORIES = ['person', 'vehicle', 'animal'] as const;
+
+export type SwitchableCategory = (typeof SWITCHABLE_CATEGORIES)[number];
+
 export const cameraSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -8,6 +13,9 @@ export const cameraSchema = z.object({
   linkedAt: z.iso.datetime(),
   location: z.object({ lat: z.number(), lon: z.number() }).optional(),
   notifyEnabled: z.boolean(),
+  mutedCategories: z.array(z.enum(SWITCHABLE_CATEGORIES)).optional(),
+  /** On the relay's clock. It stays once it has passed. */
+  snoozedUntil: z.iso.datetime().optional(),
   sortIndex: z.int(),
   /** The relay revoked the link, or the device token is missing. */
   isRevoked: z.boolean(),
