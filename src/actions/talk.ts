@@ -12,9 +12,6 @@ import { showToast, type Toast } from '@/stores/toast.store';
 
 import type { LiveController } from './live';
 
-/** The relay ends the talk lock then, without telling the phone. */
-export const MAX_TALK_DURATION_MS = 60_000;
-
 /** The chunk that is being captured at the release holds the last syllable, and arrives within this time. */
 export const LAST_CHUNK_TIMEOUT_MS = 150;
 
@@ -154,9 +151,14 @@ export class TalkController {
   }
 
   private subscribeToInterruptions(utterance: Utterance): () => void {
-    const timer = setTimeout(
-      () => utterance.end(LIMIT_TOAST),
-      MAX_TALK_DURATION_MS,
+    const unsubscribeFromLock = subscribeToSocketEvent(
+      'talk:ended',
+      (cameraId, { reason }) => {
+        if (cameraId === this.cameraId)
+          utterance.end(
+            reason === 'time_limit' ? LIMIT_TOAST : UNREACHABLE_TOAST,
+          );
+      },
     );
     const unsubscribeFromSession = this.live.store.subscribe(({ session }) => {
       if (session?.id !== utterance.sessionId) utterance.end();
@@ -169,7 +171,7 @@ export class TalkController {
       },
     );
     return () => {
-      clearTimeout(timer);
+      unsubscribeFromLock();
       unsubscribeFromSession();
       unsubscribeFromSocket();
     };

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { AppState, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { LAST_CHUNK_TIMEOUT_MS, MAX_TALK_DURATION_MS } from '@/actions/talk';
+import { LAST_CHUNK_TIMEOUT_MS } from '@/actions/talk';
 import { getDeviceServices } from '@/services/device.service';
 import { openSocket } from '@/services/socket.service';
 import { useConnectionStore } from '@/stores/connection.store';
@@ -133,7 +133,7 @@ describe('while the button is held', () => {
   });
 
   it('does not take a long utterance for a stall', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(MAX_TALK_DURATION_MS - 1));
+    await act(() => jest.advanceTimersByTimeAsync(59_000));
 
     expect(screen.getByText('Speaking…')).toBeOnTheScreen();
     expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(1);
@@ -159,7 +159,10 @@ describe('while the button is held', () => {
     ],
     [
       'the one-minute limit',
-      () => act(() => jest.advanceTimersByTimeAsync(MAX_TALK_DURATION_MS)),
+      () =>
+        act(async () =>
+          socket.receiveEvent('talk:ended', { reason: 'time_limit' }),
+        ),
     ],
     [
       'leaving the app',
@@ -183,6 +186,14 @@ describe('while the button is held', () => {
 
     expect(getToastMessage()).toBe('Someone is already speaking');
     expect(stopCapture).toHaveBeenCalledTimes(1);
+  });
+
+  it('says so when the camera drops out', async () => {
+    await act(async () =>
+      socket.receiveEvent('talk:ended', { reason: 'camera_unreachable' }),
+    );
+
+    expect(getToastMessage()).toBe('Your voice did not reach the camera');
   });
 
   it('queues no audio on a disconnected socket', async () => {
