@@ -1,5 +1,5 @@
 import { requestCamera, requestRelay } from './client';
-import type { LinkRequest, LinkResponse } from './types';
+import type { LinkedPhone, LinkRequest, LinkResponse } from './types';
 
 export const createLink = (data: LinkRequest): Promise<LinkResponse> =>
   requestRelay({ method: 'POST', url: '/cameras/link', data });
@@ -16,3 +16,9 @@ export const deleteOwnLink = (
     { method: 'DELETE', url: `/cameras/${cameraId}/link` },
     deviceToken,
   );
+
+export const fetchLinkedPhones = (cameraId: string): Promise<LinkedPhone[]> =>
+  requestCamera(cameraId, { url: '/links' });
+
+export const deleteLink = (cameraId: string, linkId: string): Promise<null> =>
+  requestCamera(cameraId, { method: 'DELETE', url: `/links/${linkId}` });

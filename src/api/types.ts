@@ -17,6 +17,7 @@ export type PassagePage = Schemas['PassagePage'];
 
 export type LinkRequest = Schemas['LinkRequest'];
 export type LinkResponse = Schemas['LinkResponse'];
+export type LinkedPhone = Schemas['LinkedPhone'];
 export type LiveSession = Schemas['LiveSession'];
 export type ReplayStream = Schemas['ReplayStream'];
 export type PhoneNotification = Schemas['Notification'];

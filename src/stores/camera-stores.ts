@@ -1,5 +1,6 @@
 import { detectionChangeStore, detectionStore } from './detection.store';
 import { deviceTokensStore } from './device-tokens.store';
+import { linkedPhonesStore } from './linked-phones.store';
 import { loadStateStores } from './load-state.store';
 import { passageSyncStore } from './passage-sync.store';
 import { passagesStore } from './passages.store';
@@ -19,6 +20,7 @@ const PERSISTED_STORES = [
   seenPassagesStore,
   shownNotificationsStore,
   setupStore,
+  linkedPhonesStore,
   viewingStore,
 ];
 const MEMORY_STORES = [

@@ -1,0 +1,1 @@
+export { LinkedPhonesScreen as default } from '@/screens/LinkedPhonesScreen';
