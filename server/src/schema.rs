@@ -56,6 +56,17 @@ diesel::table! {
 }
 
 diesel::table! {
+    health_states (camera_id) {
+        camera_id -> Uuid,
+        offline_announced_at -> Nullable<Timestamptz>,
+        recovery_announced_at -> Nullable<Timestamptz>,
+        announced_battery_pct -> Nullable<Int4>,
+        is_card_fault_announced -> Bool,
+        card_working_since -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     use diesel::sql_types::*;
     use super::sql_types::PassageCategory;
 
@@ -136,6 +147,14 @@ diesel::table! {
 }
 
 diesel::table! {
+    relay_heartbeat (id) {
+        id -> Bool,
+        beat_at -> Nullable<Timestamptz>,
+        outage_ended_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     use diesel::sql_types::*;
     use super::sql_types::CardState;
     use super::sql_types::SignalQuality;
@@ -155,6 +174,7 @@ diesel::table! {
 }
 
 diesel::joinable!(detection_states -> cameras (camera_id));
+diesel::joinable!(health_states -> cameras (camera_id));
 diesel::joinable!(links -> cameras (camera_id));
 diesel::joinable!(notifications -> push_registrations (link_id));
 diesel::joinable!(passages -> cameras (camera_id));
@@ -165,10 +185,12 @@ diesel::joinable!(status_reports -> cameras (camera_id));
 diesel::allow_tables_to_appear_in_same_query!(
     cameras,
     detection_states,
+    health_states,
     links,
     notifications,
     passages,
     push_registrations,
     recording_segments,
+    relay_heartbeat,
     status_reports,
 );

@@ -52,6 +52,25 @@ CREATE TABLE detection_states (
   revision bigint NOT NULL DEFAULT 0
 );
 
+-- The alerts that each camera's current episodes have sent.
+CREATE TABLE health_states (
+  camera_id uuid PRIMARY KEY REFERENCES cameras ON DELETE CASCADE,
+  offline_announced_at timestamptz,
+  recovery_announced_at timestamptz,
+  -- The lowest threshold announced.
+  announced_battery_pct integer,
+  is_card_fault_announced boolean NOT NULL DEFAULT false,
+  card_working_since timestamptz
+);
+
+-- One row.
+CREATE TABLE relay_heartbeat (
+  id boolean PRIMARY KEY CHECK (id),
+  beat_at timestamptz,
+  outage_ended_at timestamptz
+);
+INSERT INTO relay_heartbeat (id) VALUES (true);
+
 CREATE TABLE links (
   id uuid PRIMARY KEY,
   camera_id uuid NOT NULL REFERENCES cameras ON DELETE CASCADE,

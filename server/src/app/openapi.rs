@@ -7,7 +7,7 @@ use utoipa::openapi::{
 };
 use utoipa_actix_web::AppExt;
 
-use crate::{detection, error, links, notifications, recordings, replay, status, streams, talk};
+use crate::{detection, error, notifications, recordings, replay, status, streams, talk};
 
 const DEVICE_TOKEN_SCHEME: &str = "deviceToken";
 const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
@@ -20,7 +20,6 @@ const CAMERA_TOKEN_SCHEME: &str = "cameraToken";
         detection::DetectionAck,
         detection::VersionedDetection,
         error::ErrorBody,
-        links::LinkedPhone,
         notifications::Notification,
         recordings::RecordingsAck,
         recordings::RecordingsUpdate,

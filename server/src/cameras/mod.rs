@@ -18,6 +18,7 @@ pub use provisioning::{ProvisionedCamera, provision_camera, reset_camera, rotate
 pub struct LockedCamera {
     pub id: Uuid,
     pub last_seen: Option<DateTime<Utc>>,
+    pub online_since: Option<DateTime<Utc>>,
     pub last_passage_sequence: i64,
     pub quota_day: Option<NaiveDate>,
     pub quota_count: i32,

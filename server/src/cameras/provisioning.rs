@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{ActivationCode, lock_camera};
 use crate::auth::Audience;
 use crate::error::{ApiError, Result};
-use crate::schema::{cameras, detection_states, links};
+use crate::schema::{cameras, detection_states, health_states, links};
 use crate::state::SharedState;
 
 const CAMERA_MODEL: &str = "Sunpost S1";
@@ -60,6 +60,9 @@ pub async fn provision_camera(
                 detection_states::camera_id.eq(camera_id),
                 detection_states::updated_at.eq(now),
             ))
+            .execute(connection)?;
+        diesel::insert_into(health_states::table)
+            .values(health_states::camera_id.eq(camera_id))
             .execute(connection)?;
         Ok(())
     };

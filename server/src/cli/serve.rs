@@ -4,7 +4,7 @@ use anyhow::{Context, Result};
 use tokio::signal::unix::{SignalKind, signal};
 
 use crate::state::SharedState;
-use crate::{app, db, jobs, notifications, streams};
+use crate::{app, db, health, jobs, notifications, streams};
 
 /// How long requests in progress may take to finish after a signal.
 const DRAIN_TIMEOUT_SECONDS: u64 = 10;
@@ -23,6 +23,7 @@ pub async fn serve(state: SharedState) -> Result<()> {
     let server = app::build_server(listener, &state)?.shutdown_timeout(DRAIN_TIMEOUT_SECONDS).run();
     let server_handle = server.handle();
     let mut server_task = tokio::spawn(server);
+    tokio::spawn(health::run_monitor(state.clone()));
     tokio::spawn(notifications::run_dispatcher(state.clone()));
     tokio::spawn(streams::run_sweeper(state.clone()));
     tracing::info!("listening on {address}");

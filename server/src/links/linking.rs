@@ -10,6 +10,7 @@ use super::{LinkRequest, LinkResponse, parse_camera_name};
 use crate::auth::Audience;
 use crate::cameras::ActivationCode;
 use crate::error::{ApiError, ErrorCode, Result};
+use crate::notifications::{Alert, Delivery, create_alerts, emit_deliveries};
 use crate::schema::{cameras, links};
 use crate::socketio;
 use crate::state::SharedState;
@@ -34,6 +35,7 @@ struct StoredLink {
     camera_id: Uuid,
     model: String,
     replaced_link_id: Option<Uuid>,
+    alerts: Vec<Delivery>,
 }
 
 pub async fn create_link(
@@ -76,7 +78,7 @@ async fn redeem_code(
     let code = code.map_err(|error| ApiError::new(ErrorCode::UnknownCode, error.to_string()))?;
     let code_hash = code.compute_hash(&state.config.code_pepper).await?;
     let link_id = link.id;
-    let StoredLink { camera_id, model, replaced_link_id } = state
+    let StoredLink { camera_id, model, replaced_link_id, alerts } = state
         .database
         .run_transaction(move |connection| {
             store_link(connection, &code_hash, &request.linked_camera_ids, link)
@@ -86,6 +88,7 @@ async fn redeem_code(
     if let Some(replaced_link_id) = replaced_link_id {
         socketio::end_link_access(state, camera_id, replaced_link_id);
     }
+    emit_deliveries(state, alerts);
     let device_token = state.token_keys.sign_token(Audience::Phone, camera_id, link_id)?;
     Ok(LinkResponse { id: camera_id, device_token, model })
 }
@@ -120,8 +123,14 @@ fn store_link(
         let message = format!("camera is already linked to {MAX_LINKS_PER_CAMERA} phones");
         return Err(ApiError::new(ErrorCode::PhoneLimitReached, message));
     }
+    // A replaced link is a phone that the others already know.
+    let alert = Alert::PhoneLinked { phone_label: link.phone_label.clone() };
+    let alerts = match replaced_link_id {
+        Some(_) => Vec::new(),
+        None => create_alerts(connection, camera_id, &alert, link.linked_at)?,
+    };
     diesel::insert_into(links::table)
         .values((link, links::camera_id.eq(camera_id)))
         .execute(connection)?;
-    Ok(StoredLink { camera_id, model, replaced_link_id })
+    Ok(StoredLink { camera_id, model, replaced_link_id, alerts })
 }

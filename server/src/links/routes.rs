@@ -1,15 +1,21 @@
-use actix_web::web::Json;
-use actix_web::{HttpRequest, HttpResponse, delete, patch, post};
+use actix_web::web::{Json, Path};
+use actix_web::{HttpRequest, HttpResponse, delete, get, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
 
-use super::{LinkRequest, LinkResponse, RenameRequest, linking, management};
+use super::{LinkRequest, LinkResponse, LinkedPhone, RenameRequest, linking, management};
 use crate::app::get_client_address;
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(link_camera).service(rename_camera).service(unlink_camera);
+    config
+        .service(link_camera)
+        .service(rename_camera)
+        .service(unlink_camera)
+        .service(list_links)
+        .service(revoke_link);
 }
 
 /// Links this phone to the camera that has the activation code.
@@ -43,5 +49,28 @@ async fn rename_camera(
 #[delete("/cameras/{cameraId}/link")]
 async fn unlink_camera(state: SharedState, link: AuthenticatedLink) -> Result<HttpResponse> {
     management::revoke_link(&state, link, link.link_id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// The phones that are linked to the camera.
+#[utoipa::path(responses((status = OK, description = "The phones, oldest first", body = [LinkedPhone])))]
+#[get("/cameras/{cameraId}/links")]
+async fn list_links(state: SharedState, link: AuthenticatedLink) -> Result<Json<Vec<LinkedPhone>>> {
+    Ok(Json(management::list_phones(&state, link).await?))
+}
+
+/// Revokes a phone's link. Its sockets, streams and notifications end at once.
+#[utoipa::path(
+    params(("cameraId" = Uuid, Path), ("linkId" = Uuid, Path)),
+    responses((status = NO_CONTENT, description = "The link is gone, now or earlier")),
+)]
+#[delete("/cameras/{cameraId}/links/{linkId}")]
+async fn revoke_link(
+    state: SharedState,
+    link: AuthenticatedLink,
+    path: Path<(Uuid, Uuid)>,
+) -> Result<HttpResponse> {
+    let (_, link_id) = path.into_inner();
+    management::revoke_link(&state, link, link_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -3,6 +3,7 @@
 //! A row is stored per phone, in the transaction of its cause. It is released once `deliver_at` has
 //! passed, emitted on the phone's socket, and deleted when it is acknowledged.
 
+mod alerts;
 mod delivery;
 mod recipient;
 mod registration;
@@ -11,6 +12,7 @@ mod row;
 mod scheduling;
 mod types;
 
+pub use alerts::{Alert, create_alerts};
 pub use delivery::{
     acknowledge, deliver_due, deliver_pending, emit_deliveries, load_deliverable, run_dispatcher,
 };

@@ -5,10 +5,10 @@ use uuid::Uuid;
 use super::online_state::{OFFLINE_TIMEOUT, is_online, record_contact};
 use super::{CameraStatus, StatusReport, StatusReportAck, Telemetry};
 use crate::cameras::lock_camera;
-use crate::detection;
 use crate::error::{ApiError, Result};
 use crate::schema::{cameras, status_reports};
 use crate::state::{AppState, SharedState};
+use crate::{detection, health, notifications};
 
 /// Handles the `status:report` event.
 pub async fn record_report(
@@ -30,11 +30,13 @@ pub async fn record_report(
             .execute(connection)?;
         let confirmation =
             detection::record_confirmation(connection, camera_id, report.detection, now)?;
-        Ok((load_status(connection, camera_id, now)?, confirmation))
+        let alerts = health::check_telemetry(connection, camera_id, &report.telemetry, now)?;
+        Ok((load_status(connection, camera_id, now)?, confirmation, alerts))
     };
-    let (status, confirmation) = state.database.run_transaction(store_report).await?;
+    let (status, confirmation, alerts) = state.database.run_transaction(store_report).await?;
 
     emit_status(state, status);
+    notifications::emit_deliveries(state, alerts);
     detection::publish_confirmation(state, confirmation).await?;
     Ok(StatusReportAck { relay_time: state.clock.now() })
 }

@@ -65,8 +65,8 @@ async fn unregistering_silences_only_that_phone() {
     let app = TestApp::start().await;
     let camera = app.create_camera().await;
     let phone = camera.link_phone().await;
-    let mut socket = phone.connect_with_push().await;
     let mut other_socket = camera.link_phone().await.connect_with_push().await;
+    let mut socket = phone.connect_with_push().await;
 
     phone.http.delete("/push").await.assert_status(204);
     camera.store_passage(PassageBuilder::at(app.now())).await;
