@@ -67,3 +67,17 @@ test('A revoked link', async ({ page, camera, relay, allowConsoleError }) => {
   ).toBeVisible();
   await captureScreen(page, 'home-revoked');
 });
+
+test('Quiet alerts', async ({ page, camera }) => {
+  await camera.emitPassage({ category: 'animal' });
+  await linkReadyCamera(page, camera);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Animals' }).click();
+  await page.getByRole('button', { name: /^Snooze:/ }).click();
+  await captureScreen(page, 'settings-snooze');
+
+  await page.getByRole('button', { name: 'Until 07:00' }).click();
+  await captureScreen(page, 'settings-quiet');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home-snoozed');
+});

@@ -31,6 +31,7 @@ const SERVER_ERROR = buildErrorReply(500, 'internal_error');
 let relay: MockRelay;
 beforeEach(() => {
   relay = mockRelay();
+  relay.on(`GET ${CAMERA_PATH}/links`, { data: [] });
 });
 
 const renderSettings = async (seed?: Parameters<typeof seedCamera>[0]) => {
@@ -133,6 +134,28 @@ describe('renaming', () => {
 });
 
 describe('notifications', () => {
+  test('mutes one category and leaves the others on', async () => {
+    relay.on(`PUT ${CAMERA_PATH}/push`, { status: 204 });
+    await renderSettings();
+
+    await act(async () =>
+      fireEvent.press(screen.getByRole('switch', { name: 'Animals' })),
+    );
+
+    expect(screen.getByRole('switch', { name: 'Animals' })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'People' })).toBeChecked();
+  });
+
+  test('shows the end of the chosen snooze', async () => {
+    relay.on(`PUT ${CAMERA_PATH}/push`, { status: 204 });
+    await renderSettings();
+    pressButton('Snooze: Off');
+
+    await act(async () => pressButton('Until 07:00'));
+
+    expect(screen.getByLabelText('Snooze: Until 07:00')).toBeOnTheScreen();
+  });
+
   test('reports a failed switch in a toast', async () => {
     relay.on(`DELETE ${CAMERA_PATH}/push`, SERVER_ERROR);
     await renderSettings();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { startSetup } from '@/actions/setup';
@@ -11,6 +11,7 @@ import {
   CAMERA_ID,
   getPastTime,
 } from '@/testing/builders';
+import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
@@ -116,4 +117,26 @@ test('resumes an unfinished setup', async () => {
   fireEvent.press(screen.getByText('Finish setup'));
 
   expect(router.navigate).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);
+});
+
+test('ends a snooze', async () => {
+  mockRelay().on(`PUT /cameras/${CAMERA_ID}/push`, { status: 204 });
+  seedCamera({
+    camera: buildCamera({ snoozedUntil: getPastTime(-3_600_000) }),
+  });
+  await renderScreen(<HomeScreen />);
+
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'End snooze' })),
+  );
+
+  expect(screen.queryByText(/^Snoozed until/)).toBeNull();
+});
+
+test('does not show a snooze that has run out', async () => {
+  seedCamera({ camera: buildCamera({ snoozedUntil: getPastTime(1000) }) });
+
+  await renderScreen(<HomeScreen />);
+
+  expect(screen.queryByText(/^Snoozed until/)).toBeNull();
 });

@@ -3,6 +3,7 @@ import { useSetup } from '@/hooks/use-setup';
 import type { Camera } from '@/stores/cameras.store';
 
 import { FinishSetupCard } from './FinishSetupCard';
+import { SnoozeCard } from './SnoozeCard';
 
 interface HomeNoticesProps {
   camera: Camera;
@@ -11,7 +12,12 @@ interface HomeNoticesProps {
 /** The cards that ask for the owner's attention. Usually there are none. */
 export const HomeNotices = ({ camera }: HomeNoticesProps) => {
   const setup = useSetup(camera.id);
-  // The setup asks for the notification permission itself.
-  if (setup) return <FinishSetupCard cameraId={camera.id} step={setup.step} />;
-  return camera.notifyEnabled && <NotificationPermissionCard />;
+  return (
+    <>
+      {setup && <FinishSetupCard cameraId={camera.id} step={setup.step} />}
+      {/* An unfinished setup asks for the permission itself. */}
+      {camera.notifyEnabled && !setup && <NotificationPermissionCard />}
+      {camera.notifyEnabled && <SnoozeCard camera={camera} />}
+    </>
+  );
 };

@@ -1,0 +1,43 @@
+import { endSnooze } from '@/actions/camera-settings';
+import { showErrorToast } from '@/actions/error-toast';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { getActiveSnoozeEnd } from '@/helpers/snooze';
+import { formatTime } from '@/helpers/time';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useNow } from '@/hooks/use-now';
+import type { Camera } from '@/stores/cameras.store';
+
+interface SnoozeCardProps {
+  camera: Camera;
+}
+
+/** Renders only during a snooze. */
+export const SnoozeCard = ({ camera }: SnoozeCardProps) => {
+  const isOffline = useIsOffline();
+  const snoozeEnd = getActiveSnoozeEnd(camera.snoozedUntil, useNow());
+  if (!snoozeEnd) return null;
+  return (
+    <Card className="py-1">
+      <Row
+        icon="bell-sleep"
+        iconColor="warning"
+        title={`Snoozed until ${formatTime(snoozeEnd)}`}
+        subtitle={
+          isOffline ? 'Cannot be ended offline' : 'Passages are still listed'
+        }
+        trailing={
+          <Button
+            label="End"
+            aria-label="End snooze"
+            variant="secondary"
+            size="small"
+            disabled={isOffline}
+            onPress={() => endSnooze(camera.id).catch(showErrorToast)}
+          />
+        }
+      />
+    </Card>
+  );
+};
