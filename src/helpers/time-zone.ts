@@ -1,0 +1,3 @@
+/** The phone's IANA time zone. */
+export const getTimeZone = (): string =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
