@@ -25,3 +25,4 @@ pub mod status;
 pub mod streams;
 pub mod talk;
 pub mod text;
+pub mod viewing;

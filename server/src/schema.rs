@@ -173,6 +173,16 @@ diesel::table! {
     }
 }
 
+diesel::table! {
+    viewing_periods (camera_id, link_id, start_at) {
+        camera_id -> Uuid,
+        link_id -> Uuid,
+        start_at -> Timestamptz,
+        uploaded_ms -> Int8,
+        shared_ms -> Int8,
+    }
+}
+
 diesel::joinable!(detection_states -> cameras (camera_id));
 diesel::joinable!(health_states -> cameras (camera_id));
 diesel::joinable!(links -> cameras (camera_id));
@@ -181,6 +191,7 @@ diesel::joinable!(passages -> cameras (camera_id));
 diesel::joinable!(push_registrations -> links (link_id));
 diesel::joinable!(recording_segments -> cameras (camera_id));
 diesel::joinable!(status_reports -> cameras (camera_id));
+diesel::joinable!(viewing_periods -> cameras (camera_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     cameras,
@@ -193,4 +204,5 @@ diesel::allow_tables_to_appear_in_same_query!(
     recording_segments,
     relay_heartbeat,
     status_reports,
+    viewing_periods,
 );

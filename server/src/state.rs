@@ -13,6 +13,7 @@ use crate::replay::ReplayStreams;
 use crate::socketio::Hub;
 use crate::status::SignalProbes;
 use crate::talk::TalkLocks;
+use crate::viewing::ViewingMeter;
 
 pub type SharedState = web::Data<AppState>;
 
@@ -28,6 +29,7 @@ pub struct AppState {
     pub live: LiveStreams,
     pub replay: ReplayStreams,
     pub talk: TalkLocks,
+    pub viewing: ViewingMeter,
 }
 
 impl AppState {
@@ -42,6 +44,7 @@ impl AppState {
             live: LiveStreams::default(),
             replay: ReplayStreams::default(),
             talk: TalkLocks::default(),
+            viewing: ViewingMeter::default(),
             config,
             clock,
         }))

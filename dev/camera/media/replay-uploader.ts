@@ -10,11 +10,11 @@ export interface ReplayFetch {
   sequence: number;
   /** RFC 3339. */
   start: string;
+  /** The decode time of the first frame. */
+  offsetMs: number;
   durationMs: number;
 }
 
-/** Of every chunk but a stream's last. */
-const CHUNK_DURATION_SECONDS = 2;
 /** A player shows no frame before it has this many chunks. */
 const STARTUP_CHUNK_COUNT = 2;
 
@@ -74,13 +74,14 @@ export class ReplayUploader {
     streamId,
     sequence,
     start,
+    offsetMs,
     durationMs,
   }: ReplayFetch): Promise<void> {
     const { signal } = this.controller;
     const request = {
       site: this.site,
       start: new Date(start),
-      streamOffsetSeconds: sequence * CHUNK_DURATION_SECONDS,
+      streamOffsetSeconds: offsetMs / 1000,
       durationSeconds: Math.ceil(durationMs / 1000),
     };
     try {

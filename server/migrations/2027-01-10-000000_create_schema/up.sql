@@ -141,3 +141,14 @@ CREATE TABLE recording_segments (
   end_at timestamptz NOT NULL CHECK (end_at > start_at),
   PRIMARY KEY (camera_id, start_at)
 );
+
+-- The live and replay media that a link received in a quarter of an hour. A row outlives its link.
+CREATE TABLE viewing_periods (
+  camera_id uuid NOT NULL REFERENCES cameras ON DELETE CASCADE,
+  link_id uuid NOT NULL,
+  start_at timestamptz NOT NULL,
+  -- Media that this link was the first to receive, and media that another link had received before.
+  uploaded_ms bigint NOT NULL,
+  shared_ms bigint NOT NULL,
+  PRIMARY KEY (camera_id, link_id, start_at)
+);

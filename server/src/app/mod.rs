@@ -22,6 +22,7 @@ use crate::error::{ApiError, ErrorCode, Result};
 use crate::state::SharedState;
 use crate::{
     detection, links, live, notifications, passages, recordings, replay, socketio, status, streams,
+    viewing,
 };
 pub use client_address::get_client_address;
 pub use openapi::render_openapi;
@@ -47,7 +48,8 @@ fn configure_routes(config: &mut ServiceConfig) {
         .configure(recordings::configure)
         .configure(live::configure)
         .configure(replay::configure)
-        .configure(streams::configure);
+        .configure(streams::configure)
+        .configure(viewing::configure);
 }
 
 fn create_app(

@@ -10,6 +10,7 @@ use tokio::sync::watch;
 use tokio::task::JoinHandle;
 
 use crate::state::SharedState;
+use crate::viewing::save_viewing;
 pub use queue::JobQueue;
 pub use retention::delete_expired_data;
 use schedule::Schedule;
@@ -18,9 +19,11 @@ pub use worker::run_worker;
 
 // Second, minute, hour, day, month and weekday, in UTC.
 const EVERY_SECOND: &str = "* * * * * *";
+const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 17 * * * *";
 
 pub struct RunningJobs {
+    state: SharedState,
     schedule: Schedule,
     shutdown_sender: watch::Sender<bool>,
     worker: Option<JoinHandle<()>>,
@@ -32,6 +35,11 @@ pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
     schedule
         .add_task("retention", EVERY_HOUR, state.clone(), |state| async move {
             Ok(delete_expired_data(&state).await?)
+        })
+        .await?;
+    schedule
+        .add_task("viewing meter", EVERY_MINUTE, state.clone(), |state| async move {
+            Ok(save_viewing(&state).await?)
         })
         .await?;
 
@@ -51,7 +59,7 @@ pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
             .await?;
         worker = Some(tokio::spawn(run_worker(queue, shutdown_receiver)));
     }
-    Ok(RunningJobs { schedule, shutdown_sender, worker })
+    Ok(RunningJobs { state: state.clone(), schedule, shutdown_sender, worker })
 }
 
 impl RunningJobs {
@@ -62,6 +70,6 @@ impl RunningJobs {
         if let Some(worker) = self.worker {
             worker.await?;
         }
-        Ok(())
+        Ok(save_viewing(&self.state).await?)
     }
 }

@@ -10,12 +10,14 @@ use crate::error::{ApiError, Result};
 use crate::passages::{ImageKind, RETENTION_PERIOD};
 use crate::schema::{cameras, notifications, passages};
 use crate::state::SharedState;
+use crate::viewing;
 
 /// Small batches, one at a time, leave the database and the disk to the requests.
 const BATCH_SIZE: i64 = 100;
 
 /// A camera whose files cannot be deleted keeps its rows for the next run, and delays no other.
 pub async fn delete_expired_data(state: &SharedState) -> Result<()> {
+    viewing::delete_expired_periods(state).await?;
     let cutoff = state.clock.now() - RETENTION_PERIOD;
     let delete_notifications =
         diesel::delete(notifications::table).filter(notifications::at.lt(cutoff));

@@ -4,6 +4,7 @@ use std::collections::BTreeMap;
 use std::ops::Range;
 
 use bytes::Bytes;
+use uuid::Uuid;
 
 use crate::streams::SegmentKey;
 
@@ -16,9 +17,15 @@ const MAX_STORED_SEGMENTS: usize = 14;
 #[derive(Default)]
 pub struct SegmentBuffer {
     init_segment: Option<Bytes>,
-    segments: BTreeMap<u32, Bytes>,
+    segments: BTreeMap<u32, Segment>,
     /// Consecutive sequence numbers. Neither end ever moves back.
     window: Range<u32>,
+}
+
+#[derive(Default)]
+struct Segment {
+    bytes: Bytes,
+    viewer_link_ids: Vec<Uuid>,
 }
 
 impl SegmentBuffer {
@@ -27,7 +34,7 @@ impl SegmentBuffer {
         match key {
             SegmentKey::Init => self.init_segment = Some(segment),
             SegmentKey::Media(sequence) => {
-                self.segments.insert(sequence, segment);
+                self.segments.entry(sequence).or_default().bytes = segment;
                 if self.segments.len() > MAX_STORED_SEGMENTS {
                     self.segments.pop_first();
                 }
@@ -39,8 +46,19 @@ impl SegmentBuffer {
     pub fn get(&self, key: SegmentKey) -> Option<Bytes> {
         match key {
             SegmentKey::Init => self.init_segment.clone(),
-            SegmentKey::Media(sequence) => self.segments.get(&sequence).cloned(),
+            SegmentKey::Media(sequence) => {
+                self.segments.get(&sequence).map(|segment| segment.bytes.clone())
+            }
         }
+    }
+
+    /// Returns the segment's number of viewers, or `None` if `link_id` was already among them.
+    pub fn add_viewer(&mut self, sequence: u32, link_id: Uuid) -> Option<usize> {
+        let link_ids = &mut self.segments.get_mut(&sequence)?.viewer_link_ids;
+        (!link_ids.contains(&link_id)).then(|| {
+            link_ids.push(link_id);
+            link_ids.len()
+        })
     }
 
     /// Returns `None` until the stream can be played.

@@ -114,7 +114,13 @@ fn serve_segment(
     token: &str,
     key: SegmentKey,
 ) -> Result<HttpResponse> {
-    let segment =
-        update_stream(state, camera_id, |stream, now| stream.read_segment(token, key, now));
+    let segment = update_stream(state, camera_id, |stream, now| {
+        if let SegmentKey::Media(sequence) = key
+            && let Some((link_id, usage)) = stream.meter_segment(token, sequence)
+        {
+            state.viewing.record_usage(AuthenticatedLink { camera_id, link_id }, usage, now);
+        }
+        stream.read_segment(token, key, now)
+    });
     segment.flatten().map(create_media_response).ok_or_else(create_stream_not_found_error)
 }

@@ -10,9 +10,11 @@ use uuid::Uuid;
 use super::buffer::{MIN_WINDOW_LENGTH, SegmentBuffer};
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
-use crate::streams::{Playlist, SegmentKey, UPLOAD_TIMEOUT, generate_stream_token};
+use crate::streams::{
+    LIVE_SEGMENT_DURATION, Playlist, SegmentKey, UPLOAD_TIMEOUT, generate_stream_token,
+};
+use crate::viewing::Usage;
 
-const SEGMENT_DURATION: TimeDelta = TimeDelta::seconds(1);
 const SESSION_DURATION: TimeDelta = TimeDelta::minutes(5);
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(15);
 /// A new viewer restarts a stream whose last upload is this old, instead of joining it.
@@ -125,13 +127,9 @@ impl LiveStream {
 
     pub fn read_playlist(&mut self, token: &str, now: DateTime<Utc>) -> Option<Playlist> {
         self.record_request(token, now)?;
-        Some(Playlist {
-            // The first segments were recorded before `live:start`.
-            start: self.started_at - SEGMENT_DURATION * MIN_WINDOW_LENGTH.cast_signed(),
-            segment_duration: SEGMENT_DURATION,
-            sequences: self.buffer.get_window()?,
-            end: None,
-        })
+        // The first segments were recorded before `live:start`.
+        let start = self.started_at - LIVE_SEGMENT_DURATION * MIN_WINDOW_LENGTH.cast_signed();
+        Some(Playlist::for_live(start, self.buffer.get_window()?))
     }
 
     pub fn read_segment(
@@ -142,6 +140,16 @@ impl LiveStream {
     ) -> Option<Bytes> {
         self.record_request(token, now)?;
         self.buffer.get(key)
+    }
+
+    /// Returns the link of `token` and its usage, the first time that it receives the segment.
+    pub fn meter_segment(&mut self, token: &str, sequence: u32) -> Option<(Uuid, Usage)> {
+        let link_id = self.sessions.get(token)?.link_id;
+        let usage = match self.buffer.add_viewer(sequence, link_id)? {
+            1 => Usage::from_upload(LIVE_SEGMENT_DURATION),
+            _ => Usage::from_shared(LIVE_SEGMENT_DURATION),
+        };
+        Some((link_id, usage))
     }
 
     /// Returns `None` if `token` names no session.

@@ -10,7 +10,6 @@ use uuid::Uuid;
 use super::types::ReplayFetch;
 use crate::streams::{Playlist, SegmentKey, UPLOAD_TIMEOUT, generate_stream_token};
 
-const CHUNK_DURATION: TimeDelta = TimeDelta::seconds(2);
 const READ_AHEAD_COUNT: u32 = 3;
 /// Kept for a player that repeats a request.
 const KEEP_BEHIND_COUNT: u32 = 2;
@@ -55,18 +54,11 @@ impl ChunkCache {
         end: DateTime<Utc>,
         now: DateTime<Utc>,
     ) -> Self {
-        let chunk_count =
-            ((end - start).as_seconds_f64() / CHUNK_DURATION.as_seconds_f64()).ceil() as u32;
         Self {
             stream_id: Uuid::new_v4(),
             link_id,
             token: generate_stream_token(),
-            playlist: Playlist {
-                start,
-                segment_duration: CHUNK_DURATION,
-                sequences: 0..chunk_count,
-                end: Some(end),
-            },
+            playlist: Playlist::for_vod(start, end),
             // The camera uploads the init segment with the first chunk.
             slots: BTreeMap::from([(SegmentKey::Init, Slot::new(now))]),
             position: 0,
@@ -150,6 +142,7 @@ impl ChunkCache {
             stream_id: self.stream_id,
             sequence,
             start,
+            offset_ms: (start - self.playlist.start).num_milliseconds(),
             duration_ms: duration.num_milliseconds(),
         }
     }

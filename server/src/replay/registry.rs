@@ -16,6 +16,7 @@ use crate::streams::{
     Playlist, SegmentKey, create_stream_not_found_error, create_unreachable_error,
     ensure_still_linked,
 };
+use crate::viewing::Usage;
 
 /// By camera ID, with one stream a link at most.
 #[derive(Default)]
@@ -85,8 +86,19 @@ pub fn store_segment(
 ) -> bool {
     let mut caches_by_camera = state.replay.0.lock();
     let mut caches = caches_by_camera.get_mut(&camera_id).into_iter().flatten();
-    let cache = caches.find(|cache| cache.stream_id == stream_id);
-    cache.map(|cache| cache.store_segment(key, segment, state.clock.now())).is_some()
+    let Some(cache) = caches.find(|cache| cache.stream_id == stream_id) else {
+        return false;
+    };
+    let now = state.clock.now();
+    if let SegmentKey::Media(sequence) = key
+        && cache.playlist.sequences.contains(&sequence)
+    {
+        let link = AuthenticatedLink { camera_id, link_id: cache.link_id };
+        let (_, duration) = cache.playlist.get_segment_span(sequence);
+        state.viewing.record_usage(link, Usage::from_upload(duration), now);
+    }
+    cache.store_segment(key, segment, now);
+    true
 }
 
 /// Repeats the fetches that the camera may have missed while its socket was reconnecting.

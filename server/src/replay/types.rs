@@ -27,5 +27,7 @@ pub struct ReplayFetch {
     pub sequence: u32,
     /// The position on the card.
     pub start: DateTime<Utc>,
+    /// The position in the stream: the decode time of the chunk's first frame.
+    pub offset_ms: i64,
     pub duration_ms: i64,
 }

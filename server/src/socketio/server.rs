@@ -34,6 +34,9 @@ use crate::{
 /// How long a client may keep sending a refused request body, so that it can read the refusal.
 const CLIENT_DISCONNECT_TIMEOUT: Duration = Duration::from_secs(1);
 
+/// Outlasts the pause between two seeks: an upload that meets a closing connection has to be repeated.
+const KEEP_ALIVE: Duration = Duration::from_secs(75);
+
 type HttpConnection = Framed<TcpStream, h1::Codec>;
 
 #[derive(Deserialize)]
@@ -61,10 +64,18 @@ where
     B: MessageBody + 'static,
 {
     let address = listener.local_addr()?;
-    Server::build().listen("relay", listener, move || {
-        let state = state.clone();
+    let builder = Server::build();
+    let shutdown = builder.graceful_shutdown_signal();
+    builder.listen("relay", listener, move || {
+        let (state, shutdown) = (state.clone(), shutdown.clone());
         let app = create_app().into_factory().map_err(|error| error.error_response());
         HttpService::build()
+            // As in `HttpServer`: idle connections close at shutdown, and do not hold up the drain.
+            .graceful_shutdown_signal(move || {
+                let shutdown = shutdown.clone();
+                async move { shutdown.notified().await }
+            })
+            .keep_alive(KEEP_ALIVE)
             .tcp_nodelay(true)
             .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
             .upgrade(fn_service(move |(request, connection)| {

@@ -12,7 +12,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 pub use access::{create_unreachable_error, ensure_camera_online, ensure_still_linked};
-pub use playlist::Playlist;
+pub use playlist::{LIVE_SEGMENT_DURATION, Playlist};
 pub use responses::{
     create_media_response, create_playlist_response, create_stream_not_found_error,
 };

@@ -6,22 +6,40 @@ use m3u8_rs::{Map, MediaPlaylist, MediaPlaylistType, MediaSegment};
 /// The first version that allows `EXT-X-MAP` in a media playlist.
 const HLS_VERSION: usize = 6;
 
-/// A run of equal segments named `{sequence}.m4s`, beside an `init.mp4`.
+pub const LIVE_SEGMENT_DURATION: TimeDelta = TimeDelta::seconds(1);
+const VOD_SEGMENT_DURATION: TimeDelta = TimeDelta::seconds(2);
+/// A player waits for two segments before its first frame, so a VOD playlist begins with two of
+/// the shorter live duration.
+const SHORT_VOD_SEGMENT_COUNT: u32 = 2;
+
+/// A run of segments named `{sequence}.m4s`, beside an `init.mp4`.
 #[derive(Clone, Debug)]
 pub struct Playlist {
     /// The wall-clock time at which sequence 0 starts.
     pub start: DateTime<Utc>,
-    pub segment_duration: TimeDelta,
     pub sequences: Range<u32>,
     /// The end of a VOD playlist, which may shorten its last segment. A live playlist has none.
-    pub end: Option<DateTime<Utc>>,
+    end: Option<DateTime<Utc>>,
 }
 
 impl Playlist {
+    pub fn for_live(start: DateTime<Utc>, sequences: Range<u32>) -> Self {
+        Self { start, sequences, end: None }
+    }
+
+    pub fn for_vod(start: DateTime<Utc>, end: DateTime<Utc>) -> Self {
+        let mut playlist = Self { start, sequences: 0..0, end: Some(end) };
+        while playlist.get_segment_start(playlist.sequences.end) < end {
+            playlist.sequences.end += 1;
+        }
+        playlist
+    }
+
     pub(super) fn to_media_playlist(&self) -> MediaPlaylist {
+        let target_duration = self.end.map_or(LIVE_SEGMENT_DURATION, |_| VOD_SEGMENT_DURATION);
         MediaPlaylist {
             version: Some(HLS_VERSION),
-            target_duration: self.segment_duration.num_seconds().unsigned_abs(),
+            target_duration: target_duration.num_seconds().unsigned_abs(),
             media_sequence: self.sequences.start.into(),
             segments: self.sequences.clone().map(|sequence| self.build_segment(sequence)).collect(),
             independent_segments: true,
@@ -33,13 +51,16 @@ impl Playlist {
 
     /// Returns the segment's start and duration.
     pub fn get_segment_span(&self, sequence: u32) -> (DateTime<Utc>, TimeDelta) {
-        let start = self.start
-            + TimeDelta::milliseconds(
-                self.segment_duration.num_milliseconds() * i64::from(sequence),
-            );
-        let duration =
-            self.end.map_or(self.segment_duration, |end| self.segment_duration.min(end - start));
-        (start, duration)
+        let (start, next_start) =
+            (self.get_segment_start(sequence), self.get_segment_start(sequence + 1));
+        (start, self.end.map_or(next_start, |end| end.min(next_start)) - start)
+    }
+
+    fn get_segment_start(&self, sequence: u32) -> DateTime<Utc> {
+        let short_count = self.end.map_or(sequence, |_| sequence.min(SHORT_VOD_SEGMENT_COUNT));
+        let offset_seconds = LIVE_SEGMENT_DURATION.num_seconds() * i64::from(short_count)
+            + VOD_SEGMENT_DURATION.num_seconds() * i64::from(sequence - short_count);
+        self.start + TimeDelta::seconds(offset_seconds)
     }
 
     fn build_segment(&self, sequence: u32) -> MediaSegment {
@@ -73,12 +94,7 @@ mod tests {
 
     #[test]
     fn live_playlist_dates_its_first_segment_and_has_no_end() {
-        let playlist = Playlist {
-            start: get_start(),
-            segment_duration: TimeDelta::seconds(1),
-            sequences: 4..6,
-            end: None,
-        };
+        let playlist = Playlist::for_live(get_start(), 4..6);
 
         let expected_lines = [
             "#EXTM3U",
@@ -106,12 +122,7 @@ mod tests {
 
         #[test]
         fn vod_segments_add_up_to_the_duration(duration_ms in 1..600_000_u32) {
-            let playlist = Playlist {
-                start: get_start(),
-                segment_duration: TimeDelta::seconds(2),
-                sequences: 0..duration_ms.div_ceil(2000),
-                end: Some(get_start() + TimeDelta::milliseconds(duration_ms.into())),
-            };
+            let playlist = Playlist::for_vod(get_start(), get_start() + TimeDelta::milliseconds(duration_ms.into()));
 
             let parsed = m3u8_rs::parse_media_playlist_res(render_playlist(&playlist).as_bytes()).unwrap();
 

@@ -6,6 +6,8 @@ mod live_stream;
 mod replay_chunks;
 mod replay_scenario;
 mod replay_start;
+mod revocation;
 mod scenario;
 mod socket_endpoints;
 mod talk;
+mod viewing;

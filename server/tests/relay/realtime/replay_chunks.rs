@@ -22,7 +22,7 @@ async fn the_start_fetches_the_first_chunk_and_three_ahead() {
 
     let starts: Vec<_> =
         fetches.iter().map(|fetch| &fetch["start"].as_str().unwrap()[11..]).collect();
-    assert_eq!(starts, ["09:30:00Z", "09:30:02Z", "09:30:04Z", "09:30:06Z"]);
+    assert_eq!(starts, ["09:30:00Z", "09:30:01Z", "09:30:02Z", "09:30:04Z"]);
 }
 
 #[actix_web::test]
@@ -114,7 +114,7 @@ async fn a_chunk_far_from_the_position_is_not_kept() {
 async fn a_chunk_past_the_end_is_refused() {
     let (scenario, Viewing { session, .. }) = start_replay().await;
 
-    scenario.fetch_file(&session, "1800.m4s").await.assert_error(404, "stream_not_found");
+    scenario.fetch_file(&session, "1801.m4s").await.assert_error(404, "stream_not_found");
 }
 
 #[actix_web::test]

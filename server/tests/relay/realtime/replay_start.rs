@@ -63,14 +63,15 @@ async fn a_silent_camera_is_unreachable_after_seven_seconds() {
 }
 
 #[actix_web::test]
-async fn the_playlist_and_the_fetches_end_on_a_short_chunk() {
+async fn a_stream_begins_with_two_short_chunks_and_ends_on_the_remainder() {
     let mut scenario = Scenario::start_with_recordings().await;
 
     let (Viewing { session, .. }, fetches) = scenario.start_replay("12:05:00").await;
 
-    assert_eq!(scenario.list_segment_names(&session).await, ["0.m4s", "1.m4s", "2.m4s"]);
-    let durations: Value = fetches.iter().map(|fetch| fetch["durationMs"].clone()).collect();
-    assert_eq!(durations, json!([2000, 2000, 1000]));
+    assert_eq!(scenario.list_segment_names(&session).await, ["0.m4s", "1.m4s", "2.m4s", "3.m4s"]);
+    let durations: Value =
+        fetches.iter().map(|fetch| json!([fetch["offsetMs"], fetch["durationMs"]])).collect();
+    assert_eq!(durations, json!([[0, 1000], [1000, 1000], [2000, 2000], [4000, 1000]]));
 }
 
 #[actix_web::test]
