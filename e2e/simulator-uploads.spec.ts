@@ -71,6 +71,7 @@ test('replay read-ahead follows the first two chunks, in order', async ({
       streamId: 'stream',
       sequence,
       start: new Date(sequence * 2000).toISOString(),
+      offsetMs: sequence * 2000,
       durationMs: 2000,
     });
   }
