@@ -7,6 +7,17 @@ test('My Camera', async ({ page, camera }) => {
   await expect(page.getByText(/^Online since/)).toBeVisible();
   await captureScreen(page, 'my-camera');
 
+  await page.getByRole('button', { name: /^Monthly plan/ }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await captureScreen(page, 'my-camera-plan-error');
+  await page.getByLabel('Plan size').fill('0,6');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await captureScreen(page, 'my-camera-plan');
+  await openTab(page, 'Home');
+  await expect(page.getByText('4G plan running low')).toBeVisible();
+  await captureScreen(page, 'home-plan-warning');
+  await openTab(page, 'My Camera');
+
   await camera.setState({
     card: 'missing',
     signal: 'weak',

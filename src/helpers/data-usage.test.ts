@@ -7,21 +7,35 @@ const COUNTERS = {
   reportedAt: new Date(NOW).toISOString(),
 };
 
+const NO_VIEWING = { thisPhone: {}, otherPhones: {} };
+
 describe('getDataUsage', () => {
   it('adds viewing at 1.5 MB a minute', () => {
     expect(
-      getDataUsage(COUNTERS, { '2027-01-01': 600, '2027-01-10': 4200 }, NOW),
+      getDataUsage(
+        COUNTERS,
+        {
+          thisPhone: { '2027-01-01': 600, '2027-01-10': 4200 },
+          otherPhones: { '2027-01-09': 400 },
+        },
+        NOW,
+      ),
     ).toEqual({
       cameraMB: 520,
       viewingMB: 120,
-      monthMB: 640,
-      last30DaysMB: 1740,
+      otherViewingMB: 10,
+      monthMB: 650,
+      last30DaysMB: 1750,
     });
   });
 
   it('counts last month’s viewing only in the last 30 days', () => {
     expect(
-      getDataUsage(COUNTERS, { '2026-12-11': 6000, '2026-12-12': 600 }, NOW),
+      getDataUsage(
+        COUNTERS,
+        { ...NO_VIEWING, thisPhone: { '2026-12-11': 6000, '2026-12-12': 600 } },
+        NOW,
+      ),
     ).toMatchObject({ monthMB: 520, last30DaysMB: 1635 });
   });
 
@@ -29,14 +43,16 @@ describe('getDataUsage', () => {
     const reportedAt = new Date(2026, 11, 1).toISOString();
 
     expect(
-      getDataUsage({ ...COUNTERS, reportedAt }, {}, NOW).last30DaysMB,
+      getDataUsage({ ...COUNTERS, reportedAt }, NO_VIEWING, NOW).last30DaysMB,
     ).toBe(0);
   });
 
   it('does not show last month’s report as this month’s use', () => {
     const reportedAt = new Date(2026, 11, 31, 23, 59).toISOString();
 
-    expect(getDataUsage({ ...COUNTERS, reportedAt }, {}, NOW).monthMB).toBe(0);
+    expect(
+      getDataUsage({ ...COUNTERS, reportedAt }, NO_VIEWING, NOW).monthMB,
+    ).toBe(0);
   });
 });
 

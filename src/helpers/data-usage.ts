@@ -10,6 +10,7 @@ export interface DataUsage {
   cameraMB: number;
   /** This month's live and replay on this phone. */
   viewingMB: number;
+  otherViewingMB: number;
   monthMB: number;
   last30DaysMB: number;
 }
@@ -57,7 +58,7 @@ export const addViewing = (
 
 export const getDataUsage = (
   counters: CameraCounters,
-  log: ViewingLog,
+  { thisPhone, otherPhones }: Record<'thisPhone' | 'otherPhones', ViewingLog>,
   now: number,
 ): DataUsage => {
   const monthStart = dayjs(now).startOf('month');
@@ -66,13 +67,16 @@ export const getDataUsage = (
   const readCounter = (megabytes: number, periodStart: dayjs.Dayjs) =>
     periodStart.isAfter(counters.reportedAt) ? 0 : megabytes;
   const cameraMB = readCounter(counters.dataMonthMB, monthStart);
-  const viewingMB = sumMegabytesFrom(log, monthStart);
+  const viewingMB = sumMegabytesFrom(thisPhone, monthStart);
+  const otherViewingMB = sumMegabytesFrom(otherPhones, monthStart);
   return {
     cameraMB,
     viewingMB,
-    monthMB: cameraMB + viewingMB,
+    otherViewingMB,
+    monthMB: cameraMB + viewingMB + otherViewingMB,
     last30DaysMB:
       readCounter(counters.data30dMB, windowStart) +
-      sumMegabytesFrom(log, windowStart),
+      sumMegabytesFrom(thisPhone, windowStart) +
+      sumMegabytesFrom(otherPhones, windowStart),
   };
 };

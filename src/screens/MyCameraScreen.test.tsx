@@ -1,14 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useConnectionStore } from '@/stores/connection.store';
 import { viewingStore } from '@/stores/viewing.store';
 import { buildStatus, CAMERA_ID, getPastTime } from '@/testing/builders';
+import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
 import { MyCameraScreen } from './MyCameraScreen';
 
 jest.mock('expo-router', () => jest.requireActual('@/testing/router'));
+
+const VIEWING_ROUTE = `GET /cameras/${CAMERA_ID}/viewing`;
+
+let relay;
 
 const openMyCamera = async (status) => {
   seedCamera({ status });
@@ -17,6 +22,8 @@ const openMyCamera = async (status) => {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 10, 17, 48) });
+  relay = mockRelay();
+  relay.on(VIEWING_ROUTE, { data: { secondsByDay: {} } });
 });
 
 it('shows since when the camera is online, and its last contact', async () => {
@@ -111,4 +118,64 @@ it('has its own state for a camera that has never reported', async () => {
   expect(
     screen.getByText('The camera has not connected yet'),
   ).toBeOnTheScreen();
+});
+
+it('adds the other phones’ viewing as its own line', async () => {
+  relay.on(VIEWING_ROUTE, {
+    data: { secondsByDay: { '2027-01-09': 20 * 60 } },
+  });
+
+  await openMyCamera(buildStatus({ dataMonthMB: 520 }));
+
+  expect(screen.getByText('≈ 30 MB')).toBeOnTheScreen();
+  expect(screen.getByText('≈ 550 MB')).toBeOnTheScreen();
+});
+
+describe('the monthly plan', () => {
+  const pressButton = (name) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+  const enterPlan = async (text) => {
+    await pressButton(/^Monthly plan/);
+    fireEvent.changeText(screen.getByLabelText('Plan size'), text);
+    await pressButton('Save');
+  };
+
+  beforeEach(() => openMyCamera(buildStatus({ dataMonthMB: 640 })));
+
+  it('shows the use against it, and the forecast', async () => {
+    await enterPlan(' 2 ');
+
+    expect(screen.getByText('≈ 640 MB of a 2 GB plan')).toBeOnTheScreen();
+    expect(screen.getByText('31% used')).toBeOnTheScreen();
+    expect(screen.getByText('At this pace, by 31 January')).toBeOnTheScreen();
+    expect(screen.getByText('≈ 1.9 GB')).toBeOnTheScreen();
+    expect(screen.queryByText(/more than the plan/)).toBeNull();
+  });
+
+  it('says when the forecast exceeds it', async () => {
+    await enterPlan('1,5');
+
+    expect(screen.getByText(/more than the plan/)).toBeOnTheScreen();
+  });
+
+  it('keeps a size that is not a number, beside its error', async () => {
+    await enterPlan('lots');
+
+    expect(
+      screen.getByText('Enter a number, such as 2 or 0.5'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plan size')).toHaveDisplayValue('lots');
+  });
+
+  it('can be removed', async () => {
+    await enterPlan('2');
+
+    await pressButton(/^Monthly plan/);
+    await pressButton('Remove the plan');
+
+    expect(
+      screen.getByRole('button', { name: 'Monthly plan: Not set' }),
+    ).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { NotificationPermissionCard } from '@/components/camera/NotificationPermissionCard';
+import { DataPlanWarning } from '@/components/my-camera/DataPlanWarning';
 import { useSetup } from '@/hooks/use-setup';
 import type { Camera } from '@/stores/cameras.store';
 
@@ -18,6 +19,7 @@ export const HomeNotices = ({ camera }: HomeNoticesProps) => {
       {/* An unfinished setup asks for the permission itself. */}
       {camera.notifyEnabled && !setup && <NotificationPermissionCard />}
       {camera.notifyEnabled && <SnoozeCard camera={camera} />}
+      <DataPlanWarning cameraId={camera.id} />
     </>
   );
 };

@@ -1,0 +1,12 @@
+import { getTimeZone } from '@/helpers/time-zone';
+
+import { requestCamera } from './client';
+import type { components } from './schema';
+
+export const fetchOtherViewing = (
+  cameraId: string,
+): Promise<components['schemas']['OtherViewing']> =>
+  requestCamera(cameraId, {
+    url: '/viewing',
+    params: { timeZone: getTimeZone() },
+  });

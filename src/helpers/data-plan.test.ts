@@ -1,0 +1,52 @@
+import { dataPlanFormSchema, getMonthForecast, getPlanUse } from './data-plan';
+
+it.each([
+  ['0,5', 0.5],
+  ['0.5', 0.5],
+  [' 2 ', 2],
+  [',5', 0.5],
+  ['2 GB', 2],
+  ['\u00a010go\n', 10],
+  ['２', 2],
+  ['1000', 1000],
+])('reads the plan size %j as %d GB', (text, planGB) => {
+  expect(dataPlanFormSchema.parse({ planGB: text })).toEqual({ planGB });
+});
+
+it.each([
+  '',
+  'two',
+  '-1',
+  '0',
+  '0.05',
+  '1001',
+  '1,000',
+  '1.2.3',
+  '1 5',
+  '1e2',
+  '500 MB',
+])('refuses the plan size %j', (text) => {
+  expect(dataPlanFormSchema.safeParse({ planGB: text }).success).toBe(false);
+});
+
+it.each([
+  [4095, 'normal'],
+  [4096, 'high'],
+  [5119, 'high'],
+  [5120, 'exceeded'],
+])('rates %d MB of a 5 GB plan as %s', (monthMB, level) => {
+  expect(getPlanUse(monthMB, 5).level).toBe(level);
+});
+
+it.each([
+  ['this month’s rate', 10, 640, 1984],
+  ['the rate of the last 30 days early in the month', 1, 2, 1502],
+  ['nothing more on the last day', 31, 900, 900],
+])('forecasts with %s', (_, date, monthMB, forecastMB) => {
+  expect(
+    getMonthForecast(
+      { monthMB, last30DaysMB: 1500 },
+      new Date(2027, 0, date, 12).getTime(),
+    ),
+  ).toBe(forecastMB);
+});
