@@ -8,6 +8,7 @@ import { syncPassages } from './passages';
 import { syncPushRegistration } from './push';
 import { refreshStatus } from './status';
 import { prefetchThumbnails } from './thumbnail-prefetch';
+import { refreshOtherViewing } from './viewing';
 
 /** Replaces a disconnected socket, without waiting for its backoff. */
 export const reopenSocket = (cameraId: string): void => {
@@ -24,6 +25,7 @@ export const refreshCameraData = async (cameraId: string): Promise<void> => {
     refreshDetection(cameraId),
     syncPassages(cameraId),
     syncPushRegistration(cameraId),
+    refreshOtherViewing(cameraId),
   ]);
   runInBackground(prefetchThumbnails(cameraId));
 };

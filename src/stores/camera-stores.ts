@@ -1,3 +1,4 @@
+import { dataPlanStore } from './data-plan.store';
 import { detectionChangeStore, detectionStore } from './detection.store';
 import { deviceTokensStore } from './device-tokens.store';
 import { linkedPhonesStore } from './linked-phones.store';
@@ -10,7 +11,7 @@ import { seenPassagesStore } from './seen-passages.store';
 import { probeTimeStore, setupStore } from './setup.store';
 import { shownNotificationsStore } from './shown-notifications.store';
 import { statusStore, unconfirmedStatusStore } from './status.store';
-import { viewingStore } from './viewing.store';
+import { otherViewingStore, viewingStore } from './viewing.store';
 
 const PERSISTED_STORES = [
   statusStore,
@@ -22,6 +23,8 @@ const PERSISTED_STORES = [
   setupStore,
   linkedPhonesStore,
   viewingStore,
+  otherViewingStore,
+  dataPlanStore,
 ];
 const MEMORY_STORES = [
   deviceTokensStore,

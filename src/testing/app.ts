@@ -55,6 +55,8 @@ export const serveCamera = (
   relay.on(`GET ${path}/passages`, {
     data: { passages, nextCursor: null, nextSince: passages.length },
   });
+  relay.on(`GET ${path}/viewing`, { data: { secondsByDay: {} } });
+  relay.on(`GET ${path}/links`, { data: [] });
   relay.on(`PUT ${path}/push`, { status: 204 });
   relay.on(`DELETE ${path}/push`, { status: 204 });
 };
