@@ -1,10 +1,9 @@
+import { getTimeZone } from '@/helpers/time-zone';
+
 import { requestCamera } from './client';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
-
-const getTimeZone = (): string =>
-  Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** The days that hold a recording, as `YYYY-MM-DD` in the phone's time zone, oldest first. */
 export const fetchRecordingDays = async (
