@@ -54,7 +54,6 @@ export const DataPlanRow = ({ cameraId }: DataPlanRowProps) => {
           autoFocus
           label="Plan size"
           annotation="GB"
-          placeholder="2"
           keyboardType="decimal-pad"
           value={field.value}
           onChangeText={field.onChange}
