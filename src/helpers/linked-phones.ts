@@ -9,4 +9,4 @@ export const getPhoneLabel = ({
 }): string => phoneLabel || 'Unnamed phone';
 
 export const formatLinkDate = ({ linkedAt }: { linkedAt: string }): string =>
-  dayjs(linkedAt).format('D MMM YYYY');
+  dayjs(linkedAt).format('D MMM YYYY, HH:mm');

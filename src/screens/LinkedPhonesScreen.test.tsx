@@ -57,7 +57,7 @@ describe('with two phones', () => {
 
   it('shows the link date and last use', () => {
     expect(
-      screen.getByText('Linked 24 Dec 2026 Last used 3 days ago'),
+      screen.getByText('Linked 24 Dec 2026, 12:00 Last used 3 days ago'),
     ).toBeOnTheScreen();
   });
 
@@ -89,6 +89,11 @@ describe('with two phones', () => {
     expect(
       screen.getByText('The phone may still have access'),
     ).toBeOnTheScreen();
+  });
+
+  it('does not age the last use while offline', () => {
+    act(() => useConnectionStore.setState({ hasNetwork: false }));
+    expect(screen.getByText(/Last known use/)).toBeOnTheScreen();
   });
 
   it('keeps the list offline, and says why revoking is disabled', () => {

@@ -72,6 +72,11 @@ export const PhoneList = ({ camera }: PhoneListProps) => {
             <PhoneRow
               key={phone.id}
               phone={phone}
+              isOutdated={isOffline || !!error}
+              isLabelShared={phones.some(
+                (other) =>
+                  other !== phone && other.phoneLabel === phone.phoneLabel,
+              )}
               onRevoke={() => setPhoneToRevoke(phone)}
             />
           ))}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { reportUnexpectedError } from '@/actions/background';
 import { revokePhone } from '@/actions/linked-phones';
@@ -49,10 +50,12 @@ export const RevokeSheet = ({ camera, phone, onClose }: RevokeSheetProps) => {
       onClose={() => !isRevoking && onClose()}
     >
       {failure !== undefined && (
-        <InlineMessage
-          title="The phone may still have access"
-          advice={failure}
-        />
+        <View className="pb-3">
+          <InlineMessage
+            title="The phone may still have access"
+            advice={failure}
+          />
+        </View>
       )}
     </ConfirmSheet>
   );
