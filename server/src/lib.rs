@@ -14,6 +14,7 @@ pub mod health;
 pub mod jobs;
 pub mod links;
 pub mod live;
+pub mod mail;
 pub mod notifications;
 pub mod passages;
 pub mod recordings;

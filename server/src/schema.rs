@@ -110,6 +110,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    operator_alerts (cause) {
+        cause -> Text,
+        enqueued_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     use diesel::sql_types::*;
     use super::sql_types::PassageCategory;
 
@@ -199,6 +206,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     health_states,
     links,
     notifications,
+    operator_alerts,
     passages,
     push_registrations,
     recording_segments,

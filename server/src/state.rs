@@ -8,6 +8,7 @@ use crate::config::Config;
 use crate::db::Database;
 use crate::links::AttemptLimiter;
 use crate::live::LiveStreams;
+use crate::mail::OperatorAlerts;
 use crate::passages::PhotoStore;
 use crate::replay::ReplayStreams;
 use crate::socketio::Hub;
@@ -30,6 +31,7 @@ pub struct AppState {
     pub replay: ReplayStreams,
     pub talk: TalkLocks,
     pub viewing: ViewingMeter,
+    pub operator_alerts: OperatorAlerts,
 }
 
 impl AppState {
@@ -45,6 +47,7 @@ impl AppState {
             replay: ReplayStreams::default(),
             talk: TalkLocks::default(),
             viewing: ViewingMeter::default(),
+            operator_alerts: OperatorAlerts::default(),
             config,
             clock,
         }))

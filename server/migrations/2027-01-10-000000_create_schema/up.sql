@@ -152,3 +152,9 @@ CREATE TABLE viewing_periods (
   shared_ms bigint NOT NULL,
   PRIMARY KEY (camera_id, link_id, start_at)
 );
+
+-- When the operator was last mailed about each cause.
+CREATE TABLE operator_alerts (
+  cause text PRIMARY KEY,
+  enqueued_at timestamptz NOT NULL
+);

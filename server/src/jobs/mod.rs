@@ -1,5 +1,6 @@
 //! Background work: tasks on a schedule (tokio-cron-scheduler), and a durable queue (apalis).
 
+mod operator_mail;
 mod queue;
 mod retention;
 mod schedule;
@@ -11,6 +12,7 @@ use tokio::task::JoinHandle;
 
 use crate::state::SharedState;
 use crate::viewing::save_viewing;
+pub use operator_mail::enqueue_operator_mail;
 pub use queue::JobQueue;
 pub use retention::delete_expired_data;
 use schedule::Schedule;
@@ -45,21 +47,34 @@ pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
 
     let (shutdown_sender, shutdown_receiver) = watch::channel(false);
     let mut worker = None;
-    if state.config.webhook.is_some() {
+    if state.config.webhook.is_some() || state.config.mail.is_some() {
         let queue = JobQueue::connect(state).await?;
+        schedule_queue_tasks(&schedule, &queue).await?;
+        worker = Some(tokio::spawn(run_worker(queue, shutdown_receiver)));
+    }
+    Ok(RunningJobs { state: state.clone(), schedule, shutdown_sender, worker })
+}
+
+async fn schedule_queue_tasks(schedule: &Schedule, queue: &JobQueue) -> anyhow::Result<()> {
+    if queue.state.config.webhook.is_some() {
         schedule
             .add_task("webhook sweep", EVERY_SECOND, queue.clone(), |queue| async move {
                 enqueue_webhooks(&queue).await
             })
             .await?;
+    }
+    if queue.state.config.mail.is_some() {
         schedule
-            .add_task("job cleanup", EVERY_HOUR, queue.clone(), |queue| async move {
-                queue.delete_finished_jobs().await
+            .add_task("alert sweep", EVERY_SECOND, queue.clone(), |queue| async move {
+                enqueue_operator_mail(&queue).await
             })
             .await?;
-        worker = Some(tokio::spawn(run_worker(queue, shutdown_receiver)));
     }
-    Ok(RunningJobs { state: state.clone(), schedule, shutdown_sender, worker })
+    schedule
+        .add_task("job cleanup", EVERY_HOUR, queue.clone(), |queue| async move {
+            queue.delete_finished_jobs().await
+        })
+        .await
 }
 
 impl RunningJobs {

@@ -5,11 +5,13 @@ use std::time::Duration;
 use anyhow::{Context, Result};
 use apalis::prelude::{TaskBuilder, TaskSink};
 use apalis_postgres::{Config, PgPool, PostgresStorage};
+use futures_util::stream;
 use reqwest::redirect::Policy;
 use serde::{Deserialize, Serialize};
 use sqlx::postgres::PgPoolOptions;
 use uuid::Uuid;
 
+use crate::mail::{Mailer, OperatorAlert};
 use crate::state::SharedState;
 
 /// Names the format of [`Attempt`], which must stay readable by later releases.
@@ -25,6 +27,7 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(5);
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     PushWebhook { notification_id: Uuid },
+    OperatorMail(OperatorAlert),
 }
 
 /// One run of a job. A retry is a new attempt with a later start, which survives a restart and
@@ -40,6 +43,7 @@ pub struct Attempt {
 pub struct JobQueue {
     pub(super) state: SharedState,
     pub(super) http_client: reqwest::Client,
+    pub(super) mailer: Option<Mailer>,
     pool: PgPool,
 }
 
@@ -56,7 +60,8 @@ impl JobQueue {
         // A redirect would turn the POST into a GET, whose 200 would pass for a delivery.
         let http_client =
             reqwest::Client::builder().timeout(REQUEST_TIMEOUT).redirect(Policy::none()).build()?;
-        Ok(Self { state: state.clone(), http_client, pool })
+        let mailer = state.config.mail.as_ref().map(Mailer::new).transpose()?;
+        Ok(Self { state: state.clone(), http_client, mailer, pool })
     }
 
     pub(super) fn create_storage(&self) -> PostgresStorage<Attempt> {
@@ -69,14 +74,20 @@ impl JobQueue {
 
     pub(super) async fn push_jobs(&self, jobs: impl Iterator<Item = Job>) -> Result<()> {
         let attempts = jobs.map(|job| Attempt { job, failure_count: 0 }).collect();
-        Ok(self.create_storage().push_bulk(attempts).await?)
+        self.push_attempts(attempts, Duration::ZERO).await
     }
 
-    pub(super) async fn push_retry(&self, attempt: Attempt, delay: Duration) -> Result<()> {
-        Ok(self
-            .create_storage()
-            .push_task(TaskBuilder::new(attempt).run_after(delay).build())
-            .await?)
+    pub(super) async fn push_attempts(
+        &self,
+        attempts: Vec<Attempt>,
+        delay: Duration,
+    ) -> Result<()> {
+        let tasks = attempts.into_iter().map(|attempt| {
+            // Mail must not wait behind the backlog of the webhook that it reports.
+            let priority = usize::from(matches!(attempt.job, Job::OperatorMail(_)));
+            TaskBuilder::new(attempt).priority(priority).run_after(delay).build()
+        });
+        Ok(self.create_storage().push_all(&mut stream::iter(tasks.collect::<Vec<_>>())).await?)
     }
 
     /// apalis keeps every finished job, and a row for each worker that has ever run.

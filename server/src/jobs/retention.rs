@@ -7,6 +7,7 @@ use diesel::prelude::*;
 use uuid::Uuid;
 
 use crate::error::{ApiError, Result};
+use crate::mail::AlertCause;
 use crate::passages::{ImageKind, RETENTION_PERIOD};
 use crate::schema::{cameras, notifications, passages};
 use crate::state::SharedState;
@@ -36,7 +37,16 @@ pub async fn delete_expired_data(state: &SharedState) -> Result<()> {
         }
     }
     tracing::info!(passage_count, "deleted expired passages");
-    storage_error.map_or(Ok(()), |error| Err(ApiError::unavailable("photo storage", error)))
+    let Some(error) = storage_error else {
+        return Ok(());
+    };
+    let error = ApiError::unavailable("photo storage", error);
+    state.operator_alerts.raise_alert(
+        AlertCause::PhotoStorage,
+        error.format_chain(),
+        state.clock.now(),
+    );
+    Err(error)
 }
 
 #[derive(Debug, thiserror::Error)]

@@ -8,7 +8,8 @@ use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::queue::{Attempt, Job, JobQueue};
-use super::webhook;
+use super::{operator_mail, webhook};
+use crate::mail::AlertCause;
 
 const CONCURRENCY: usize = 32;
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
@@ -50,14 +51,22 @@ async fn run_attempt(attempt: Attempt, queue: Data<JobQueue>) -> Result<()> {
     let error = format!("{error:#}");
     let Some(&delay) = RETRY_DELAYS.get(failure_count) else {
         tracing::error!(?job, error, "job is out of retries");
+        if matches!(job, Job::PushWebhook { .. }) {
+            queue.state.operator_alerts.raise_alert(
+                AlertCause::PushWebhook,
+                error,
+                queue.state.clock.now(),
+            );
+        }
         return Ok(());
     };
     tracing::warn!(?job, error, ?delay, "job failed and will be retried");
-    queue.push_retry(Attempt { job, failure_count: failure_count + 1 }, delay).await
+    queue.push_attempts(vec![Attempt { job, failure_count: failure_count + 1 }], delay).await
 }
 
 async fn run_job(queue: &JobQueue, job: &Job) -> Result<()> {
     match job {
+        Job::OperatorMail(alert) => operator_mail::send_mail(queue, alert).await,
         Job::PushWebhook { notification_id } => {
             webhook::send_notification(queue, *notification_id).await
         }

@@ -11,6 +11,7 @@ use crate::cameras::{LockedCamera, lock_camera};
 use crate::clock::MIN_PLAUSIBLE_TIME;
 use crate::detection::DetectionState;
 use crate::error::{ApiError, ErrorCode, Result};
+use crate::mail::AlertCause;
 use crate::notifications::{self, Delivery};
 use crate::schema::{cameras, passages};
 use crate::state::SharedState;
@@ -46,7 +47,10 @@ pub async fn receive_passage(
         return Ok(UploadOutcome::Skipped);
     }
 
-    passage.has_photo = state.photos.store_photo(camera_id, passage.id, photo).await?;
+    passage.has_photo =
+        state.photos.store_photo(camera_id, passage.id, photo).await.inspect_err(|error| {
+            state.operator_alerts.raise_alert(AlertCause::PhotoStorage, error.format_chain(), now);
+        })?;
     let task_state = state.clone();
     state.database.run(move |connection| commit_passage(&task_state, connection, passage)).await
 }

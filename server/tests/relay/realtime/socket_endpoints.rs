@@ -111,3 +111,21 @@ async fn shutdown_closes_the_transports_without_disconnect() {
         ConnectionCounts { phones: 0, cameras: 0 }
     );
 }
+
+#[actix_web::test]
+async fn a_phone_that_stops_reading_is_disconnected() {
+    let scenario = Scenario::start().await;
+    let hub = &scenario.app.state.hub;
+    let _stalled_socket = scenario.phone.connect().await;
+    let payload = "x".repeat(256 * 1024);
+
+    // 64 MiB, which is more than the relay's queue and both kernel buffers hold.
+    for _ in 0..256 {
+        hub.emit_to_phones(scenario.camera.id, "filler", &payload);
+        scenario.app.http.get("/health").await.assert_status(204);
+        if hub.count_connections().phones == 0 {
+            return;
+        }
+    }
+    panic!("the phone is still connected");
+}

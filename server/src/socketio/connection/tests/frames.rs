@@ -105,3 +105,34 @@ async fn client_that_stops_reading_is_disconnected_past_the_queue_limit() {
 
     assert!(!client.has_session());
 }
+
+#[actix_web::test]
+async fn text_that_is_not_utf8_closes_the_transport() {
+    let mut client = TestClient::connect().await;
+
+    client
+        .send_message(Message::Continuation(Item::FirstText(Bytes::from_static(b"42\xff"))))
+        .await;
+    client.send_message(Message::Continuation(Item::Last(Bytes::new()))).await;
+
+    assert_eq!(client.receive_close_code().await, CloseCode::Protocol);
+}
+
+#[actix_web::test]
+async fn attachment_without_its_packet_closes_the_transport() {
+    let mut client = TestClient::connect().await;
+
+    client.send_message(Message::Binary(build_bytes(2))).await;
+
+    assert_eq!(client.receive_close_code().await, CloseCode::Protocol);
+}
+
+#[actix_web::test]
+async fn close_packet_ends_the_session() {
+    let mut client = TestClient::connect().await;
+
+    client.send_text("1").await;
+
+    assert_eq!(client.receive_close_code().await, CloseCode::Normal);
+    assert!(!client.has_session());
+}
