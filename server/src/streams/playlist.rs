@@ -40,7 +40,8 @@ impl Playlist {
         MediaPlaylist {
             version: Some(HLS_VERSION),
             target_duration: target_duration.num_seconds().unsigned_abs(),
-            media_sequence: self.sequences.start.into(),
+            // m3u8-rs omits a media sequence of 0, and Chromium never reloads a playlist without one.
+            media_sequence: u64::from(self.sequences.start) + 1,
             segments: self.sequences.clone().map(|sequence| self.build_segment(sequence)).collect(),
             independent_segments: true,
             playlist_type: self.end.map(|_| MediaPlaylistType::Vod),
@@ -101,7 +102,7 @@ mod tests {
             "#EXT-X-VERSION:6",
             "#EXT-X-INDEPENDENT-SEGMENTS",
             "#EXT-X-TARGETDURATION:1",
-            "#EXT-X-MEDIA-SEQUENCE:4",
+            "#EXT-X-MEDIA-SEQUENCE:5",
             "#EXT-X-MAP:URI=\"init.mp4\"",
             "#EXT-X-PROGRAM-DATE-TIME:2027-01-10T09:30:04.000Z",
             "#EXTINF:1,",
@@ -110,6 +111,14 @@ mod tests {
             "5.m4s",
         ];
         assert_eq!(render_playlist(&playlist).lines().collect::<Vec<_>>(), expected_lines);
+    }
+
+    #[test]
+    fn first_live_playlist_has_a_media_sequence() {
+        assert!(
+            render_playlist(&Playlist::for_live(get_start(), 0..3))
+                .contains("#EXT-X-MEDIA-SEQUENCE:1\n")
+        );
     }
 
     proptest! {
