@@ -147,7 +147,7 @@ CREATE TABLE viewing_periods (
   camera_id uuid NOT NULL REFERENCES cameras ON DELETE CASCADE,
   link_id uuid NOT NULL,
   start_at timestamptz NOT NULL,
-  -- Media that this link was the first to receive, and media that another link had received before.
+  -- Media that the camera uploaded for this link, and media that it received from another link's upload.
   uploaded_ms bigint NOT NULL,
   shared_ms bigint NOT NULL,
   PRIMARY KEY (camera_id, link_id, start_at)

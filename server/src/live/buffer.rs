@@ -1,6 +1,6 @@
 //! The recent segments of a live stream, and the window that its playlist lists.
 
-use std::collections::BTreeMap;
+use std::collections::{BTreeMap, BTreeSet};
 use std::ops::Range;
 
 use bytes::Bytes;
@@ -25,7 +25,7 @@ pub struct SegmentBuffer {
 #[derive(Default)]
 struct Segment {
     bytes: Bytes,
-    viewer_link_ids: Vec<Uuid>,
+    viewer_link_ids: BTreeSet<Uuid>,
 }
 
 impl SegmentBuffer {
@@ -52,13 +52,11 @@ impl SegmentBuffer {
         }
     }
 
-    /// Returns the segment's number of viewers, or `None` if `link_id` was already among them.
-    pub fn add_viewer(&mut self, sequence: u32, link_id: Uuid) -> Option<usize> {
-        let link_ids = &mut self.segments.get_mut(&sequence)?.viewer_link_ids;
-        (!link_ids.contains(&link_id)).then(|| {
-            link_ids.push(link_id);
-            link_ids.len()
-        })
+    /// Returns false if the segment is not stored, or already has this viewer.
+    pub fn add_viewer(&mut self, sequence: u32, link_id: Uuid) -> bool {
+        self.segments
+            .get_mut(&sequence)
+            .is_some_and(|segment| segment.viewer_link_ids.insert(link_id))
     }
 
     /// Returns `None` until the stream can be played.

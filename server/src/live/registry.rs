@@ -13,7 +13,10 @@ use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
-use crate::streams::{SegmentKey, StreamCommand, create_unreachable_error, ensure_still_linked};
+use crate::streams::{
+    LIVE_SEGMENT_DURATION, SegmentKey, StreamCommand, create_unreachable_error, ensure_still_linked,
+};
+use crate::viewing::Usage;
 
 /// By camera ID. Commands are emitted under the lock, so a camera receives them in order.
 #[derive(Default)]
@@ -78,10 +81,35 @@ pub fn store_segment(
     segment: Bytes,
 ) -> bool {
     update_stream(state, camera_id, |stream, now| {
-        (stream.id == stream_id).then(|| stream.store_segment(key, segment, now))
+        (stream.id == stream_id).then(|| {
+            stream.store_segment(key, segment, now);
+            if let SegmentKey::Media(sequence) = key
+                && let Some(link_id) = stream.assign_upload(sequence)
+            {
+                let usage = Usage::from_upload(LIVE_SEGMENT_DURATION);
+                state.viewing.record_usage(AuthenticatedLink { camera_id, link_id }, usage, now);
+            }
+        })
     })
     .flatten()
     .is_some()
+}
+
+pub fn read_segment(
+    state: &SharedState,
+    camera_id: Uuid,
+    token: &str,
+    key: SegmentKey,
+) -> Option<Bytes> {
+    update_stream(state, camera_id, |stream, now| {
+        if let SegmentKey::Media(sequence) = key
+            && let Some(link_id) = stream.assign_share(token, sequence)
+        {
+            let usage = Usage::from_shared(LIVE_SEGMENT_DURATION);
+            state.viewing.record_usage(AuthenticatedLink { camera_id, link_id }, usage, now);
+        }
+        stream.read_segment(token, key, now)
+    })?
 }
 
 /// Repeats a `live:start` that the camera missed while its socket was reconnecting.

@@ -3,7 +3,7 @@ use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::registry::{end_session, start_session, update_stream};
+use super::registry::{end_session, read_segment, start_session, update_stream};
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
 use crate::error::{ErrorBody, Result};
@@ -114,13 +114,7 @@ fn serve_segment(
     token: &str,
     key: SegmentKey,
 ) -> Result<HttpResponse> {
-    let segment = update_stream(state, camera_id, |stream, now| {
-        if let SegmentKey::Media(sequence) = key
-            && let Some((link_id, usage)) = stream.meter_segment(token, sequence)
-        {
-            state.viewing.record_usage(AuthenticatedLink { camera_id, link_id }, usage, now);
-        }
-        stream.read_segment(token, key, now)
-    });
-    segment.flatten().map(create_media_response).ok_or_else(create_stream_not_found_error)
+    read_segment(state, camera_id, token, key)
+        .map(create_media_response)
+        .ok_or_else(create_stream_not_found_error)
 }

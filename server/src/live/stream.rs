@@ -13,7 +13,6 @@ use crate::auth::AuthenticatedLink;
 use crate::streams::{
     LIVE_SEGMENT_DURATION, Playlist, SegmentKey, UPLOAD_TIMEOUT, generate_stream_token,
 };
-use crate::viewing::Usage;
 
 const SESSION_DURATION: TimeDelta = TimeDelta::minutes(5);
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::seconds(15);
@@ -36,6 +35,7 @@ pub struct Session {
     pub id: Uuid,
     pub link_id: Uuid,
     created_at: DateTime<Utc>,
+    last_request_at: DateTime<Utc>,
     /// Present while `POST /live` waits for the first segments.
     ready_sender: Option<oneshot::Sender<()>>,
 }
@@ -99,7 +99,13 @@ impl LiveStream {
         let (ready_sender, ready_receiver) = oneshot::channel();
         self.sessions.insert(
             token,
-            Session { id, link_id, created_at: now, ready_sender: Some(ready_sender) },
+            Session {
+                id,
+                link_id,
+                created_at: now,
+                last_request_at: now,
+                ready_sender: Some(ready_sender),
+            },
         );
         self.record_activity(now);
         self.notify_waiting_sessions();
@@ -142,19 +148,24 @@ impl LiveStream {
         self.buffer.get(key)
     }
 
-    /// Returns the link of `token` and its usage, the first time that it receives the segment.
-    pub fn meter_segment(&mut self, token: &str, sequence: u32) -> Option<(Uuid, Usage)> {
+    /// Returns the link that pays for an uploaded segment: the one that asked for the stream last.
+    pub fn assign_upload(&mut self, sequence: u32) -> Option<Uuid> {
+        let link_id = self.sessions.values().max_by_key(|session| session.last_request_at)?.link_id;
+        self.buffer.add_viewer(sequence, link_id);
+        Some(link_id)
+    }
+
+    /// Returns the link of `token` if the segment has not been counted for that link yet.
+    pub fn assign_share(&mut self, token: &str, sequence: u32) -> Option<Uuid> {
         let link_id = self.sessions.get(token)?.link_id;
-        let usage = match self.buffer.add_viewer(sequence, link_id)? {
-            1 => Usage::from_upload(LIVE_SEGMENT_DURATION),
-            _ => Usage::from_shared(LIVE_SEGMENT_DURATION),
-        };
-        Some((link_id, usage))
+        self.buffer.add_viewer(sequence, link_id).then_some(link_id)
     }
 
     /// Returns `None` if `token` names no session.
     fn record_request(&mut self, token: &str, now: DateTime<Utc>) -> Option<()> {
-        self.sessions.contains_key(token).then(|| self.record_activity(now))
+        self.sessions.get_mut(token)?.last_request_at = now;
+        self.record_activity(now);
+        Some(())
     }
 
     fn notify_waiting_sessions(&mut self) {

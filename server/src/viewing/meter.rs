@@ -19,11 +19,11 @@ const RETENTION_PERIOD: TimeDelta = TimeDelta::days(32);
 const ROWS_PER_INSERT: usize = 10_000;
 
 /// A duration of media that a link received.
-#[derive(Clone, Copy, Debug, Default, PartialEq, Insertable)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Insertable, Queryable, Selectable)]
 #[diesel(table_name = viewing_periods)]
 pub struct Usage {
-    uploaded_ms: i64,
-    shared_ms: i64,
+    pub(super) uploaded_ms: i64,
+    pub(super) shared_ms: i64,
 }
 
 impl Usage {
@@ -36,21 +36,17 @@ impl Usage {
     }
 }
 
-#[derive(Clone, Copy, PartialEq, Eq, Hash, Insertable)]
+#[derive(Clone, Copy, PartialEq, Eq, Hash, Insertable, Queryable, Selectable)]
 #[diesel(table_name = viewing_periods)]
-struct PeriodKey {
+pub struct PeriodKey {
     camera_id: Uuid,
-    link_id: Uuid,
-    start_at: DateTime<Utc>,
+    pub link_id: Uuid,
+    pub start_at: DateTime<Utc>,
 }
 
 /// The usage that is not in the database yet.
 #[derive(Default)]
-pub struct ViewingMeter {
-    unsaved: Mutex<HashMap<PeriodKey, Usage>>,
-    /// Lets a reader wait for a save in progress.
-    save_lock: tokio::sync::Mutex<()>,
-}
+pub struct ViewingMeter(Mutex<HashMap<PeriodKey, Usage>>);
 
 impl ViewingMeter {
     pub fn record_usage(&self, link: AuthenticatedLink, usage: Usage, now: DateTime<Utc>) {
@@ -62,7 +58,7 @@ impl ViewingMeter {
     }
 
     fn add_usage(&self, key: PeriodKey, usage: Usage) {
-        let mut unsaved = self.unsaved.lock();
+        let mut unsaved = self.0.lock();
         let total = unsaved.entry(key).or_default();
         total.uploaded_ms += usage.uploaded_ms;
         total.shared_ms += usage.shared_ms;
@@ -71,8 +67,7 @@ impl ViewingMeter {
 
 /// What cannot be saved is kept for the next call.
 pub async fn save_viewing(state: &SharedState) -> Result<()> {
-    let _guard = state.viewing.save_lock.lock().await;
-    let rows: Vec<_> = state.viewing.unsaved.lock().drain().collect();
+    let rows: Vec<_> = state.viewing.0.lock().drain().collect();
     if rows.is_empty() {
         return Ok(());
     }
@@ -82,6 +77,25 @@ pub async fn save_viewing(state: &SharedState) -> Result<()> {
     result.inspect_err(|_| {
         rows.into_iter().for_each(|(key, usage)| state.viewing.add_usage(key, usage))
     })
+}
+
+/// The camera's saved and unsaved usage. Rows that are being saved are missing for that moment.
+pub async fn load_usage(state: &SharedState, camera_id: Uuid) -> Result<Vec<(PeriodKey, Usage)>> {
+    let query = viewing_periods::table.filter(viewing_periods::camera_id.eq(camera_id));
+    let mut rows = state
+        .database
+        .run(move |connection| {
+            Ok(query.select((PeriodKey::as_select(), Usage::as_select())).load(connection)?)
+        })
+        .await?;
+    let unsaved = state.viewing.0.lock();
+    rows.extend(
+        unsaved
+            .iter()
+            .filter(|(key, _)| key.camera_id == camera_id)
+            .map(|(key, usage)| (*key, *usage)),
+    );
+    Ok(rows)
 }
 
 pub async fn delete_expired_periods(state: &SharedState) -> Result<()> {

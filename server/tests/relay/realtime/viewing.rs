@@ -37,6 +37,19 @@ async fn live_viewing_counts_for_the_other_phones_only() {
 }
 
 #[actix_web::test]
+async fn segments_that_no_player_fetched_count_too() {
+    let mut scenario = Scenario::start().await;
+    let stream_id = scenario.start_live().await.stream_id;
+
+    scenario.upload_segments(&stream_id, 3..10).await;
+
+    assert_eq!(
+        get_seconds_by_day(&scenario.camera.link_phone().await).await,
+        json!({ "2027-01-10": 10 })
+    );
+}
+
+#[actix_web::test]
 async fn a_repeated_request_counts_once() {
     let (scenario, session, other_phone) = start_watching().await;
 
