@@ -1,6 +1,7 @@
 import {
   expect,
   getNotifications,
+  getVisibleText,
   linkCamera,
   openTab,
   readSettledNotifications,
@@ -14,6 +15,9 @@ test('announces a camera silent for 30 minutes, and its return', async ({
   page,
   camera,
 }) => {
+  // The relay emits the offline status as the last contact crosses 10 minutes, so no backdating skips that.
+  await camera.goOffline(9.95);
+  await expect(getVisibleText(page, /^Offline since/)).toBeVisible();
   await camera.goOffline(31);
 
   await getNotifications(page)
@@ -24,6 +28,7 @@ test('announces a camera silent for 30 minutes, and its return', async ({
     'aria-selected',
     'true',
   );
+  await expect(getVisibleText(page, /^Offline since/)).toBeVisible();
 
   await camera.setState({ isPoweredOn: true });
 

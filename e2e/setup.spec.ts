@@ -166,7 +166,7 @@ test('continues without a position when location is refused', async ({
   await pressButton(page, 'Save location');
 
   await expect(
-    getVisibleText(page, /Location (was not allowed|is off for Sunpost)/),
+    getVisibleText(page, 'Not allowed. It is optional.'),
   ).toBeVisible();
   await confirmMounting(page);
   await expect(getVisibleText(page, 'Step 3 of 4')).toBeVisible();
