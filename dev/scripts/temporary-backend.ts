@@ -15,11 +15,21 @@ export type TemporaryCameraOptions = Partial<
   Omit<CameraOptions, 'credentials'>
 >;
 
+interface TemporaryBackendOptions extends Pick<
+  RelayOptions,
+  'binary' | 'environment'
+> {
+  /** A reverse proxy in front of the relay, which the caller starts. */
+  proxyUrl?: string;
+}
+
 export interface TemporaryBackend {
   databaseUrl: string;
   database: Pool;
   photoDirectory: string;
   relay: RelayProcess;
+  /** The address at which phones and cameras reach the relay. */
+  publicUrl: string;
   simulator: Simulator;
   /** Provisions a camera and adds it to the simulator. */
   createCamera: (options?: TemporaryCameraOptions) => Promise<CameraController>;
@@ -27,9 +37,10 @@ export interface TemporaryBackend {
 }
 
 /** Starts a relay and a simulator on ephemeral ports, with storage that `stop` deletes. */
-export const startTemporaryBackend = async (
-  relayOptions: Pick<RelayOptions, 'binary' | 'environment'> = {},
-): Promise<TemporaryBackend> => {
+export const startTemporaryBackend = async ({
+  proxyUrl,
+  ...relayOptions
+}: TemporaryBackendOptions = {}): Promise<TemporaryBackend> => {
   const databaseUrl = await createTemporaryDatabase();
   const database = new Pool({ connectionString: databaseUrl, max: 1 });
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'sunpost-'));
@@ -40,8 +51,9 @@ export const startTemporaryBackend = async (
     photoDirectory,
     port: await getPort(),
   });
+  const publicUrl = proxyUrl ?? relay.url;
   const simulator = await startSimulator({
-    relayUrl: relay.url,
+    relayUrl: publicUrl,
     talkDirectory: path.join(dataDirectory, 'talk'),
   });
 
@@ -65,6 +77,7 @@ export const startTemporaryBackend = async (
     database,
     photoDirectory,
     relay,
+    publicUrl,
     simulator,
     createCamera: async (options) =>
       simulator.addCamera({

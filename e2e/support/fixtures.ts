@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -7,6 +9,7 @@ import {
 } from '@playwright/test';
 import type { Pool } from 'pg';
 
+import { LOOPBACK_ADDRESS } from '../../dev/scripts/http-server';
 import { startPreviewServer } from '../../dev/scripts/preview-server';
 import type { RelayProcess } from '../../dev/scripts/relay-process';
 import {
@@ -15,10 +18,13 @@ import {
   type TemporaryCameraOptions,
 } from '../../dev/scripts/temporary-backend';
 import { ConsoleMonitor } from './console-monitor';
+import { SecretMonitor } from './secret-monitor';
 import { createTestCamera, type TestCamera } from './test-camera';
 
 interface WorkerFixtures {
   previewUrl: string;
+  /** Overridden by the deployment checks, which put nginx in front of the relay. */
+  proxyUrl: string | undefined;
   backend: TemporaryBackend;
 }
 
@@ -33,6 +39,7 @@ interface TestFixtures {
   /** Any console error that matches no allowed pattern fails the test. */
   allowConsoleError: (pattern: RegExp) => void;
   consoleMonitor: ConsoleMonitor;
+  secretMonitor: SecretMonitor;
   configurePhone: (context: BrowserContext) => Promise<void>;
 }
 
@@ -46,10 +53,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  proxyUrl: [undefined, { scope: 'worker' }],
+
   backend: [
-    async ({ previewUrl }, use) => {
+    async ({ previewUrl, proxyUrl }, use) => {
       const backend = await startTemporaryBackend({
-        environment: { SUNPOST_ALLOWED_ORIGINS: previewUrl },
+        proxyUrl,
+        environment: {
+          RUST_LOG: 'info,sunpost_relay=trace',
+          SUNPOST_ALLOWED_ORIGINS: previewUrl,
+          SUNPOST_TRUSTED_PROXIES: proxyUrl ? LOOPBACK_ADDRESS : '',
+        },
       });
       await use(backend);
       await backend.stop();
@@ -58,13 +72,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   relay: [
-    async ({ backend }, use, testInfo) => {
+    async ({ backend, secretMonitor }, use, testInfo) => {
       const logOffset = backend.relay.log.length;
       await use(backend.relay);
       backend.simulator.removeCameras();
+      const log = backend.relay.log.slice(logOffset);
+      expect(
+        secretMonitor.findLeaks(log),
+        "secrets in the relay's log",
+      ).toEqual([]);
       if (testInfo.status !== testInfo.expectedStatus) {
-        const body = backend.relay.log.slice(logOffset);
-        await testInfo.attach('relay.log', { body });
+        const path = testInfo.outputPath('relay.log');
+        await writeFile(path, log);
+        await testInfo.attach('relay.log', { path });
       }
       if (!backend.relay.pid) await backend.relay.start();
     },
@@ -75,8 +95,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   database: ({ backend }, use) => use(backend.database),
 
-  createCamera: ({ backend }, use) =>
-    use((options) => createTestCamera(backend, options)),
+  createCamera: ({ backend, secretMonitor }, use) =>
+    use(async (options) => {
+      const camera = await createTestCamera(backend, options);
+      secretMonitor.secrets.add(camera.activationCode);
+      return camera;
+    }),
 
   camera: async ({ createCamera }, use) => use(await createCamera()),
 
@@ -86,15 +110,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     expect(monitor.getUnexpectedMessages(), 'console errors').toEqual([]);
   },
 
+  secretMonitor: ({}, use) => use(new SecretMonitor()),
+
   allowConsoleError: ({ consoleMonitor }, use) =>
     use((pattern) => consoleMonitor.allow(pattern)),
 
-  configurePhone: ({ relay, consoleMonitor }, use) =>
+  configurePhone: ({ backend, consoleMonitor, secretMonitor }, use) =>
     use(async (context) => {
       consoleMonitor.attach(context);
+      secretMonitor.attach(context);
       await context.addInitScript((sunpostRelayUrl) => {
         Object.assign(globalThis, { sunpostRelayUrl });
-      }, relay.url);
+      }, backend.publicUrl);
     }),
 
   context: async ({ context, configurePhone }, use) => {
