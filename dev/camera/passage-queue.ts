@@ -75,9 +75,10 @@ export class PassageQueue {
         retryDelayMs = MIN_RETRY_DELAY_MS;
       } catch (error) {
         console.warn(
-          `Passage upload failed; retry in ${retryDelayMs} ms: ${String(error)}`,
+          `Passage upload failed; retry within ${retryDelayMs} ms: ${String(error)}`,
         );
-        await sleep(retryDelayMs);
+        // Jitter keeps a fleet from retrying in step.
+        await sleep(retryDelayMs * (1 - Math.random() / 2));
         retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
       }
     }
