@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { formatDayAndTime } from './time';
+
 const MORNING_HOUR = 7;
 
 const getNextMorning = (now: number): number => {
@@ -26,3 +28,7 @@ export const getActiveSnoozeEnd = (
   now: number,
 ): string | undefined =>
   snoozedUntil && Date.parse(snoozedUntil) > now ? snoozedUntil : undefined;
+
+/** "18:48" or "tomorrow 07:00", to follow "until". */
+export const formatSnoozeEnd = (snoozeEnd: string, now: number): string =>
+  formatDayAndTime(snoozeEnd, now).toLowerCase();

@@ -147,13 +147,17 @@ describe('notifications', () => {
   });
 
   test('shows the end of the chosen snooze', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-10T22:00:00') });
     relay.on(`PUT ${CAMERA_PATH}/push`, { status: 204 });
     await renderSettings();
     pressButton('Snooze: Off');
 
     await act(async () => pressButton('Until 07:00'));
 
-    expect(screen.getByLabelText('Snooze: Until 07:00')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Snooze: Until tomorrow 07:00'),
+    ).toBeOnTheScreen();
+    jest.useRealTimers();
   });
 
   test('reports a failed switch in a toast', async () => {

@@ -5,8 +5,11 @@ import { showErrorToast } from '@/actions/error-toast';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { ValueRow } from '@/components/ValueRow';
-import { getActiveSnoozeEnd, SNOOZE_OPTIONS } from '@/helpers/snooze';
-import { formatTime } from '@/helpers/time';
+import {
+  formatSnoozeEnd,
+  getActiveSnoozeEnd,
+  SNOOZE_OPTIONS,
+} from '@/helpers/snooze';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import type { Camera } from '@/stores/cameras.store';
@@ -18,7 +21,8 @@ interface SnoozeRowProps {
 
 export const SnoozeRow = ({ camera }: SnoozeRowProps) => {
   const isOffline = useIsOffline();
-  const snoozeEnd = getActiveSnoozeEnd(camera.snoozedUntil, useNow());
+  const now = useNow();
+  const snoozeEnd = getActiveSnoozeEnd(camera.snoozedUntil, now);
   const [isOpen, setIsOpen] = useState(false);
 
   const closeSheet = () => setIsOpen(false);
@@ -31,7 +35,7 @@ export const SnoozeRow = ({ camera }: SnoozeRowProps) => {
     <>
       <ValueRow
         label="Snooze"
-        value={snoozeEnd ? `Until ${formatTime(snoozeEnd)}` : 'Off'}
+        value={snoozeEnd ? `Until ${formatSnoozeEnd(snoozeEnd, now)}` : 'Off'}
         disabled={isOffline}
         onPress={() => setIsOpen(true)}
       />

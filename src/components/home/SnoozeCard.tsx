@@ -3,8 +3,7 @@ import { showErrorToast } from '@/actions/error-toast';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { getActiveSnoozeEnd } from '@/helpers/snooze';
-import { formatTime } from '@/helpers/time';
+import { formatSnoozeEnd, getActiveSnoozeEnd } from '@/helpers/snooze';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import type { Camera } from '@/stores/cameras.store';
@@ -16,14 +15,15 @@ interface SnoozeCardProps {
 /** Renders only during a snooze. */
 export const SnoozeCard = ({ camera }: SnoozeCardProps) => {
   const isOffline = useIsOffline();
-  const snoozeEnd = getActiveSnoozeEnd(camera.snoozedUntil, useNow());
+  const now = useNow();
+  const snoozeEnd = getActiveSnoozeEnd(camera.snoozedUntil, now);
   if (!snoozeEnd) return null;
   return (
     <Card className="py-1">
       <Row
         icon="bell-sleep"
         iconColor="warning"
-        title={`Snoozed until ${formatTime(snoozeEnd)}`}
+        title={`Snoozed until ${formatSnoozeEnd(snoozeEnd, now)}`}
         subtitle={
           isOffline ? 'Cannot be ended offline' : 'Passages are still listed'
         }
