@@ -24,6 +24,7 @@ pub struct Config {
     pub code_pepper: String,
     pub photo_directory: PathBuf,
     pub listen_address: SocketAddr,
+    pub metrics_address: Option<SocketAddr>,
     pub allowed_origins: Vec<String>,
     pub trusted_proxies: Vec<IpNet>,
     pub webhook: Option<WebhookConfig>,
@@ -45,7 +46,7 @@ pub struct MailConfig {
 impl Config {
     pub fn from_variables(variables: &Variables) -> Result<Self> {
         Ok(Self {
-            database_url: variables.parse_required("DATABASE_URL")?,
+            database_url: variables.parse_database_url()?,
             database_pool_size: variables
                 .parse_optional("SUNPOST_DATABASE_POOL_SIZE")?
                 .map_or(DEFAULT_DATABASE_POOL_SIZE, NonZeroU32::get),
@@ -55,6 +56,7 @@ impl Config {
             listen_address: variables
                 .parse_optional("SUNPOST_LISTEN_ADDRESS")?
                 .unwrap_or(DEFAULT_LISTEN_ADDRESS),
+            metrics_address: variables.parse_optional("SUNPOST_METRICS_ADDRESS")?,
             allowed_origins: variables.parse_list("SUNPOST_ALLOWED_ORIGINS", parse_origin)?,
             trusted_proxies: variables.parse_list("SUNPOST_TRUSTED_PROXIES", parse_network)?,
             webhook: variables
@@ -95,7 +97,14 @@ impl Variables {
             .collect()
     }
 
-    pub fn parse_required<T: FromStr<Err: Display>>(&self, name: &str) -> Result<T> {
+    pub fn parse_database_url(&self) -> Result<String> {
+        let url: String = self.parse_required("DATABASE_URL")?;
+        let is_url = url.starts_with("postgres://") || url.starts_with("postgresql://");
+        ensure!(is_url, "DATABASE_URL must start with postgres:// or postgresql://");
+        Ok(url)
+    }
+
+    fn parse_required<T: FromStr<Err: Display>>(&self, name: &str) -> Result<T> {
         self.parse_optional(name)?.with_context(|| format!("{name} is required"))
     }
 

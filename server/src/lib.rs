@@ -15,6 +15,7 @@ pub mod jobs;
 pub mod links;
 pub mod live;
 pub mod mail;
+pub mod metrics;
 pub mod notifications;
 pub mod passages;
 pub mod recordings;

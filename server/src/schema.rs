@@ -162,6 +162,14 @@ diesel::table! {
 }
 
 diesel::table! {
+    revocations (id) {
+        id -> Int8,
+        camera_id -> Uuid,
+        link_id -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
     use diesel::sql_types::*;
     use super::sql_types::CardState;
     use super::sql_types::SignalQuality;
@@ -197,6 +205,7 @@ diesel::joinable!(notifications -> push_registrations (link_id));
 diesel::joinable!(passages -> cameras (camera_id));
 diesel::joinable!(push_registrations -> links (link_id));
 diesel::joinable!(recording_segments -> cameras (camera_id));
+diesel::joinable!(revocations -> cameras (camera_id));
 diesel::joinable!(status_reports -> cameras (camera_id));
 diesel::joinable!(viewing_periods -> cameras (camera_id));
 
@@ -211,6 +220,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     push_registrations,
     recording_segments,
     relay_heartbeat,
+    revocations,
     status_reports,
     viewing_periods,
 );

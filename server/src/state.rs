@@ -9,6 +9,7 @@ use crate::db::Database;
 use crate::links::AttemptLimiter;
 use crate::live::LiveStreams;
 use crate::mail::OperatorAlerts;
+use crate::metrics::Metrics;
 use crate::passages::PhotoStore;
 use crate::replay::ReplayStreams;
 use crate::socketio::Hub;
@@ -22,6 +23,7 @@ pub struct AppState {
     pub config: Config,
     pub clock: Clock,
     pub database: Database,
+    pub metrics: Metrics,
     pub token_keys: TokenKeys,
     pub link_attempts: AttemptLimiter,
     pub photos: PhotoStore,
@@ -38,6 +40,7 @@ impl AppState {
     pub fn new(config: Config, clock: Clock) -> anyhow::Result<SharedState> {
         Ok(web::Data::new(Self {
             database: Database::new(&config.database_url, config.database_pool_size),
+            metrics: Metrics::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
             link_attempts: AttemptLimiter::new(clock.clone()),
             photos: PhotoStore::new(&config.photo_directory),

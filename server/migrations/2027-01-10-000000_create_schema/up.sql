@@ -89,6 +89,14 @@ CREATE TABLE links (
   UNIQUE (camera_id, installation_id)
 );
 
+-- What an operator command has revoked and the running relay has yet to disconnect: a link, or the
+-- camera's token where `link_id` is NULL.
+CREATE TABLE revocations (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  camera_id uuid NOT NULL REFERENCES cameras ON DELETE CASCADE,
+  link_id uuid
+);
+
 CREATE TABLE push_registrations (
   link_id uuid PRIMARY KEY REFERENCES links ON DELETE CASCADE,
   push_token text NOT NULL,

@@ -2,6 +2,7 @@
 
 mod activation_code;
 mod provisioning;
+mod revocations;
 
 use chrono::{DateTime, NaiveDate, Utc};
 use diesel::prelude::*;
@@ -11,6 +12,7 @@ use crate::error::{ApiError, ErrorCode, Result};
 use crate::schema::cameras;
 pub use activation_code::ActivationCode;
 pub use provisioning::{ProvisionedCamera, provision_camera, reset_camera, rotate_camera_token};
+pub use revocations::run_revocation_listener;
 
 /// A camera's row, locked until the end of the transaction.
 #[derive(Debug, Queryable, Selectable)]

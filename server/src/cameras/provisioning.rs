@@ -4,6 +4,7 @@ use diesel::prelude::*;
 use serde::Serialize;
 use uuid::Uuid;
 
+use super::revocations::publish_revocation;
 use super::{ActivationCode, lock_camera};
 use crate::auth::Audience;
 use crate::error::{ApiError, Result};
@@ -79,7 +80,10 @@ pub async fn reset_camera(state: &SharedState, camera_id: Uuid) -> Result<Replac
         diesel::update(cameras::table.find(camera_id))
             .set(cameras::activation_code_hash.eq(code_hash))
             .execute(connection)?;
-        diesel::delete(links::table.filter(links::camera_id.eq(camera_id))).execute(connection)?;
+        let delete_links = diesel::delete(links::table.filter(links::camera_id.eq(camera_id)));
+        for link_id in delete_links.returning(links::id).load(connection)? {
+            publish_revocation(connection, camera_id, Some(link_id))?;
+        }
         Ok(())
     };
     state.database.run_transaction(replace_code).await?;
@@ -94,7 +98,7 @@ pub async fn rotate_camera_token(state: &SharedState, camera_id: Uuid) -> Result
         diesel::update(cameras::table.find(camera_id))
             .set(cameras::token_id.eq(token_id))
             .execute(connection)?;
-        Ok(())
+        publish_revocation(connection, camera_id, None)
     };
     state.database.run_transaction(replace_token).await?;
     Ok(ReplacedToken { camera_id, camera_token })

@@ -45,8 +45,7 @@ impl Command {
         match self {
             Self::Serve => serve::serve(create_state()?).await,
             Self::Migrate => {
-                let database_url: String =
-                    Variables::from_environment().parse_required("DATABASE_URL")?;
+                let database_url = Variables::from_environment().parse_database_url()?;
                 db::apply_migrations(&mut db::connect(&database_url)?)
             }
             Self::Provision { count, code } => provision_cameras(count, code).await,

@@ -1,13 +1,16 @@
-use std::net::TcpListener;
+use std::net::{SocketAddr, TcpListener};
 
 use anyhow::{Context, Result};
+use tokio::net::TcpSocket;
 use tokio::signal::unix::{SignalKind, signal};
 
 use crate::state::SharedState;
-use crate::{app, db, health, jobs, notifications, streams};
+use crate::{app, cameras, db, health, jobs, metrics, notifications, streams};
 
 /// How long requests in progress may take to finish after a signal.
 const DRAIN_TIMEOUT_SECONDS: u64 = 10;
+/// After a restart the whole fleet connects within seconds.
+const LISTEN_BACKLOG: u32 = 4096;
 
 pub async fn serve(state: SharedState) -> Result<()> {
     let config = &state.config;
@@ -17,12 +20,17 @@ pub async fn serve(state: SharedState) -> Result<()> {
     let mut interrupt = signal(SignalKind::interrupt())?;
 
     let jobs = jobs::start(&state).await?;
-    let listener = TcpListener::bind(config.listen_address)
-        .with_context(|| format!("cannot listen on {}", config.listen_address))?;
+    if let Some(address) = config.metrics_address {
+        let listener = bind_listener(address)?;
+        tracing::info!("serving metrics on {}", listener.local_addr()?);
+        tokio::spawn(metrics::build_server(listener, state.clone())?);
+    }
+    let listener = bind_listener(config.listen_address)?;
     let address = listener.local_addr()?;
     let server = app::build_server(listener, &state)?.shutdown_timeout(DRAIN_TIMEOUT_SECONDS).run();
     let server_handle = server.handle();
     let mut server_task = tokio::spawn(server);
+    tokio::spawn(cameras::run_revocation_listener(state.clone()));
     tokio::spawn(health::run_monitor(state.clone()));
     tokio::spawn(notifications::run_dispatcher(state.clone()));
     tokio::spawn(streams::run_sweeper(state.clone()));
@@ -40,4 +48,11 @@ pub async fn serve(state: SharedState) -> Result<()> {
     let ((), jobs_result) = tokio::join!(server_handle.stop(true), jobs.stop());
     jobs_result?;
     Ok(server_task.await??)
+}
+
+fn bind_listener(address: SocketAddr) -> Result<TcpListener> {
+    let socket = if address.is_ipv4() { TcpSocket::new_v4()? } else { TcpSocket::new_v6()? };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address).with_context(|| format!("cannot listen on {address}"))?;
+    Ok(socket.listen(LISTEN_BACKLOG)?.into_std()?)
 }

@@ -2,6 +2,7 @@
 
 mod category;
 mod image_response;
+mod orphans;
 mod photo_store;
 mod routes;
 mod row;
@@ -13,6 +14,7 @@ mod upload_form;
 
 use chrono::TimeDelta;
 
+pub use orphans::delete_orphans;
 pub use photo_store::{ImageKind, PhotoStore};
 pub use routes::configure;
 pub use row::{PassageRow, format_image_url};

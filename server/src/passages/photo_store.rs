@@ -7,8 +7,11 @@ use std::fs::{self, File};
 use std::io::{self, Write};
 use std::num::NonZeroUsize;
 use std::path::{Path, PathBuf};
+use std::sync::Arc;
+use std::time::SystemTime;
 
 use bytes::Bytes;
+use parking_lot::RwLock;
 use tempfile::NamedTempFile;
 use uuid::Uuid;
 
@@ -35,10 +38,18 @@ impl ImageKind {
     }
 }
 
+pub(super) struct StoredFile {
+    pub path: PathBuf,
+    /// `None` for a temporary file.
+    pub passage_id: Option<Uuid>,
+}
+
 pub struct PhotoStore {
     root: PathBuf,
     decoders: ConcurrencyLimit,
     writers: ConcurrencyLimit,
+    /// Held exclusively from reading a file's age to deleting it, so no upload replaces it between.
+    deletion_lock: Arc<RwLock<()>>,
 }
 
 impl PhotoStore {
@@ -48,6 +59,7 @@ impl PhotoStore {
             root: photo_directory.join(FORMAT_DIRECTORY),
             decoders: ConcurrencyLimit::new("photo decoding", core_count),
             writers: ConcurrencyLimit::new(RESOURCE_NAME, MAX_CONCURRENT_WRITES),
+            deletion_lock: Arc::default(),
         }
     }
 
@@ -84,7 +96,9 @@ impl PhotoStore {
             (self.get_path(camera_id, passage_id, ImageKind::Photo), photo),
             (self.get_path(camera_id, passage_id, ImageKind::Thumbnail), thumbnail),
         ];
+        let deletion_lock = self.deletion_lock.clone();
         let write = move || {
+            let _shared = deletion_lock.read();
             write_files(&directory, &files)
                 .map_err(|error| ApiError::unavailable(RESOURCE_NAME, error))
         };
@@ -92,9 +106,51 @@ impl PhotoStore {
         Ok(true)
     }
 
+    pub(super) async fn list_files(&self, camera_id: Uuid) -> Result<Vec<StoredFile>> {
+        let directory = self.get_directory(camera_id);
+        self.run_io(move || match fs::read_dir(directory) {
+            Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(Vec::new()),
+            entries => entries?.map(|entry| Ok(parse_entry(&entry?))).collect(),
+        })
+        .await
+    }
+
+    /// Returns the number of files deleted.
+    pub(super) async fn delete_files_older_than(
+        &self,
+        paths: Vec<PathBuf>,
+        cutoff: SystemTime,
+    ) -> Result<usize> {
+        let deletion_lock = self.deletion_lock.clone();
+        let delete_if_old = move |path: &PathBuf| {
+            let _exclusive = deletion_lock.write();
+            let is_old = path
+                .metadata()
+                .and_then(|metadata| metadata.modified())
+                .is_ok_and(|time| time < cutoff);
+            if is_old { fs::remove_file(path).map(|()| 1) } else { Ok(0) }
+        };
+        self.run_io(move || paths.iter().map(delete_if_old).sum()).await
+    }
+
+    async fn run_io<T: Send + 'static>(
+        &self,
+        task: impl FnOnce() -> io::Result<T> + Send + 'static,
+    ) -> Result<T> {
+        self.writers
+            .run_blocking(|| task().map_err(|error| ApiError::unavailable(RESOURCE_NAME, error)))
+            .await
+    }
+
     fn get_directory(&self, camera_id: Uuid) -> PathBuf {
         self.root.join(camera_id.to_string())
     }
+}
+
+fn parse_entry(entry: &fs::DirEntry) -> StoredFile {
+    let file_name = entry.file_name();
+    let passage_id = file_name.to_str().and_then(|name| name.split_once('.')?.0.parse().ok());
+    StoredFile { path: entry.path(), passage_id }
 }
 
 fn write_files(directory: &Path, files: &[(PathBuf, Bytes)]) -> io::Result<()> {

@@ -4,6 +4,7 @@
 #![cfg(test)]
 
 mod api;
+mod durability;
 mod jobs;
 mod realtime;
 mod support;

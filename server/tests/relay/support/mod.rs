@@ -15,5 +15,5 @@ pub use database::TestDatabase;
 pub use http_client::{HttpClient, TestResponse};
 pub use passage::{PassageBuilder, create_jpeg};
 pub use phone::TestPhone;
-pub use process::Installation;
+pub use process::{Installation, RelayProcess};
 pub use socket_client::{Event, SocketClient};

@@ -61,6 +61,7 @@ impl Installation {
     pub async fn serve(&self) -> RelayProcess {
         let mut child = self.build_command(&["serve"]).stderr(Stdio::piped()).spawn().unwrap();
         let mut log_lines = BufReader::new(child.stderr.take().unwrap()).lines();
+        let mut metrics_address = None;
         let address = loop {
             let line = timeout(PROCESS_TIMEOUT, log_lines.next_line())
                 .await
@@ -68,6 +69,9 @@ impl Installation {
                 .unwrap()
                 .expect("the relay exited");
             eprintln!("{line}");
+            if let Some((_, address)) = line.split_once("serving metrics on ") {
+                metrics_address = Some(address.parse().unwrap());
+            }
             if let Some((_, address)) = line.split_once("listening on ") {
                 break address.parse().unwrap();
             }
@@ -77,7 +81,7 @@ impl Installation {
                 eprintln!("{line}");
             }
         });
-        RelayProcess { address, child }
+        RelayProcess { address, metrics_address, child }
     }
 
     fn build_command(&self, arguments: &[&str]) -> Command {
@@ -95,6 +99,7 @@ impl Installation {
 /// A running `sunpost-relay serve`, killed with this value.
 pub struct RelayProcess {
     pub address: SocketAddr,
+    pub metrics_address: Option<SocketAddr>,
     child: Child,
 }
 
@@ -109,6 +114,11 @@ impl RelayProcess {
                 .unwrap()
                 .success()
         );
+    }
+
+    /// Sends SIGKILL, and waits for the exit.
+    pub async fn kill(mut self) {
+        self.child.kill().await.unwrap();
     }
 
     pub async fn wait_for_exit(mut self) -> ExitStatus {

@@ -1,0 +1,7 @@
+//! Faults of the relay's process, its database and its photo directory.
+
+mod crashes;
+mod database_outage;
+mod database_proxy;
+mod orphans;
+mod shutdown;
