@@ -7,7 +7,7 @@ mod replay_chunks;
 mod replay_scenario;
 mod replay_start;
 mod revocation;
-mod scenario;
+pub mod scenario;
 mod socket_endpoints;
 mod talk;
 mod viewing;
