@@ -38,15 +38,29 @@ it.each([
   expect(getPlanUse(monthMB, 5).level).toBe(level);
 });
 
-it.each([
-  ['this month’s rate', 10, 640, 1984],
-  ['the rate of the last 30 days early in the month', 1, 2, 1502],
-  ['nothing more on the last day', 31, 900, 900],
-])('forecasts with %s', (_, date, monthMB, forecastMB) => {
-  expect(
-    getMonthForecast(
-      { monthMB, last30DaysMB: 1500 },
-      new Date(2027, 0, date, 12).getTime(),
-    ),
-  ).toBe(forecastMB);
+describe('getMonthForecast', () => {
+  const getTime = (date, hour = 0) => new Date(2027, 0, date, hour).getTime();
+  const LAST_YEAR = '2026-06-01T00:00:00Z';
+
+  it.each([
+    ['this month’s rate', getTime(4), 210, 2170],
+    ['the rate of the last 30 days early in the month', getTime(1), 0, 1550],
+    ['the rest of the last day', getTime(31, 12), 610, 620],
+  ])('uses %s', (_, now, monthMB, forecastMB) => {
+    expect(
+      getMonthForecast({ monthMB, last30DaysMB: 1500 }, LAST_YEAR, now),
+    ).toBe(forecastMB);
+  });
+
+  it('counts a new camera’s days from its link', () => {
+    const linkedAt = new Date(getTime(20)).toISOString();
+
+    expect(
+      getMonthForecast(
+        { monthMB: 500, last30DaysMB: 500 },
+        linkedAt,
+        getTime(25),
+      ),
+    ).toBe(1200);
+  });
 });

@@ -7,8 +7,8 @@ import type { DataUsage } from './data-usage';
 const MIN_PLAN_GB = 0.1;
 const MAX_PLAN_GB = 1000;
 const WARNING_PERCENT = 80;
-/** Until then, too little of the month has passed to give a rate. */
-const FIRST_FORECAST_DATE = 4;
+/** Fewer days of a month do not give a reliable rate. */
+const MIN_RATE_DAYS = 3;
 
 /** Two decimals at most, so that "1,000" is refused rather than read as 1. */
 const DECIMAL_PATTERN = /^(\d+\.?|\d*\.\d{1,2})$/;
@@ -59,13 +59,22 @@ export const getPlanUse = (monthMB: number, planGB: number): PlanUse => {
 /** The month's total if the remaining days use as much as the past ones. */
 export const getMonthForecast = (
   { monthMB, last30DaysMB }: Pick<DataUsage, 'monthMB' | 'last30DaysMB'>,
+  linkedAt: string,
   now: number,
 ): number => {
-  const date = dayjs(now).date();
-  const monthRate = monthMB / date;
+  const monthStart = dayjs(now).startOf('month');
+  // With no use before this month, the camera was installed during it.
+  const isFirstMonth = last30DaysMB <= monthMB && monthStart.isBefore(linkedAt);
+  const elapsedDays = dayjs(now).diff(
+    isFirstMonth ? linkedAt : monthStart,
+    'day',
+    true,
+  );
+  const remainingDays = monthStart.add(1, 'month').diff(now, 'day', true);
+  const monthRate = monthMB / Math.max(1, elapsedDays);
   const dailyMB =
-    date >= FIRST_FORECAST_DATE
+    elapsedDays >= MIN_RATE_DAYS
       ? monthRate
       : Math.max(monthRate, last30DaysMB / 30);
-  return monthMB + dailyMB * (dayjs(now).daysInMonth() - date);
+  return monthMB + dailyMB * remainingDays;
 };

@@ -48,7 +48,7 @@ describe('getDataUsage', () => {
   });
 
   it('does not show last month’s report as this month’s use', () => {
-    const reportedAt = new Date(2026, 11, 31, 23, 59).toISOString();
+    const reportedAt = '2026-12-31T23:59:00Z';
 
     expect(
       getDataUsage({ ...COUNTERS, reportedAt }, NO_VIEWING, NOW).monthMB,

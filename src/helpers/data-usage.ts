@@ -63,10 +63,12 @@ export const getDataUsage = (
 ): DataUsage => {
   const monthStart = dayjs(now).startOf('month');
   const windowStart = dayjs(now).subtract(29, 'day').startOf('day');
-  // A counter that was reported before its period began describes an earlier period.
-  const readCounter = (megabytes: number, periodStart: dayjs.Dayjs) =>
-    periodStart.isAfter(counters.reportedAt) ? 0 : megabytes;
-  const cameraMB = readCounter(counters.dataMonthMB, monthStart);
+  // A counter that was reported before its period began describes an earlier one. The camera's month is UTC's.
+  const isMonthCurrent = counters.reportedAt >= monthStart.format('YYYY-MM');
+  const cameraMB = isMonthCurrent ? counters.dataMonthMB : 0;
+  const camera30DaysMB = windowStart.isAfter(counters.reportedAt)
+    ? 0
+    : counters.data30dMB;
   const viewingMB = sumMegabytesFrom(thisPhone, monthStart);
   const otherViewingMB = sumMegabytesFrom(otherPhones, monthStart);
   return {
@@ -75,7 +77,7 @@ export const getDataUsage = (
     otherViewingMB,
     monthMB: cameraMB + viewingMB + otherViewingMB,
     last30DaysMB:
-      readCounter(counters.data30dMB, windowStart) +
+      camera30DaysMB +
       sumMegabytesFrom(thisPhone, windowStart) +
       sumMegabytesFrom(otherPhones, windowStart),
   };

@@ -149,7 +149,7 @@ describe('the monthly plan', () => {
     expect(screen.getByText('≈ 640 MB of a 2 GB plan')).toBeOnTheScreen();
     expect(screen.getByText('31% used')).toBeOnTheScreen();
     expect(screen.getByText('At this pace, by 31 January')).toBeOnTheScreen();
-    expect(screen.getByText('≈ 1.9 GB')).toBeOnTheScreen();
+    expect(screen.getByText('≈ 2 GB')).toBeOnTheScreen();
     expect(screen.queryByText(/more than the plan/)).toBeNull();
   });
 

@@ -81,7 +81,7 @@ export const CameraHealth = ({ camera }: CameraHealthProps) => {
         <SignalCard signal={status.signal} />
       </View>
       <MemoryCard status={status} />
-      <DataCard status={status} />
+      <DataCard status={status} linkedAt={camera.linkedAt} />
       {camera.location && <PositionCard position={camera.location} />}
     </>
   );

@@ -25,9 +25,10 @@ import { StatusCard } from './StatusCard';
 
 interface DataCardProps {
   status: CameraStatus;
+  linkedAt: string;
 }
 
-export const DataCard = ({ status }: DataCardProps) => {
+export const DataCard = ({ status, linkedAt }: DataCardProps) => {
   const { cameraId } = status;
   const usage = useDataUsage(status);
   const planGB = useDataPlan(cameraId);
@@ -38,7 +39,7 @@ export const DataCard = ({ status }: DataCardProps) => {
 
   const planUse =
     planGB === undefined ? undefined : getPlanUse(usage.monthMB, planGB);
-  const forecastMB = getMonthForecast(usage, now);
+  const forecastMB = getMonthForecast(usage, linkedAt, now);
   const barMB = Math.max(usage.monthMB, planUse?.planMB ?? 1);
   const sources = [
     {
