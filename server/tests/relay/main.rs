@@ -5,6 +5,7 @@
 
 mod api;
 mod durability;
+mod guards;
 mod jobs;
 mod realtime;
 mod support;

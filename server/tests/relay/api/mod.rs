@@ -1,4 +1,3 @@
-mod authentication;
 mod cli;
 mod detection_off;
 mod detection_reconciliation;
