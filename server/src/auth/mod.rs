@@ -66,7 +66,11 @@ pub fn create_revoked_error() -> ApiError {
     ApiError::new(ErrorCode::LinkRevoked, "link has been revoked")
 }
 
-fn record_link_use(connection: &mut PgConnection, link_id: Uuid, now: DateTime<Utc>) -> Result<()> {
+pub fn record_link_use(
+    connection: &mut PgConnection,
+    link_id: Uuid,
+    now: DateTime<Utc>,
+) -> Result<()> {
     let link = links::table.find(link_id);
     let last_used_at: DateTime<Utc> = link
         .select(links::last_used_at)

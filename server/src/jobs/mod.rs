@@ -10,18 +10,20 @@ mod worker;
 use tokio::sync::watch;
 use tokio::task::JoinHandle;
 
+use crate::passages::delete_orphans;
 use crate::state::SharedState;
 use crate::viewing::save_viewing;
 pub use operator_mail::enqueue_operator_mail;
 pub use queue::JobQueue;
 pub use retention::delete_expired_data;
-use schedule::Schedule;
+use schedule::{Schedule, log_failure};
 pub use webhook::enqueue_webhooks;
 pub use worker::run_worker;
 
 // Second, minute, hour, day, month and weekday, in UTC.
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
+const EVERY_DAY: &str = "0 43 3 * * *";
 const EVERY_HOUR: &str = "0 17 * * * *";
 
 pub struct RunningJobs {
@@ -34,14 +36,18 @@ pub struct RunningJobs {
 /// The queue and its database connections exist only where a job could be enqueued.
 pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
     let schedule = Schedule::start().await?;
-    schedule
-        .add_task("retention", EVERY_HOUR, state.clone(), |state| async move {
-            Ok(delete_expired_data(&state).await?)
-        })
-        .await?;
+    let run_retention = |state| async move { Ok(delete_expired_data(&state).await?) };
+    schedule.add_task("retention", EVERY_HOUR, state.clone(), run_retention).await?;
+    // Catches up on any downtime.
+    tokio::spawn(log_failure("retention", run_retention(state.clone())));
     schedule
         .add_task("viewing meter", EVERY_MINUTE, state.clone(), |state| async move {
             Ok(save_viewing(&state).await?)
+        })
+        .await?;
+    schedule
+        .add_task("orphan sweep", EVERY_DAY, state.clone(), |state| async move {
+            Ok(delete_orphans(&state).await?)
         })
         .await?;
 
@@ -74,7 +80,8 @@ async fn schedule_queue_tasks(schedule: &Schedule, queue: &JobQueue) -> anyhow::
         .add_task("job cleanup", EVERY_HOUR, queue.clone(), |queue| async move {
             queue.delete_finished_jobs().await
         })
-        .await
+        .await?;
+    Ok(())
 }
 
 impl RunningJobs {

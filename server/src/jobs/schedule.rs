@@ -13,8 +13,7 @@ impl Schedule {
         Ok(Self(scheduler))
     }
 
-    /// Runs `task` now, to catch up on any downtime, and then by `cron_expression`. A run is
-    /// skipped while the previous one is in progress.
+    /// A run is skipped while the previous one is in progress.
     pub async fn add_task<C, F>(
         &self,
         name: &'static str,
@@ -27,26 +26,25 @@ impl Schedule {
         F: Future<Output = Result<()>> + Send + 'static,
     {
         let run_lock = Arc::new(Mutex::new(()));
-        let run = move || {
+        let job = Job::new_async(cron_expression, move |_, _| {
             let (run_lock, context) = (run_lock.clone(), context.clone());
-            async move {
-                if let Ok(_guard) = run_lock.try_lock()
-                    && let Err(error) = task(context).await
-                {
-                    tracing::error!(
-                        task = name,
-                        error = format!("{error:#}"),
-                        "scheduled task failed"
-                    );
+            Box::pin(async move {
+                if let Ok(_guard) = run_lock.try_lock() {
+                    log_failure(name, task(context)).await;
                 }
-            }
-        };
-        tokio::spawn(run());
-        self.0.add(Job::new_async(cron_expression, move |_, _| Box::pin(run()))?).await?;
+            })
+        })?;
+        self.0.add(job).await?;
         Ok(())
     }
 
     pub async fn stop(mut self) -> Result<()> {
         Ok(self.0.shutdown().await?)
+    }
+}
+
+pub async fn log_failure(name: &str, task: impl Future<Output = Result<()>>) {
+    if let Err(error) = task.await {
+        tracing::error!(task = name, error = format!("{error:#}"), "scheduled task failed");
     }
 }

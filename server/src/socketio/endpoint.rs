@@ -9,7 +9,7 @@ use crate::error::{ApiError, Result};
 /// Asynchronous work that runs in order with the other events of its connection.
 pub type Task<T = ()> = LocalBoxFuture<'static, Result<T>>;
 
-pub trait Endpoint {
+pub trait Endpoint: Send {
     /// A 4xx error is sent as CONNECT_ERROR; any other closes the transport.
     fn authenticate(self: Box<Self>, token: String, socket: Socket) -> Task<Box<dyn Session>>;
 }

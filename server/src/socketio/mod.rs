@@ -12,6 +12,7 @@ mod packet;
 mod phone;
 mod server;
 mod socket;
+mod socket_thread;
 mod task_queue;
 mod transport;
 

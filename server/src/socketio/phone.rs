@@ -92,5 +92,19 @@ impl Drop for PhoneSession {
     fn drop(&mut self) {
         self.state.hub.unregister_phone(self.speaker.link.camera_id, &self.socket);
         talk::stop_talk(&self.state, self.speaker);
+        // A runtime that is shutting down drops its connections, and can start no task.
+        if let Ok(runtime) = tokio::runtime::Handle::try_current() {
+            runtime.spawn(record_last_use(self.state.clone(), self.speaker.link.link_id));
+        }
+    }
+}
+
+/// An open socket counts as use of its link until it closes.
+async fn record_last_use(state: SharedState, link_id: Uuid) {
+    let now = state.clock.now();
+    if let Err(error) =
+        state.database.run(move |connection| auth::record_link_use(connection, link_id, now)).await
+    {
+        tracing::debug!(error = error.format_chain(), "cannot record the last use of a link");
     }
 }

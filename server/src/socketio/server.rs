@@ -23,8 +23,10 @@ use serde::Deserialize;
 use tokio::net::TcpStream;
 
 use super::{
-    camera::CameraEndpoint, endpoint::Endpoint, message_reader::MessageReader,
-    phone::PhoneEndpoint, transport::run_connection,
+    camera::CameraEndpoint,
+    endpoint::Endpoint,
+    phone::PhoneEndpoint,
+    socket_thread::{SocketThread, UpgradedConnection},
 };
 use crate::{
     error::{ApiError, ErrorCode, Result},
@@ -64,10 +66,12 @@ where
     B: MessageBody + 'static,
 {
     let address = listener.local_addr()?;
+    let socket_thread = SocketThread::spawn()?;
     let builder = Server::build();
     let shutdown = builder.graceful_shutdown_signal();
     builder.listen("relay", listener, move || {
-        let (state, shutdown) = (state.clone(), shutdown.clone());
+        let (state, socket_thread, shutdown) =
+            (state.clone(), socket_thread.clone(), shutdown.clone());
         let app = create_app().into_factory().map_err(|error| error.error_response());
         HttpService::build()
             // As in `HttpServer`: idle connections close at shutdown, and do not hold up the drain.
@@ -79,7 +83,7 @@ where
             .tcp_nodelay(true)
             .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
             .upgrade(fn_service(move |(request, connection)| {
-                Box::pin(serve_upgrade(state.clone(), request, connection))
+                Box::pin(serve_upgrade(state.clone(), socket_thread.clone(), request, connection))
             }))
             .finish(map_config(app, move |()| AppConfig::new(address)))
             .tcp()
@@ -88,20 +92,13 @@ where
 
 async fn serve_upgrade(
     state: SharedState,
+    socket_thread: SocketThread,
     request: Request,
     connection: HttpConnection,
 ) -> Result<(), actix_web::Error> {
     // Boxed, so that the memory of the handshake is released when it completes.
-    let Some((endpoint, stream, unread_bytes)) =
-        Box::pin(answer_handshake(state, request, connection)).await?
-    else {
-        return Ok(());
-    };
-    let (reader, writer) = stream.into_split();
-    if let Err(error) =
-        run_connection(endpoint, MessageReader::new(reader, unread_bytes), writer).await
-    {
-        tracing::debug!(%error, "socket transport failed");
+    if let Some(upgraded) = Box::pin(answer_handshake(state, request, connection)).await? {
+        socket_thread.run_connection(upgraded).await;
     }
     Ok(())
 }
@@ -111,13 +108,17 @@ async fn answer_handshake(
     state: SharedState,
     request: Request,
     mut connection: HttpConnection,
-) -> Result<Option<(Box<dyn Endpoint>, TcpStream, BytesMut)>, actix_web::Error> {
+) -> Result<Option<UpgradedConnection>, actix_web::Error> {
     match validate_handshake(state, &request) {
         Ok(endpoint) => {
             let response = ws::handshake_response(request.head()).message_body(())?;
             connection.send(h1::Message::Item((response, BodySize::None))).await?;
             let FramedParts { io, read_buf, .. } = connection.into_parts();
-            Ok(Some((endpoint, io, BytesMut::from(read_buf.as_ref()))))
+            Ok(Some(UpgradedConnection {
+                endpoint,
+                stream: io.into_std()?,
+                unread_bytes: BytesMut::from(read_buf.as_ref()),
+            }))
         }
         Err(error) => {
             let body = serde_json::to_vec(&error.to_body())?;

@@ -1,3 +1,5 @@
+use std::borrow::Cow;
+
 use bytes::Bytes;
 use bytestring::ByteString;
 use serde_json::{Value, json};
@@ -50,13 +52,16 @@ fn encode_arguments(
     event_name: Option<&str>,
     payload: Payload,
 ) -> EncodedPacket {
-    let (payload_json, attachment) = match payload {
-        Payload::Empty => (None, None),
-        Payload::Json(value) => (Some(value.to_string()), None),
-        Payload::Binary(bytes) => (Some(ATTACHMENT_PLACEHOLDER.to_owned()), Some(bytes)),
-    };
-    let name_json = event_name.map(|name| Value::from(name).to_string());
-    let arguments: Vec<String> = name_json.into_iter().chain(payload_json).collect();
     let ack_id = ack_id.map(|id| id.to_string()).unwrap_or_default();
-    EncodedPacket { text: format!("{prefix}{ack_id}[{}]", arguments.join(",")).into(), attachment }
+    let name = event_name.map(|name| Value::from(name).to_string()).unwrap_or_default();
+    let separator = if event_name.is_none() || payload == Payload::Empty { "" } else { "," };
+    let (argument, attachment) = match payload {
+        Payload::Empty => (Cow::Borrowed(""), None),
+        Payload::Json(value) => (Cow::Owned(value.to_string()), None),
+        Payload::Binary(bytes) => (Cow::Borrowed(ATTACHMENT_PLACEHOLDER), Some(bytes)),
+    };
+    EncodedPacket {
+        text: [prefix, &ack_id, "[", &name, separator, &argument, "]"].concat().into(),
+        attachment,
+    }
 }

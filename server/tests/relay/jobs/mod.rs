@@ -23,7 +23,7 @@ fn count_rows(database: &TestDatabase, source: &str) -> i64 {
         .unwrap()
 }
 
-async fn wait_until_empty(database: &TestDatabase, source: &str) {
+pub async fn wait_until_empty(database: &TestDatabase, source: &str) {
     let poll = async {
         while count_rows(database, source) > 0 {
             tokio::time::sleep(Duration::from_millis(100)).await;

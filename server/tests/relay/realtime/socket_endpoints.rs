@@ -129,3 +129,15 @@ async fn a_phone_that_stops_reading_is_disconnected() {
     }
     panic!("the phone is still connected");
 }
+
+#[actix_web::test]
+async fn the_end_of_a_socket_is_the_last_use_of_its_link() {
+    let scenario = Scenario::start().await;
+    let socket = scenario.phone.connect().await;
+    scenario.advance_seconds(3600);
+
+    drop(socket);
+
+    let stale_links = format!("links WHERE last_used_at < '{}'", scenario.app.now());
+    crate::jobs::wait_until_empty(&scenario.app.database, &stale_links).await;
+}

@@ -5,12 +5,13 @@ mod frames;
 mod handshake;
 mod heartbeat;
 
-use std::{cell::RefCell, rc::Rc, time::Duration};
+use std::{sync::Arc, time::Duration};
 
 use actix_codec::Framed;
 use actix_http::ws::{CloseCode, Codec, Frame, Message};
 use bytes::BytesMut;
 use futures_util::{FutureExt, SinkExt, StreamExt, future};
+use parking_lot::Mutex;
 use tokio::io::DuplexStream;
 
 use crate::{
@@ -29,7 +30,7 @@ use crate::{
 #[derive(Clone, Default)]
 struct TestEndpoint {
     /// Set while a session exists.
-    socket: Rc<RefCell<Option<Socket>>>,
+    socket: Arc<Mutex<Option<Socket>>>,
 }
 
 struct TestSession(TestEndpoint);
@@ -38,7 +39,7 @@ impl Endpoint for TestEndpoint {
     fn authenticate(self: Box<Self>, token: String, socket: Socket) -> Task<Box<dyn Session>> {
         let result = match token.as_str() {
             "valid" | "revoked during connect" => {
-                self.socket.replace(Some(socket));
+                self.socket.lock().replace(socket);
                 Ok(Box::new(TestSession(*self)) as Box<dyn Session>)
             }
             "database failure" => {
@@ -72,7 +73,7 @@ impl Session for TestSession {
 
 impl Drop for TestSession {
     fn drop(&mut self) {
-        self.0.socket.take();
+        self.0.socket.lock().take();
     }
 }
 
@@ -107,11 +108,11 @@ impl TestClient {
     }
 
     fn has_session(&self) -> bool {
-        self.endpoint.socket.borrow().is_some()
+        self.endpoint.socket.lock().is_some()
     }
 
     fn send_command(&self, command: Command) {
-        self.endpoint.socket.borrow().as_ref().unwrap().send(command);
+        self.endpoint.socket.lock().as_ref().unwrap().send(command);
     }
 
     /// A write error is ignored: the server may close before it has read an oversized message.
