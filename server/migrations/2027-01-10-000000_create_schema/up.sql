@@ -116,8 +116,11 @@ CREATE TABLE passages (
   has_photo boolean NOT NULL,
   PRIMARY KEY (camera_id, id),
   UNIQUE (camera_id, sequence)
-);
-CREATE INDEX passages_by_time ON passages (camera_id, at, id);
+) WITH (autovacuum_vacuum_insert_scale_factor = 0.01);
+-- Covers a page of passages, whose rows lie on as many heap pages. The frequent vacuum keeps the
+-- visibility map current, which an index-only scan needs.
+CREATE INDEX passages_by_time ON passages (camera_id, at, id)
+  INCLUDE (sequence, received_at, category, sentence, has_photo);
 
 -- A row is deleted when the phone or the push webhook acknowledges it.
 CREATE TABLE notifications (
