@@ -1,6 +1,7 @@
 import path from 'node:path';
 
-import { type Page, test } from '@playwright/test';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 
@@ -10,7 +11,22 @@ const SETTLE_DELAY_MS = 700;
 const HIDE_NOTIFICATIONS_STYLE =
   '[data-testid=notification-banner] { display: none }';
 
-/** Writes `screenshots/{viewport}/{name}.png`. */
+/** Returns one line per element that axe finds seriously or critically inaccessible. */
+const findSeriousViolations = async (page: Page): Promise<string[]> => {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`,
+      ),
+    );
+};
+
+/** Writes `screenshots/{viewport}/{name}.png`, and checks the screen with axe. */
 export const captureScreen = async (
   page: Page,
   name: string,
@@ -26,6 +42,7 @@ export const captureScreen = async (
       `${name}.png`,
     ),
   });
+  expect
+    .soft(await findSeriousViolations(page), `axe violations in ${name}`)
+    .toEqual([]);
 };
-
-export { openTab } from '../support';

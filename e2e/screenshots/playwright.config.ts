@@ -1,13 +1,14 @@
 import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
+import type { TestOptions } from '../support/fixtures';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   ...baseConfig,
   testDir: '.',
   testMatch: '*.screens.ts',
@@ -15,6 +16,10 @@ export default defineConfig({
   outputDir: '../../test-results',
   projects: VIEWPORTS.map((viewport) => ({
     name: `${viewport.width}x${viewport.height}`,
-    use: { viewport, deviceScaleFactor: 2 },
+    use: {
+      viewport,
+      deviceScaleFactor: 2,
+      forbiddenConsoleTypes: ['error', 'warning'],
+    },
   })),
 });

@@ -1,13 +1,18 @@
 import type { BrowserContext } from '@playwright/test';
 
-/** Collects the console errors and uncaught exceptions of a test's phones. */
+/** FlashList's sticky headers always ask for the native driver, which only a browser lacks. */
+const NATIVE_DRIVER_WARNING = /^Animated: `useNativeDriver` is not supported/;
+
+/** Collects the console messages of `messageTypes` and the uncaught exceptions of a test's phones. */
 export class ConsoleMonitor {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns: RegExp[] = [];
+  private readonly allowedPatterns = [NATIVE_DRIVER_WARNING];
+
+  constructor(private readonly messageTypes: string[]) {}
 
   attach(context: BrowserContext): void {
     context.on('console', (message) => {
-      if (message.type() === 'error') {
+      if (this.messageTypes.includes(message.type())) {
         this.messages.push(`${message.text()} (${message.location().url})`);
       }
     });

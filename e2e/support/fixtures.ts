@@ -28,7 +28,12 @@ interface WorkerFixtures {
   backend: TemporaryBackend;
 }
 
-interface TestFixtures {
+export interface TestOptions {
+  /** The types of console message that fail a test. */
+  forbiddenConsoleTypes: string[];
+}
+
+interface TestFixtures extends TestOptions {
   relay: RelayProcess;
   database: Pool;
   /** An online camera with no passages, not yet linked. */
@@ -36,7 +41,7 @@ interface TestFixtures {
   createCamera: (options?: TemporaryCameraOptions) => Promise<TestCamera>;
   /** Opens a further phone, with storage of its own. `page` is the first. */
   createPhone: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Any console error that matches no allowed pattern fails the test. */
+  /** Any forbidden console message that matches no allowed pattern fails the test. */
   allowConsoleError: (pattern: RegExp) => void;
   consoleMonitor: ConsoleMonitor;
   secretMonitor: SecretMonitor;
@@ -104,10 +109,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   camera: async ({ createCamera }, use) => use(await createCamera()),
 
-  consoleMonitor: async ({}, use) => {
-    const monitor = new ConsoleMonitor();
+  forbiddenConsoleTypes: [['error'], { option: true }],
+
+  consoleMonitor: async ({ forbiddenConsoleTypes }, use) => {
+    const monitor = new ConsoleMonitor(forbiddenConsoleTypes);
     await use(monitor);
-    expect(monitor.getUnexpectedMessages(), 'console errors').toEqual([]);
+    expect(monitor.getUnexpectedMessages(), 'console messages').toEqual([]);
   },
 
   secretMonitor: ({}, use) => use(new SecretMonitor()),
