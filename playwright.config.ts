@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -17,6 +19,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: true,
   retries: 0,
   timeout: 120_000,

@@ -34,7 +34,7 @@ const changeAndConfirm = async (
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
 
-test('detection off is pending until the camera confirms, and then nothing arrives', async ({
+test('detection off is pending until the camera confirms, and then nothing arrives @acceptance', async ({
   page,
   camera,
 }) => {
@@ -66,7 +66,7 @@ test('detection off is pending until the camera confirms, and then nothing arriv
   await expect(getNotifications(page)).toContainText(passage.sentence);
 });
 
-test('shows a confirmed sensitivity after an app restart', async ({
+test('shows a confirmed sensitivity after an app restart @acceptance', async ({
   page,
   camera,
 }) => {

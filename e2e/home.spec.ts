@@ -8,7 +8,7 @@ import {
   test,
 } from './support';
 
-test('shows an offline camera with its time, and disables "Watch live"', async ({
+test('shows an offline camera with its time, and disables "Watch live" @acceptance', async ({
   page,
   camera,
 }) => {
@@ -23,7 +23,7 @@ test('shows an offline camera with its time, and disables "Watch live"', async (
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeDisabled();
 });
 
-test("switches to another camera's name, status and passages, and keeps the selection", async ({
+test("switches to another camera's name, status and passages, and keeps the selection @acceptance", async ({
   page,
   camera,
   createCamera,

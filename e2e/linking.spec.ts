@@ -1,7 +1,7 @@
 import { linkPhone } from '../dev/scripts/link-phone';
 import { expect, linkCamera, submitActivationCode, test } from './support';
 
-test('links a camera from a fresh install, opens Setup step 1 and lists it on Home', async ({
+test('links a camera from a fresh install, opens Setup step 1 and lists it on Home @acceptance', async ({
   page,
   camera,
 }) => {
@@ -39,7 +39,7 @@ test('links a code typed in lower case with spaces and dashes', async ({
   await expect(page.getByText('Step 1 of 4')).toBeVisible();
 });
 
-test('refuses an unknown code and stores no camera', async ({
+test('refuses an unknown code and stores no camera @acceptance', async ({
   page,
   allowConsoleError,
 }) => {

@@ -19,7 +19,7 @@ test('shows a new passage on Home', async ({ page, camera }) => {
   await expect(getPassageRows(page)).toContainText(passage.sentence);
 });
 
-test('notifies a passage with its photo and sentence, and a tap opens Passage Detail', async ({
+test('notifies a passage with its photo and sentence, and a tap opens Passage Detail @acceptance', async ({
   page,
   camera,
 }) => {

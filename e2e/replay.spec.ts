@@ -20,7 +20,7 @@ const day = dayjs().subtract(3, 'day').startOf('day');
 const getInstant = (time: string) =>
   dayjs(`${day.format('YYYY-MM-DD')}T${time}`).toDate();
 
-test('plays a day from a tap at 09:30, with pause, seek and full screen', async ({
+test('plays a day from a tap at 09:30, with pause, seek and full screen @acceptance', async ({
   page,
   camera,
 }) => {
@@ -147,7 +147,7 @@ test('carries on from one recording to the next, across midnight', async ({
   ).toBeChecked();
 });
 
-test('shows "Card missing" in My Camera and the empty message in Replay', async ({
+test('shows "Card missing" in My Camera and the empty message in Replay @acceptance', async ({
   page,
   camera,
 }) => {

@@ -41,7 +41,7 @@ const waitForUtterance = async (camera: TestCamera) => {
   return camera.readUtterance(utterances[0]!);
 };
 
-test('streams the voice to the camera while the button is held', async ({
+test('streams the voice to the camera while the button is held @acceptance', async ({
   page,
   camera,
 }) => {
