@@ -1,9 +1,17 @@
+// Expo transpiles only this file; tsx loads the TypeScript that it imports.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { parseRelayUrl } from './src/helpers/relay-url';
+import { colors } from './src/helpers/theme';
 
-const BACKGROUND_COLOR = '#0a0a0a';
 const APPLICATION_ID = 'app.sunpost';
+
+// Fails a release build that would otherwise crash at launch.
+if (process.env.NODE_ENV === 'production')
+  parseRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL);
 
 export default {
   name: 'Sunpost',
@@ -13,7 +21,7 @@ export default {
   // Full-screen video and photos rotate; the root layout locks the rest to portrait.
   orientation: 'default',
   userInterfaceStyle: 'dark',
-  backgroundColor: BACKGROUND_COLOR,
+  backgroundColor: colors.background,
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -25,12 +33,13 @@ export default {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: colors.background,
     },
     // Declared by libraries for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -44,7 +53,7 @@ export default {
       {
         image: './assets/brand/splash-icon.png',
         imageWidth: 160,
-        backgroundColor: BACKGROUND_COLOR,
+        backgroundColor: colors.background,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -4,16 +4,21 @@ import { withPlugins } from 'expo/config-plugins';
 
 import withNotifee from './with-notifee';
 
-const config = JSON.parse(
-  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_PUBLIC_RELAY_URL: 'https://relay.example.com',
-    },
-  }),
-);
+const introspectConfig = (relayUrl) =>
+  JSON.parse(
+    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+      encoding: 'utf8',
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_PUBLIC_RELAY_URL: relayUrl,
+      },
+    }),
+  );
+
+const config = introspectConfig('https://relay.example.com');
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -97,5 +102,11 @@ test("adds Notifee's Maven repository once", async () => {
 
   expect(contents.match(/@notifee\/react-native\/android\/libs/g)).toHaveLength(
     1,
+  );
+});
+
+test('refuses a release build with a plain HTTP relay', () => {
+  expect(() => introspectConfig('http://relay.example.com')).toThrow(
+    'must be an HTTPS origin',
   );
 });
