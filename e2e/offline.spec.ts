@@ -20,7 +20,7 @@ const CONNECTION_ERROR = /net::ERR_|WebSocket connection/;
 const getOfflineBanner = (page: Page) =>
   page.getByText(/^Offline/).filter({ visible: true });
 
-test('lists a passage of 3 days under its day, and not one of 20 days', async ({
+test('lists a passage of 3 days under its day, and not one of 20 days @acceptance', async ({
   page,
   camera,
   database,

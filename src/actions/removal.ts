@@ -1,4 +1,3 @@
-import { emitCameraRemoval } from '@/services/camera-events.service';
 import { deleteDeviceToken } from '@/services/credentials.service';
 import { getDeviceServices } from '@/services/device.service';
 import {
@@ -57,7 +56,6 @@ export const removeCamera = async (cameraId: string): Promise<void> => {
   const deviceToken = getDeviceToken(cameraId);
   if (deviceToken) await addPendingUnlink({ cameraId, deviceToken });
 
-  emitCameraRemoval(cameraId);
   const saving = saveCameras(getCameras().filter(({ id }) => id !== cameraId));
   clearCameraStores(cameraId);
   closeSocket(cameraId);
