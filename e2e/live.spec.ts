@@ -38,7 +38,7 @@ test.beforeEach(async ({ page, camera, allowConsoleError }) => {
   await linkCamera(page, camera);
 });
 
-test('"Watch live" plays moving video with sound within 10 s', async ({
+test('"Watch live" plays moving video with sound within 10 s @acceptance', async ({
   page,
 }) => {
   let sessionCount = 0;

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-export const VIEWING_MEGABYTES_PER_MINUTE = 1.5;
+const VIEWING_MEGABYTES_PER_MINUTE = 1.5;
 
 /** Seconds of live and replay watched, by `YYYY-MM-DD` in the phone's time zone. */
 export type ViewingLog = Record<string, number>;

@@ -11,6 +11,7 @@ import { MyCameraScreen } from './MyCameraScreen';
 
 jest.mock('expo-router', () => jest.requireActual('@/testing/router'));
 
+const RECORDING_DAYS_ROUTE = `GET /cameras/${CAMERA_ID}/recording-days`;
 const VIEWING_ROUTE = `GET /cameras/${CAMERA_ID}/viewing`;
 
 let relay;
@@ -23,6 +24,7 @@ const openMyCamera = async (status) => {
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 10, 17, 48) });
   relay = mockRelay();
+  relay.on(RECORDING_DAYS_ROUTE, { data: { days: [] } });
   relay.on(VIEWING_ROUTE, { data: { secondsByDay: {} } });
 });
 
@@ -58,6 +60,18 @@ it('shows the card’s used and total space', async () => {
   await openMyCamera(buildStatus());
 
   expect(screen.getByText('41.2 GB of 64 GB used')).toBeOnTheScreen();
+});
+
+it('says how far back the card’s recordings go', async () => {
+  relay.on(RECORDING_DAYS_ROUTE, {
+    data: { days: ['2026-12-28', '2027-01-10'] },
+  });
+
+  await openMyCamera(buildStatus());
+
+  expect(
+    screen.getByText('Holds recordings back to Monday 28 December.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows advice, and no space, for a missing card', async () => {

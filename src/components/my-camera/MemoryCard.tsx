@@ -1,9 +1,12 @@
+import dayjs from 'dayjs';
+
 import type { CameraStatus, CardState } from '@/api/types';
 import { ProgressBar } from '@/components/ProgressBar';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { formatMegabytes } from '@/helpers/amounts';
 import { CARD_DISPLAY } from '@/helpers/status-display';
+import { useRecordingDays } from '@/hooks/use-recordings';
 
 import { Amount } from './Amount';
 import { StatusCard } from './StatusCard';
@@ -22,8 +25,9 @@ const ADVICE: Record<CardState, string> = {
 };
 
 export const MemoryCard = ({
-  status: { card, cardUsedMB, cardTotalMB },
+  status: { cameraId, card, cardUsedMB, cardTotalMB },
 }: MemoryCardProps) => {
+  const [oldestDay] = useRecordingDays(cameraId).data ?? [];
   const { value, color } = CARD_DISPLAY[card];
   return (
     <StatusCard
@@ -43,7 +47,9 @@ export const MemoryCard = ({
         </>
       )}
       <Text variant="small" color="muted">
-        {ADVICE[card]}
+        {card === 'ok' && oldestDay
+          ? `Holds recordings back to ${dayjs(oldestDay).format('dddd D MMMM')}.`
+          : ADVICE[card]}
       </Text>
     </StatusCard>
   );

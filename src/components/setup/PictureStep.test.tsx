@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { buildStatus } from '@/testing/builders';
+import { buildStatus, CAMERA_ID } from '@/testing/builders';
 import { getDeleteRoute, grantLiveSessions, LIVE_ROUTE } from '@/testing/live';
 import { buildErrorReply, mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
@@ -37,6 +38,18 @@ it('asks for a verdict only once the picture moves', async () => {
   await pressButton('The picture looks good');
 
   expect(onContinue).toHaveBeenCalledTimes(1);
+});
+
+it('opens the live view in full screen', async () => {
+  await openStep();
+  startPlayback();
+
+  await pressButton('Full screen');
+
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: '/live/[cameraId]',
+    params: { cameraId: CAMERA_ID, layout: 'full-screen' },
+  });
 });
 
 it('retries a stream that failed', async () => {
