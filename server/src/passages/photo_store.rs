@@ -15,7 +15,7 @@ use parking_lot::RwLock;
 use tempfile::NamedTempFile;
 use uuid::Uuid;
 
-use super::thumbnail::create_thumbnail;
+use super::thumbnail::{UndecodablePhoto, create_thumbnail};
 use crate::blocking::ConcurrencyLimit;
 use crate::error::{ApiError, Result};
 
@@ -71,39 +71,33 @@ impl PhotoStore {
         self.get_directory(camera_id).join(format!("{passage_id}.{}", kind.get_file_name()))
     }
 
-    /// Stores `photo` and its thumbnail durably. Returns false, and stores nothing, if `photo` does
-    /// not decode.
-    pub(super) async fn store_photo(
+    /// The outer error is a saturated decoder queue.
+    pub(super) async fn decode_thumbnail(
+        &self,
+        photo: Bytes,
+    ) -> Result<Result<Bytes, UndecodablePhoto>> {
+        self.decoders.run_blocking(move || Ok(create_thumbnail(&photo).map(Bytes::from))).await
+    }
+
+    /// Returns once both files are durable.
+    pub(super) async fn write_images(
         &self,
         camera_id: Uuid,
         passage_id: Uuid,
         photo: Bytes,
-    ) -> Result<bool> {
-        let source = photo.clone();
-        let thumbnail = match self
-            .decoders
-            .run_blocking(move || Ok(create_thumbnail(&source)))
-            .await?
-        {
-            Ok(thumbnail) => Bytes::from(thumbnail),
-            Err(error) => {
-                tracing::warn!(%camera_id, %passage_id, %error, "storing a passage without its photo");
-                return Ok(false);
-            }
-        };
+        thumbnail: Bytes,
+    ) -> Result<()> {
         let directory = self.get_directory(camera_id);
         let files = [
             (self.get_path(camera_id, passage_id, ImageKind::Photo), photo),
             (self.get_path(camera_id, passage_id, ImageKind::Thumbnail), thumbnail),
         ];
         let deletion_lock = self.deletion_lock.clone();
-        let write = move || {
+        self.run_io(move || {
             let _shared = deletion_lock.read();
             write_files(&directory, &files)
-                .map_err(|error| ApiError::unavailable(RESOURCE_NAME, error))
-        };
-        self.writers.run_blocking(write).await?;
-        Ok(true)
+        })
+        .await
     }
 
     pub(super) async fn list_files(&self, camera_id: Uuid) -> Result<Vec<StoredFile>> {

@@ -47,12 +47,32 @@ pub async fn receive_passage(
         return Ok(UploadOutcome::Skipped);
     }
 
-    passage.has_photo =
-        state.photos.store_photo(camera_id, passage.id, photo).await.inspect_err(|error| {
-            state.operator_alerts.raise_alert(AlertCause::PhotoStorage, error.format_chain(), now);
-        })?;
+    passage.has_photo = store_photo(state, camera_id, passage.id, photo).await?;
     let task_state = state.clone();
     state.database.run(move |connection| commit_passage(&task_state, connection, passage)).await
+}
+
+/// Returns false, and stores nothing, if `photo` does not decode.
+async fn store_photo(
+    state: &SharedState,
+    camera_id: Uuid,
+    passage_id: Uuid,
+    photo: Bytes,
+) -> Result<bool> {
+    let thumbnail = match state.photos.decode_thumbnail(photo.clone()).await? {
+        Ok(thumbnail) => thumbnail,
+        Err(error) => {
+            tracing::warn!(%camera_id, %passage_id, %error, "storing a passage without its photo");
+            return Ok(false);
+        }
+    };
+    let raise_alert = |error: &ApiError| {
+        let now = state.clock.now();
+        state.operator_alerts.raise_alert(AlertCause::PhotoStorage, error.format_chain(), now);
+    };
+    let result = state.photos.write_images(camera_id, passage_id, photo, thumbnail).await;
+    result.inspect_err(raise_alert)?;
+    Ok(true)
 }
 
 fn build_row(camera_id: Uuid, metadata: PassageMetadata, now: DateTime<Utc>) -> PassageRow {
