@@ -42,6 +42,7 @@ test('Passages with no rows', async ({ page, camera, allowConsoleError }) => {
     });
   });
   await linkCamera(page, camera);
+  await page.getByLabel('Loading passages').scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-loading');
   await page.goto('/passages');
   await expect(page.getByLabel('Loading passages')).toBeVisible();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/helpers/icons';
 import type { ColorName } from '@/helpers/theme';
+import { useIsLargeText } from '@/hooks/use-screen-space';
 
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -17,6 +18,7 @@ export interface RowProps {
   /** Follows the title on its line. */
   badge?: ReactNode;
   subtitle?: string;
+  /** Left out at large text sizes. */
   icon?: IconName;
   iconColor?: ColorName;
   /** Replaces the icon disc. */
@@ -38,7 +40,7 @@ export const Row = ({
   subtitle,
   icon,
   iconColor,
-  leading = icon && <IconDisc icon={icon} color={iconColor} />,
+  leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="muted" />,
   role = 'button',
@@ -46,9 +48,11 @@ export const Row = ({
   disabled,
   className = '',
 }: RowProps) => {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {leading ??
+        (icon && !isLargeText && <IconDisc icon={icon} color={iconColor} />)}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="semibold" color={titleColor} className="shrink">

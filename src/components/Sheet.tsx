@@ -53,6 +53,7 @@ export const Sheet = ({
           className="absolute inset-0 bg-black/70"
         />
         <View
+          onAccessibilityEscape={onClose}
           className="mt-auto w-full max-w-[480px] shrink self-center"
           style={{ paddingTop: insets.top + 24 }}
         >

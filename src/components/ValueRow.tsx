@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 interface ValueRowProps {
   label: string;
-  value: string;
+  value?: string;
   onPress: () => void;
   icon?: IconName;
   disabled?: boolean;
@@ -21,7 +21,7 @@ export const ValueRow = ({
   disabled = false,
 }: ValueRowProps) => (
   <Touchable
-    aria-label={`${label}: ${value}`}
+    aria-label={value === undefined ? label : `${label}: ${value}`}
     disabled={disabled}
     onPress={onPress}
     className="min-h-14 flex-row items-center gap-2 px-4 py-2.5"

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors } from '@/helpers/theme';
+import { useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useSelectedCamera } from '@/hooks/use-selected-camera';
 
 import logo from '../../assets/brand/icon.png';
@@ -26,6 +27,7 @@ const BENEFITS = [
 
 export const WelcomeScreen = () => {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const camera = useSelectedCamera();
   if (camera) return <Redirect href="/" />;
 
@@ -52,7 +54,7 @@ export const WelcomeScreen = () => {
             style={StyleSheet.absoluteFill}
           />
         </View>
-        <View className="gap-3 px-6 pb-4">
+        <View className={`pb-4 ${isNarrow ? 'gap-2 px-4' : 'gap-3 px-6'}`}>
           <View className="-ml-1 flex-row items-center gap-1.5">
             <Image
               source={logo}
@@ -61,13 +63,21 @@ export const WelcomeScreen = () => {
             />
             <Text variant="heading">Sunpost</Text>
           </View>
-          <Text role="heading" variant="display" className="pb-1">
+          <Text
+            role="heading"
+            variant={isNarrow ? 'title' : 'display'}
+            className="pb-1"
+          >
             {'Your field,\nwherever you are.'}
           </Text>
           {BENEFITS.map(({ icon, text }) => (
             <View key={icon} className="flex-row items-center gap-3">
               <Icon name={icon} color="accent" />
-              <Text color="soft" className="flex-1">
+              <Text
+                variant={isNarrow ? 'small' : 'body'}
+                color="soft"
+                className="flex-1"
+              >
                 {text}
               </Text>
             </View>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { TextField, type TextFieldProps } from '@/components/TextField';
@@ -23,14 +23,22 @@ export const CameraNameField = ({
       enterKeyHint="done"
       {...props}
     />
-    <View className="flex-row flex-wrap gap-x-2">
-      {suggestions.map((name) => (
-        <Chip
-          key={name}
-          label={name}
-          onPress={() => props.onChangeText(name)}
-        />
-      ))}
-    </View>
+    {suggestions.length > 0 && (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {suggestions.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            onPress={() => props.onChangeText(name)}
+          />
+        ))}
+      </ScrollView>
+    )}
   </View>
 );

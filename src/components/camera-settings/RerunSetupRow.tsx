@@ -1,5 +1,5 @@
 import { startSetup } from '@/actions/setup';
-import { Row } from '@/components/Row';
+import { ValueRow } from '@/components/ValueRow';
 import { openSetup } from '@/hooks/navigation';
 
 interface RerunSetupRowProps {
@@ -11,11 +11,5 @@ export const RerunSetupRow = ({ cameraId }: RerunSetupRowProps) => {
     startSetup(cameraId);
     openSetup(cameraId);
   };
-  return (
-    <Row
-      title="Run setup again"
-      subtitle="After moving the camera"
-      onPress={rerunSetup}
-    />
-  );
+  return <ValueRow label="Run setup again" onPress={rerunSetup} />;
 };

@@ -36,7 +36,7 @@ export const DetectionCard = ({
   const notes = getPendingNotes(detection, isCameraOnline);
   const switchNote = showLevel ? notes.enabled : (notes.enabled ?? notes.level);
   const enabledSubtitle = showLevel
-    ? 'For every linked phone'
+    ? 'For all linked phones'
     : `${LEVEL_DISPLAY[level].label} sensitivity`;
   const settledColor = enabled && !isPhoneOffline ? 'accent' : 'muted';
 

@@ -14,6 +14,7 @@ import { useCameraStatus } from '@/hooks/use-camera-status';
 import { useNow } from '@/hooks/use-now';
 import { useOnlineDisplay } from '@/hooks/use-online-display';
 import { usePassages } from '@/hooks/use-passages';
+import { useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useStreamRestriction } from '@/hooks/use-stream-restriction';
 import type { Camera } from '@/stores/cameras.store';
 
@@ -35,10 +36,13 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
   const restriction = useStreamRestriction(camera.id);
   const [lastPassage] = usePassages(camera.id);
   const now = useNow();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Card>
-      <View className="min-h-[226px] justify-between gap-6 p-3">
+      <View
+        className={`justify-between gap-6 p-3 ${isNarrow ? 'min-h-44' : 'min-h-[226px]'}`}
+      >
         {lastPassage ? (
           <PassagePhoto
             passage={lastPassage}

@@ -20,7 +20,7 @@ import { useDataUsage } from '@/hooks/use-data-usage';
 import { useLoadState } from '@/hooks/use-load-state';
 
 const STRIP_CLASSES =
-  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1 px-4 py-2';
+  'min-h-11 flex-row flex-wrap content-center items-center justify-around gap-x-1 gap-y-1 px-1.5 py-2';
 
 const Readings = ({ status }: { status: CameraStatus }) => {
   const { monthMB } = useDataUsage(status);

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { CardState } from '@/api/types';
+import { RestrictionState } from '@/components/camera/RestrictionState';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { PullToRefresh } from '@/components/PullToRefresh';
@@ -36,7 +37,7 @@ const ReplaySkeleton = () => (
   </View>
 );
 
-const Reason = ({
+const PlaceholderContent = ({
   card,
   restriction,
   daysQuery: { data: days, error, retry },
@@ -64,18 +65,7 @@ const Reason = ({
       />
     );
   }
-  if (restriction) {
-    const { cause, icon, title, message } = restriction;
-    return cause === 'camera-offline' ? (
-      <EmptyState
-        illustration="cameraOffline"
-        title={title}
-        message={message}
-      />
-    ) : (
-      <EmptyState icon={icon} title={title} message={message} />
-    );
-  }
+  if (restriction) return <RestrictionState restriction={restriction} />;
   if (days?.length === 0) {
     const message =
       'The card is empty. What the camera records appears here within minutes.';
@@ -105,6 +95,6 @@ export const ReplayPlaceholder = (props: ReplayPlaceholderProps) => (
     contentContainerClassName="grow px-4"
     refreshControl={<PullToRefresh cameraId={props.cameraId} />}
   >
-    <Reason {...props} />
+    <PlaceholderContent {...props} />
   </ScrollView>
 );
