@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { MuteButton } from '@/components/player/MuteButton';
@@ -7,6 +7,7 @@ import { LevelMeter } from '@/components/talk/LevelMeter';
 import { TalkButton } from '@/components/talk/TalkButton';
 import { TalkCaption } from '@/components/talk/TalkCaption';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { LivePlayback } from '@/hooks/use-live-playback';
 import type { Talk } from '@/hooks/use-talk';
 
@@ -29,14 +30,12 @@ interface LiveControlsProps {
   onEnterFullScreen: () => void;
 }
 
-const COMPACT_WINDOW_HEIGHT = 640;
-
 export const LiveControls = ({
   playback,
   talk,
   onEnterFullScreen,
 }: LiveControlsProps) => {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   // On iOS, a change of mute resets the audio session, which would end the capture.
   const isTalking = playback.phase === 'paused';
   const isSilent = playback.isMuted || isTalking;

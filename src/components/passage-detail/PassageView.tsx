@@ -11,6 +11,7 @@ import { PlayerLayout } from '@/components/player/PlayerLayout';
 import { StatusBadge } from '@/components/StatusBadge';
 import { formatDayAndTime } from '@/helpers/time';
 import { useFullScreen } from '@/hooks/use-full-screen';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useNow } from '@/hooks/use-now';
 import type { Camera } from '@/stores/cameras.store';
 
@@ -37,6 +38,7 @@ export const PassageView = ({
 }: PassageViewProps) => {
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
   const now = useNow();
+  const isShortWindow = useIsShortWindow();
   const oldestFirst = useMemo(() => [...passages].reverse(), [passages]);
   const index = oldestFirst.indexOf(passage);
 
@@ -124,12 +126,13 @@ export const PassageView = ({
         <View className="grow">
           <PassageSummary passage={passage} />
         </View>
+        {isShortWindow && <PassageActions passage={passage} />}
         <NeighbourStrip
           passages={oldestFirst}
           current={passage}
           onSelect={showPassage}
         />
-        <PassageActions passage={passage} />
+        {!isShortWindow && <PassageActions passage={passage} />}
       </ScrollView>
     </PlayerLayout>
   );
