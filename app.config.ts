@@ -1,17 +1,9 @@
-// Expo transpiles only this file; tsx loads the TypeScript that it imports.
-import 'tsx/cjs';
-
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { parseRelayUrl } from './src/helpers/relay-url';
-import { colors } from './src/helpers/theme';
 
+const BACKGROUND_COLOR = '#0a0a0a';
 const APPLICATION_ID = 'app.sunpost';
-
-// Fails a release build that would otherwise crash at launch.
-if (process.env.NODE_ENV === 'production')
-  parseRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL);
 
 export default {
   name: 'Sunpost',
@@ -21,7 +13,7 @@ export default {
   // Full-screen video and photos rotate; the root layout locks the rest to portrait.
   orientation: 'default',
   userInterfaceStyle: 'dark',
-  backgroundColor: colors.background,
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -33,7 +25,7 @@ export default {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
-      backgroundColor: colors.background,
+      backgroundColor: BACKGROUND_COLOR,
     },
     // Declared by libraries for features that the app does not use.
     blockedPermissions: [
@@ -53,7 +45,7 @@ export default {
       {
         image: './assets/brand/splash-icon.png',
         imageWidth: 160,
-        backgroundColor: colors.background,
+        backgroundColor: BACKGROUND_COLOR,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -73,7 +73,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', __filename: 'readonly' },
+    },
   },
   {
     // A Playwright fixture calls `use` and destructures an empty object.

@@ -4,21 +4,16 @@ import { withPlugins } from 'expo/config-plugins';
 
 import withNotifee from './with-notifee';
 
-const introspectConfig = (relayUrl) =>
-  JSON.parse(
-    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-      encoding: 'utf8',
-      stdio: 'pipe',
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_PUBLIC_RELAY_URL: relayUrl,
-      },
-    }),
-  );
-
-const config = introspectConfig('https://relay.example.com');
+const config = JSON.parse(
+  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_RELAY_URL: 'https://relay.example.com',
+    },
+  }),
+);
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -105,8 +100,14 @@ test("adds Notifee's Maven repository once", async () => {
   );
 });
 
-test('refuses a release build with a plain HTTP relay', () => {
-  expect(() => introspectConfig('http://relay.example.com')).toThrow(
-    'must be an HTTPS origin',
-  );
+test('refuses to bundle a release for a plain HTTP relay', () => {
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    EXPO_PUBLIC_RELAY_URL: 'http://relay.example.com',
+  };
+
+  expect(() =>
+    execFileSync('node', ['metro.config.js'], { env, stdio: 'pipe' }),
+  ).toThrow('must be an HTTPS origin');
 });
