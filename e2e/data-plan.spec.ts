@@ -24,11 +24,13 @@ test('Home warns from 80% of the plan, which survives a restart', async ({
 test('another phone’s viewing is its own line of the total', async ({
   page,
   camera,
+  relay,
   database,
   createPhone,
   allowConsoleError,
 }) => {
   allowConsoleError(/status of 404.*\/live\//);
+  allowConsoleError(/ERR_CONNECTION_|WebSocket/);
   await camera.setState({ dataMonthMB: 100 });
   const secondPhone = await createPhone();
   await linkCamera(secondPhone, camera);
@@ -36,11 +38,8 @@ test('another phone’s viewing is its own line of the total', async ({
   await expect(secondPhone.getByText('LIVE', { exact: true })).toBeVisible();
   await secondPhone.getByRole('button', { name: 'Close live view' }).click();
 
-  // The relay stores its meter when a phone asks for it. The seconds watched then become 20 minutes.
-  await Promise.all([
-    page.waitForResponse(/\/viewing\?/),
-    openTab(page, 'My Camera'),
-  ]);
+  // The relay stores its meter when it stops. The seconds watched then become 20 minutes.
+  await relay.restart();
   await database.query(
     `UPDATE viewing_periods SET uploaded_ms = 20 * 60000
      WHERE camera_id = $1 AND start_at = (SELECT max(start_at) FROM viewing_periods WHERE camera_id = $1)`,
