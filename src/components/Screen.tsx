@@ -48,6 +48,7 @@ export const Screen = ({
         {header}
         {scrollable ? (
           <ScrollView
+            tabIndex={0}
             key={contentKey}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}

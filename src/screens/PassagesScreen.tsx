@@ -14,6 +14,7 @@ const CameraPassages = ({ camera }: { camera: Camera }) => {
     return <PassageBrowser camera={camera} passages={passages} />;
   return (
     <ScrollView
+      tabIndex={0}
       contentContainerClassName="grow px-4"
       refreshControl={<PullToRefresh cameraId={camera.id} />}
     >

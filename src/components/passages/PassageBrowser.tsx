@@ -77,6 +77,7 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
       />
       {category && matches.length === 0 ? (
         <ScrollView
+          tabIndex={0}
           contentContainerClassName="grow px-4"
           refreshControl={<PullToRefresh cameraId={camera.id} />}
         >

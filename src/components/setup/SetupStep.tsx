@@ -38,6 +38,7 @@ export const SetupStep = ({
   <>
     {keepAwake && <KeepAwake />}
     <ScrollView
+      tabIndex={0}
       showsVerticalScrollIndicator={false}
       contentContainerClassName="grow gap-3 px-4 pb-4"
     >
