@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
 
-import { startNotifications } from '@/actions/notifications';
 import { runStartup } from '@/actions/startup';
 import {
   type DeviceServices,
@@ -14,7 +13,6 @@ export const launchApp = (
   rootComponent: ComponentType,
 ): void => {
   setDeviceServices(services);
-  startNotifications();
   void runStartup();
   registerRootComponent(rootComponent);
 };

@@ -5,7 +5,7 @@ import {
   subscribeToRequestOutcome,
   subscribeToRevocation,
 } from '@/api/client';
-import { subscribeToForeground } from '@/services/foreground.service';
+import { subscribeToForeground } from '@/services/app-state.service';
 import {
   closeAllSockets,
   getSocket,

@@ -3,7 +3,7 @@ import {
   getRetentionCutoff,
   getUtcDay,
 } from '@/helpers/passage-list';
-import { subscribeToForeground } from '@/services/foreground.service';
+import { subscribeToForeground } from '@/services/app-state.service';
 import { writeCachedDays } from '@/services/passage-cache.service';
 import { getCamera, getCameras } from '@/stores/cameras.store';
 import { getNow } from '@/stores/clock.store';

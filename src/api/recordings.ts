@@ -1,4 +1,4 @@
-import { getTimeZone } from '@/helpers/time-zone';
+import { getTimeZone } from '@/helpers/time';
 
 import { requestCamera } from './client';
 import type { components } from './schema';

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
-import { getPassageReplayTime } from './passage-replay';
-
+const LEAD_IN_SECONDS = 10;
 /** How long after its replay begins a passage counts as the one being watched. */
 const CURRENT_DURATION_MS = 30_000;
 
@@ -10,6 +9,10 @@ export interface AdjacentPassages<Item> {
   current?: Item;
   next?: Item;
 }
+
+/** The RFC 3339 instant from which replay shows a passage captured at `at`. */
+export const getPassageReplayTime = (at: string): string =>
+  dayjs(at).subtract(LEAD_IN_SECONDS, 'second').toISOString();
 
 /** In epoch milliseconds, to the second, as the relay starts a stream. */
 export const getReplayStart = ({ at }: { at: string }): number =>

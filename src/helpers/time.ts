@@ -7,6 +7,10 @@ const WEEKDAY_NAME_LIMIT_DAYS = 6;
 /** Longer than any daylight saving shift. */
 const CLOCK_CHANGE_MARGIN_MS = 3 * 3_600_000;
 
+/** The phone's IANA time zone. */
+export const getTimeZone = (): string =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** Counts calendar days in the phone's time zone, so a 23- or 25-hour day counts as one. */
 const countDaysBetween = (earlier: Instant, later: Instant): number =>
   Math.round(

@@ -8,7 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { fontFamilies } from '@/helpers/theme';
-import { useAppStore } from '@/stores/app.store';
+import { useStartupStore } from '@/stores/startup.store';
 
 const FONTS = {
   [fontFamilies.regular]: Inter_400Regular,
@@ -23,7 +23,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Keeps the splash screen up until the fonts and the cache are loaded, then returns true. */
 export const useAppStartup = (): boolean => {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isCacheLoaded = useAppStore((state) => state.isReady);
+  const isCacheLoaded = useStartupStore((state) => state.isReady);
   const isReady = isCacheLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

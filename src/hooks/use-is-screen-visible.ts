@@ -2,10 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-const subscribeToAppState = (onChange: () => void) => {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-};
+import { subscribeToAppState } from '@/services/app-state.service';
 
 // iOS reports `inactive` under a permission prompt or Control Centre, while the screen is still shown.
 const getIsForeground = () => AppState.currentState !== 'background';

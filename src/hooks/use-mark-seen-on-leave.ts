@@ -1,9 +1,9 @@
 import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 
 import { markListSeen } from '@/actions/seen-passages';
 import type { Passage } from '@/api/types';
+import { subscribeToAppState } from '@/services/app-state.service';
 
 import { useIsScreenVisible } from './use-is-screen-visible';
 
@@ -27,11 +27,11 @@ export const useMarkSeenOnLeave = (
   useEffect(() => {
     if (!isTabSelected) return;
     const markSeen = () => markListSeen(lastShownPassages.current);
-    const subscription = AppState.addEventListener('change', (state) => {
+    const unsubscribe = subscribeToAppState((state) => {
       if (state === 'background') markSeen();
     });
     return () => {
-      subscription.remove();
+      unsubscribe();
       markSeen();
     };
   }, [isTabSelected]);

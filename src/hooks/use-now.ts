@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToAppState } from '@/services/app-state.service';
 import { useClockStore } from '@/stores/clock.store';
 
 /** Epoch milliseconds on the relay's clock, updated every `intervalMs` and on return to the foreground. */
@@ -11,11 +11,11 @@ export const useNow = (intervalMs = 30_000): number => {
   useEffect(() => {
     const updateTime = () => setPhoneTime(Date.now());
     const timer = setInterval(updateTime, intervalMs);
-    const subscription = AppState.addEventListener('change', updateTime);
+    const unsubscribeFromAppState = subscribeToAppState(updateTime);
     const unsubscribeFromClock = useClockStore.subscribe(updateTime);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribeFromAppState();
       unsubscribeFromClock();
     };
   }, [intervalMs]);

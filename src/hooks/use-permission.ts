@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { runInBackground } from '@/actions/background';
+import { subscribeToForeground } from '@/services/app-state.service';
 import type { Permission, PermissionState } from '@/services/device.service';
 import {
   setPermissionState,
@@ -26,10 +26,7 @@ export const usePermission = (permission: Permission): PermissionControl => {
           .then((currentState) => setPermissionState(permission, currentState)),
       );
     readPermission();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') readPermission();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(readPermission);
   }, [permission]);
 
   const requestPermission = useCallback(async () => {

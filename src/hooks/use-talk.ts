@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { runInBackground } from '@/actions/background';
 import { TalkController } from '@/actions/talk';
+import { subscribeToAppState } from '@/services/app-state.service';
 import { getDeviceServices } from '@/services/device.service';
 import type { TalkStore } from '@/stores/talk.store';
 
@@ -31,24 +31,30 @@ export const useTalk = ({
     getDeviceServices().microphone,
   );
 
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') controller.stop();
-    });
-    return () => subscription.remove();
-  }, [controller]);
+  useEffect(
+    () =>
+      subscribeToAppState((appState) => {
+        if (appState !== 'active') controller.stop();
+      }),
+    [controller],
+  );
 
   // The finger leaves the button to answer the prompt, so the press that asks never opens the microphone.
   const startTalking = () =>
     permission === 'granted'
       ? controller.start()
-      : runInBackground(requestPermission().then(() => setHasAsked(true)));
+      : runInBackground(
+          requestPermission().then(() => setHasRequestedPermission(true)),
+        );
 
   const getState = (): Talk['state'] => {
     // Android also reports `denied` once an "Only this time" grant has lapsed, and then prompts again.
-    if (permission === 'blocked' || (permission === 'denied' && hasAsked))
+    if (
+      permission === 'blocked' ||
+      (permission === 'denied' && hasRequestedPermission)
+    )
       return 'denied';
     if (!session) return 'unavailable';
     return phase === 'idle' ? 'ready' : phase;

@@ -1,6 +1,13 @@
 import { create } from 'zustand';
 
-/** Why the app could not load what the phone has stored. */
-export const useStartupStore = create<{ error: Error | null }>(() => ({
+interface StartupStore {
+  /** True once enough of the cache is loaded to draw the first screen. */
+  isReady: boolean;
+  /** Why the stored cameras could not be loaded. */
+  error: Error | null;
+}
+
+export const useStartupStore = create<StartupStore>(() => ({
+  isReady: false,
   error: null,
 }));

@@ -1,7 +1,7 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { startApp } from '@/actions/app';
 import { saveCameras } from '@/actions/cameras';
+import { startApp } from '@/actions/startup';
 import type { Passage } from '@/api/types';
 import { writeDeviceToken } from '@/services/credentials.service';
 import type { Camera } from '@/stores/cameras.store';

@@ -1,6 +1,5 @@
 import type { CameraStatus, DetectionSettings, Passage } from '@/api/types';
 import { mergePassages } from '@/helpers/passage-list';
-import { useAppStore } from '@/stores/app.store';
 import { clearCameraStores } from '@/stores/camera-stores';
 import {
   type Camera,
@@ -13,6 +12,7 @@ import { detectionStore } from '@/stores/detection.store';
 import { deviceTokensStore } from '@/stores/device-tokens.store';
 import { loadStateStores } from '@/stores/load-state.store';
 import { passagesStore } from '@/stores/passages.store';
+import { useStartupStore } from '@/stores/startup.store';
 import { statusStore } from '@/stores/status.store';
 
 import {
@@ -51,7 +51,7 @@ export const seedCamera = ({
 /** Empties memory and keeps storage, as an app restart does. */
 export const resetStores = (): void => {
   [CAMERA_ID, ...getCameras().map(({ id }) => id)].forEach(clearCameraStores);
-  useAppStore.setState(useAppStore.getInitialState());
+  useStartupStore.setState(useStartupStore.getInitialState());
   useCamerasStore.setState(useCamerasStore.getInitialState());
   useClockStore.setState(useClockStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());

@@ -7,8 +7,8 @@ import { LevelMeter } from '@/components/talk/LevelMeter';
 import { TalkButton } from '@/components/talk/TalkButton';
 import { TalkCaption } from '@/components/talk/TalkCaption';
 import { Text } from '@/components/Text';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { LivePlayback } from '@/hooks/use-live-playback';
+import { useIsShortWindow } from '@/hooks/use-screen-space';
 import type { Talk } from '@/hooks/use-talk';
 
 interface CaptionedProps extends PropsWithChildren {

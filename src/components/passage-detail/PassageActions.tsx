@@ -5,7 +5,7 @@ import { selectCamera } from '@/actions/cameras';
 import type { Passage } from '@/api/types';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { getPassageReplayTime } from '@/helpers/passage-replay';
+import { getPassageReplayTime } from '@/helpers/replay-passages';
 import { useStreamRestriction } from '@/hooks/use-stream-restriction';
 
 interface PassageActionsProps {

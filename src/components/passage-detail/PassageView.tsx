@@ -11,8 +11,8 @@ import { PlayerLayout } from '@/components/player/PlayerLayout';
 import { StatusBadge } from '@/components/StatusBadge';
 import { formatDayAndTime } from '@/helpers/time';
 import { useFullScreen } from '@/hooks/use-full-screen';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useNow } from '@/hooks/use-now';
+import { useIsShortWindow } from '@/hooks/use-screen-space';
 import type { Camera } from '@/stores/cameras.store';
 
 import { NeighbourStrip } from './NeighbourStrip';
