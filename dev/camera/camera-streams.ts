@@ -1,6 +1,6 @@
 import { LiveUploader } from './media/live-uploader';
 import { ReplayUploader } from './media/replay-uploader';
-import type { UploaderOptions } from './media/stream-client';
+import { StreamClient, type StreamClientOptions } from './media/stream-client';
 import type { Schemas, UplinkSocket } from './protocol';
 
 const MAX_LOGGED_FETCH_COUNT = 200;
@@ -9,12 +9,14 @@ const MAX_LOGGED_FETCH_COUNT = 200;
 export class CameraStreams {
   /** The latest `replay:fetch` commands, oldest first. */
   replayFetches: Schemas['ReplayFetch'][] = [];
+  private readonly client: StreamClient;
   private readonly live: LiveUploader;
   private readonly replay: ReplayUploader;
 
-  constructor(socket: UplinkSocket, options: UploaderOptions) {
-    this.live = new LiveUploader(options);
-    this.replay = new ReplayUploader(options);
+  constructor(socket: UplinkSocket, options: StreamClientOptions) {
+    this.client = new StreamClient(options);
+    this.live = new LiveUploader(this.client);
+    this.replay = new ReplayUploader(this.client);
     socket.on('live:start', ({ streamId }) => this.live.start(streamId));
     socket.on('live:stop', ({ streamId }) => this.live.stop(streamId));
     socket.on('replay:fetch', (command) => {
@@ -34,7 +36,6 @@ export class CameraStreams {
   }
 
   setStalled(isStalled: boolean): void {
-    this.live.isStalled = isStalled;
-    this.replay.isStalled = isStalled;
+    this.client.isStalled = isStalled;
   }
 }

@@ -8,7 +8,7 @@ const DEFAULT_SETTINGS: Schemas['VersionedDetection'] = {
   level: 'medium',
 };
 
-interface Request {
+interface ApplyRequest {
   settings: Schemas['VersionedDetection'];
   acknowledge: (response: Schemas['DetectionAck']) => void;
 }
@@ -16,7 +16,7 @@ interface Request {
 /** Applies each `detection:apply` after a delay, in order, and acknowledges it. */
 export class DetectionSettings {
   private settings = DEFAULT_SETTINGS;
-  private requests: Request[] = [];
+  private requests: ApplyRequest[] = [];
   private timer?: ReturnType<typeof setTimeout>;
   private isHeld = false;
 

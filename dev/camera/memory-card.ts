@@ -9,7 +9,10 @@ const BURST_INTERVAL_MS = 5_000;
 const BURST_UPDATE_COUNT = 13;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
-/** The card's index of recordings, which it mirrors to the relay with `recordings:update`. */
+/**
+ * The card's index of recordings, which it mirrors to the relay with `recordings:update`.
+ * It reads the host's clock, so it needs no restamping; firmware must restamp its index as `PassageQueue` does.
+ */
 export class MemoryCard {
   private finishedRecordings: Recording[] = [];
   private currentRecordingStart?: Date;
@@ -50,8 +53,10 @@ export class MemoryCard {
   /** The current recording, if any, extends the last of `recordings`. */
   replaceRecordings(recordings: Recording[]): void {
     this.finishedRecordings = [...recordings];
-    this.currentRecordingStart &&=
-      this.finishedRecordings.pop()?.start ?? new Date();
+    if (this.currentRecordingStart) {
+      const lastRecording = this.finishedRecordings.pop();
+      this.currentRecordingStart = lastRecording?.start ?? new Date();
+    }
     this.needsFullUpdate = true;
   }
 

@@ -20,10 +20,13 @@ const UPLOAD_TIMEOUT_MS = 30_000;
 const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 5_000;
 
-/** Any other response, such as a proxy's HTML page, leaves the passage queued. */
+/** Any other response, such as a proxy's error page, leaves the passage queued. */
 const finalResponseSchema = z.union([
-  z.object({ id: z.string() }),
-  z.object({ code: z.literal('invalid_passage') }),
+  z.object({ status: z.literal([200, 201]), body: z.object({ id: z.uuid() }) }),
+  z.object({
+    status: z.literal(422),
+    body: z.object({ code: z.literal('invalid_passage') }),
+  }),
 ]);
 
 /** Uploads passages in capture order, and retries each until the relay has it. */
@@ -77,7 +80,7 @@ export class PassageQueue {
         console.warn(
           `Passage upload failed; retry within ${retryDelayMs} ms: ${String(error)}`,
         );
-        // Jitter keeps a fleet from retrying in step.
+        // Jitter keeps a fleet from retrying simultaneously.
         await sleep(retryDelayMs * (1 - Math.random() / 2));
         retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
       }
@@ -104,9 +107,10 @@ export class PassageQueue {
       body: form,
       signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
     });
+    const { status } = response;
     const body: unknown = await response.json();
-    if (!finalResponseSchema.safeParse(body).success) {
-      throw new Error(`HTTP ${response.status} ${JSON.stringify(body)}`);
+    if (!finalResponseSchema.safeParse({ status, body }).success) {
+      throw new Error(`HTTP ${status} ${JSON.stringify(body)}`);
     }
   }
 }

@@ -71,8 +71,8 @@ export class SimulatedCamera {
         this.passageQueue.restamp(
           this.clock.synchronize(relayTime, roundTripMs),
         );
-        this.passageQueue.resume();
         this.card.sendUpdate();
+        this.passageQueue.resume();
       },
     });
     this.socket.on('disconnect', () => this.passageQueue.pause());
@@ -108,8 +108,9 @@ export class SimulatedCamera {
     });
     if (!this.canConnect()) this.socket.disconnect();
     this.detection.setHeld(this.state.isConfirmationHeld);
-    if (this.socket.connected) this.statusReporter.sendReport();
-    else if (this.canConnect()) this.socket.connect();
+    this.statusReporter.sendReport();
+    // During a handshake, `connect` would send a second CONNECT, for which the relay closes the transport.
+    if (this.canConnect() && !this.socket.active) this.socket.connect();
   }
 
   /** Reconnects with the factory detection settings. */

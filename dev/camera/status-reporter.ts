@@ -37,6 +37,7 @@ export class StatusReporter {
     return Date.now() < this.probeEndTime;
   }
 
+  /** Does nothing while disconnected, because every connect sends a report. */
   sendReport(): void {
     const { socket, buildReport, onAcknowledgement } = this.options;
     if (!socket.connected) return;
@@ -48,8 +49,10 @@ export class StatusReporter {
     socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emit('status:report', buildReport(), (error, response) => {
-        if (error || 'code' in response)
-          return this.scheduleReport(RETRY_DELAY_MS);
+        if (error || 'code' in response) {
+          this.scheduleReport(RETRY_DELAY_MS);
+          return;
+        }
         this.acknowledgedCount = reportNumber;
         onAcknowledgement(new Date(response.relayTime), Date.now() - sentAt);
       });

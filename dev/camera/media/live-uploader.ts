@@ -1,11 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { Site } from './footage';
-import {
-  logStreamError,
-  StreamClient,
-  type UploaderOptions,
-} from './stream-client';
+import { logStreamError, type StreamClient } from './stream-client';
 
 const SEGMENT_DURATION_MS = 1000;
 const INITIAL_SEGMENT_COUNT = 3;
@@ -14,18 +9,12 @@ const MAX_BACKLOG_SEGMENT_COUNT = 6;
 
 /** Answers `live:start` and `live:stop`. A camera uploads one live stream at a time. */
 export class LiveUploader {
-  private readonly client: StreamClient;
-  private readonly site: Site;
   private stream?: { id: string; controller: AbortController };
 
-  constructor(options: UploaderOptions) {
-    this.client = new StreamClient(options);
-    this.site = options.site;
-  }
-
-  set isStalled(isStalled: boolean) {
-    this.client.isStalled = isStalled;
-  }
+  constructor(
+    private readonly client: StreamClient,
+    private readonly getTimeMs: () => number = Date.now,
+  ) {}
 
   get isStreaming(): boolean {
     return this.stream !== undefined;
@@ -57,7 +46,7 @@ export class LiveUploader {
     signal: AbortSignal,
   ): Promise<void> {
     const streamStartMs =
-      Date.now() - INITIAL_SEGMENT_COUNT * SEGMENT_DURATION_MS;
+      this.getTimeMs() - INITIAL_SEGMENT_COUNT * SEGMENT_DURATION_MS;
     const getStartMs = (sequence: number) =>
       streamStartMs + sequence * SEGMENT_DURATION_MS;
     const uploadSecond = (sequence: number) =>
@@ -65,7 +54,6 @@ export class LiveUploader {
         streamId,
         sequence,
         {
-          site: this.site,
           start: new Date(getStartMs(sequence)),
           streamOffsetSeconds: sequence,
           durationSeconds: 1,
@@ -82,12 +70,15 @@ export class LiveUploader {
 
     for (let sequence = INITIAL_SEGMENT_COUNT; ; sequence++) {
       const recordedCount = Math.floor(
-        (Date.now() - streamStartMs) / SEGMENT_DURATION_MS,
+        (this.getTimeMs() - streamStartMs) / SEGMENT_DURATION_MS,
       );
-      if (recordedCount - sequence > MAX_BACKLOG_SEGMENT_COUNT)
+      const backlogCount = recordedCount - sequence;
+      if (backlogCount > MAX_BACKLOG_SEGMENT_COUNT) {
+        // The relay's playlist skips a gap once three segments follow it.
         sequence = recordedCount - INITIAL_SEGMENT_COUNT;
+      }
       await sleep(
-        Math.max(0, getStartMs(sequence + 1) - Date.now()),
+        Math.max(0, getStartMs(sequence + 1) - this.getTimeMs()),
         undefined,
         { signal },
       );

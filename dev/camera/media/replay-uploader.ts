@@ -1,50 +1,28 @@
-import type { Site } from './footage';
-import {
-  logStreamError,
-  StreamClient,
-  type UploaderOptions,
-} from './stream-client';
+import type { Schemas } from '../protocol';
+import { logStreamError, type StreamClient } from './stream-client';
 
-export interface ReplayFetch {
-  streamId: string;
-  sequence: number;
-  /** RFC 3339. */
-  start: string;
-  /** The decode time of the first frame. */
-  offsetMs: number;
-  durationMs: number;
-}
+type ReplayFetch = Schemas['ReplayFetch'];
 
 /** A player shows no frame before it has this many chunks. */
 const STARTUP_CHUNK_COUNT = 2;
 
 /**
- * Answers `replay:fetch`. A viewer waits for a stream's first chunks, so they go at once.
- * Read-ahead goes one chunk at a time, and only while no such chunk is under way.
+ * Answers `replay:fetch`. A viewer waits for a stream's first chunks, so they upload at once.
+ * Read-ahead uploads one chunk at a time, and only while no startup chunk is in flight.
  */
 export class ReplayUploader {
-  private readonly client: StreamClient;
-  private readonly site: Site;
   private readonly startupUploads = new Set<Promise<void>>();
   private readAheadQueue: ReplayFetch[] = [];
   private isReadingAhead = false;
   private controller = new AbortController();
 
-  constructor(options: UploaderOptions) {
-    this.client = new StreamClient(options);
-    this.site = options.site;
-  }
-
-  set isStalled(isStalled: boolean) {
-    this.client.isStalled = isStalled;
-  }
+  constructor(private readonly client: StreamClient) {}
 
   uploadChunk(request: ReplayFetch): void {
     if (request.sequence < STARTUP_CHUNK_COUNT) {
-      const upload: Promise<void> = this.sendChunk(request).then(
-        () => void this.startupUploads.delete(upload),
-      );
+      const upload = this.sendChunk(request);
       this.startupUploads.add(upload);
+      void upload.then(() => this.startupUploads.delete(upload));
     } else {
       this.readAheadQueue.push(request);
       if (!this.isReadingAhead) void this.drainReadAheadQueue();
@@ -78,14 +56,13 @@ export class ReplayUploader {
     durationMs,
   }: ReplayFetch): Promise<void> {
     const { signal } = this.controller;
-    const request = {
-      site: this.site,
+    const range = {
       start: new Date(start),
       streamOffsetSeconds: offsetMs / 1000,
       durationSeconds: Math.ceil(durationMs / 1000),
     };
     try {
-      await this.client.uploadSegment(streamId, sequence, request, signal);
+      await this.client.uploadSegment(streamId, sequence, range, signal);
     } catch (error) {
       logStreamError(streamId, error, signal);
       this.readAheadQueue = this.readAheadQueue.filter(

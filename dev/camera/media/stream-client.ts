@@ -12,12 +12,14 @@ import {
 import type { Site } from './footage';
 import { createSegment, type SegmentRequest } from './remux';
 
-export interface UploaderOptions {
+export interface StreamClientOptions {
   /** `{relay}/cameras/{cameraId}/uplink` */
   uplinkUrl: string;
   cameraToken: string;
   site: Site;
 }
+
+type SegmentRange = Omit<SegmentRequest, 'site'>;
 
 const UPLOAD_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 500;
@@ -37,12 +39,14 @@ export const logStreamError = (
 
 /** Uploads the files of a stream over kept-alive connections: a new one costs several 4G round trips. */
 export class StreamClient {
-  /** While true, uploads are held back, as on a congested 4G link. */
+  /** While true, uploads are suspended, as on a congested 4G link. */
   isStalled = false;
 
   private readonly client: AxiosInstance;
+  private readonly site: Site;
 
-  constructor({ uplinkUrl, cameraToken }: UploaderOptions) {
+  constructor({ uplinkUrl, cameraToken, site }: StreamClientOptions) {
+    this.site = site;
     this.client = create({
       baseURL: `${uplinkUrl}/streams`,
       headers: {
@@ -55,6 +59,24 @@ export class StreamClient {
       proxy: false,
       timeout: UPLOAD_TIMEOUT_MS,
     });
+  }
+
+  /** Uploads the init segment alongside segment 0, which saves a round trip. */
+  async uploadSegment(
+    streamId: string,
+    sequence: number,
+    range: SegmentRange,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { initSegment, mediaSegment } = await createSegment({
+      ...range,
+      site: this.site,
+    });
+    await Promise.all([
+      sequence === 0 &&
+        this.uploadFile(streamId, 'init.mp4', initSegment, signal),
+      this.uploadFile(streamId, `${sequence}.m4s`, mediaSegment, signal),
+    ]);
   }
 
   /** Retries until the relay has the file. Rejects on a 410 or an abort. */
@@ -75,20 +97,5 @@ export class StreamClient {
       }
       await sleep(RETRY_DELAY_MS, undefined, { signal });
     }
-  }
-
-  /** Uploads the init segment alongside segment 0, which saves a round trip. */
-  async uploadSegment(
-    streamId: string,
-    sequence: number,
-    request: SegmentRequest,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const { initSegment, mediaSegment } = await createSegment(request);
-    await Promise.all([
-      sequence === 0 &&
-        this.uploadFile(streamId, 'init.mp4', initSegment, signal),
-      this.uploadFile(streamId, `${sequence}.m4s`, mediaSegment, signal),
-    ]);
   }
 }
