@@ -6,7 +6,7 @@ import {
   openTab,
   readSettledNotifications,
   test,
-  waitForRelayResponse,
+  turnNotificationsOff,
 } from './support';
 
 test.beforeEach(async ({ page, camera }) => {
@@ -31,10 +31,7 @@ test('lists a passage without notifying while notifications are off', async ({
   page,
   camera,
 }) => {
-  await Promise.all([
-    waitForRelayResponse(page, 'DELETE', '/push'),
-    page.getByRole('switch', { name: 'Notifications' }).click(),
-  ]);
+  await turnNotificationsOff(page);
   await openTab(page, 'Home');
 
   const passage = await camera.emitPassage({ category: 'person' });

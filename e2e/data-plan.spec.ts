@@ -1,4 +1,13 @@
-import { expect, linkCamera, openTab, test } from './support';
+import {
+  closeLiveView,
+  CONNECTION_ERROR,
+  ENDED_LIVE_STREAM_ERROR,
+  expect,
+  linkCamera,
+  openLiveView,
+  openTab,
+  test,
+} from './support';
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
 
@@ -29,14 +38,13 @@ test('another phone’s viewing is its own line of the total', async ({
   createPhone,
   allowConsoleError,
 }) => {
-  allowConsoleError(/status of 404.*\/live\//);
-  allowConsoleError(/ERR_CONNECTION_|WebSocket/);
+  allowConsoleError(ENDED_LIVE_STREAM_ERROR);
+  allowConsoleError(CONNECTION_ERROR);
   await camera.setState({ dataMonthMB: 100 });
   const secondPhone = await createPhone();
   await linkCamera(secondPhone, camera);
-  await secondPhone.getByRole('button', { name: 'Watch live' }).click();
-  await expect(secondPhone.getByText('LIVE', { exact: true })).toBeVisible();
-  await secondPhone.getByRole('button', { name: 'Close live view' }).click();
+  await openLiveView(secondPhone);
+  await closeLiveView(secondPhone);
 
   // The relay stores its meter when it stops. The seconds watched then become 20 minutes.
   await relay.restart();

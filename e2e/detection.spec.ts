@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import {
+  CONNECTION_ERROR,
   expect,
   getNotifications,
   getPassageRows,
@@ -19,6 +20,19 @@ const getLevel = (page: Page, name: string) =>
   page.getByRole('radio', { name });
 const getPendingBadge = (page: Page) => getVisibleText(page, 'Pending');
 
+/** Operates `control`, and waits until the relay has the request. */
+const requestChange = (page: Page, control: Locator) =>
+  Promise.all([
+    waitForRelayResponse(page, 'PUT', '/detection'),
+    control.click(),
+  ]);
+
+/** Lets the camera confirm, and waits until `page` shows it. */
+const releaseConfirmation = async (page: Page, camera: TestCamera) => {
+  await camera.setState({ isConfirmationHeld: false });
+  await expect(getPendingBadge(page)).toBeHidden();
+};
+
 /** Operates `control`, and waits until the camera has confirmed the change. */
 const changeAndConfirm = async (
   page: Page,
@@ -26,31 +40,31 @@ const changeAndConfirm = async (
   control: Locator,
 ) => {
   await camera.setState({ isConfirmationHeld: true });
-  await control.click();
+  await requestChange(page, control);
   await expect(getPendingBadge(page)).toBeVisible();
-  await camera.setState({ isConfirmationHeld: false });
-  await expect(getPendingBadge(page)).toBeHidden();
+  await releaseConfirmation(page, camera);
 };
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
 
-test('detection off is pending until the camera confirms, and then nothing arrives @acceptance', async ({
+test('detection off shows "Pending" until the camera confirms, and then no notification arrives @acceptance', async ({
   page,
   camera,
 }) => {
+  await expect(getDetectionSwitch(page)).toBeChecked();
   await camera.setState({ isConfirmationHeld: true });
 
-  await getDetectionSwitch(page).click();
+  await requestChange(page, getDetectionSwitch(page));
 
   await expect(getPendingBadge(page)).toBeVisible();
   await expect(
     getVisibleText(page, 'Still on until the camera confirms'),
   ).toBeVisible();
 
-  await camera.setState({ isConfirmationHeld: false });
+  await releaseConfirmation(page, camera);
 
-  await expect(getPendingBadge(page)).toBeHidden();
   await expect(getVisibleText(page, 'Detection off')).toBeVisible();
+  expect((await camera.getSnapshot()).detection.enabled).toBe(false);
 
   const { id } = await camera.emitPassage({ category: 'person', force: true });
 
@@ -59,6 +73,7 @@ test('detection off is pending until the camera confirms, and then nothing arriv
   await expect(getVisibleText(page, 'Detection off')).toBeVisible();
   await expect(getPassageRows(page)).toHaveCount(0);
 
+  // The control case: with detection on, the same passage does notify.
   await openTab(page, 'Home');
   await changeAndConfirm(page, camera, getDetectionSwitch(page));
   const passage = await camera.emitPassage({ category: 'person', id });
@@ -66,15 +81,17 @@ test('detection off is pending until the camera confirms, and then nothing arriv
   await expect(getNotifications(page)).toContainText(passage.sentence);
 });
 
-test('shows a confirmed sensitivity after an app restart @acceptance', async ({
+test('shows a sensitivity changed from low to high after an app restart @acceptance', async ({
   page,
   camera,
 }) => {
   await openTab(page, 'Settings');
   await changeAndConfirm(page, camera, getLevel(page, 'Low'));
+  expect((await camera.getSnapshot()).detection.level).toBe('low');
 
   await changeAndConfirm(page, camera, getLevel(page, 'High'));
-  await page.reload();
+  await page.goto('/');
+  await openTab(page, 'Settings');
 
   await expect(getLevel(page, 'High')).toBeChecked();
   await expect(getPendingBadge(page)).toBeHidden();
@@ -87,12 +104,9 @@ test('keeps a change pending through restarts and days offline, then applies it'
   relay,
   allowConsoleError,
 }) => {
-  allowConsoleError(/ERR_CONNECTION_REFUSED/);
+  allowConsoleError(CONNECTION_ERROR);
   await camera.goOffline(3 * 24 * 60);
-  await Promise.all([
-    waitForRelayResponse(page, 'PUT', '/detection'),
-    getDetectionSwitch(page).click(),
-  ]);
+  await requestChange(page, getDetectionSwitch(page));
 
   await relay.restart();
   await page.reload();
@@ -126,9 +140,8 @@ test('a second phone sees the last of several fast changes, pending and then con
     getVisibleText(secondPhone, 'Still on medium until the camera confirms'),
   ).toBeVisible();
 
-  await camera.setState({ isConfirmationHeld: false });
+  await releaseConfirmation(secondPhone, camera);
 
-  await expect(getPendingBadge(secondPhone)).toBeHidden();
   expect((await camera.getSnapshot()).detection.level).toBe('low');
 });
 
@@ -145,8 +158,7 @@ test('applies detection off again after the camera reboots with its defaults', a
     getVisibleText(page, 'Still on until the camera confirms'),
   ).toBeVisible();
 
-  await camera.setState({ isConfirmationHeld: false });
+  await releaseConfirmation(page, camera);
 
-  await expect(getPendingBadge(page)).toBeHidden();
   expect((await camera.getSnapshot()).detection.enabled).toBe(false);
 });

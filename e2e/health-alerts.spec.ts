@@ -6,7 +6,7 @@ import {
   openTab,
   readSettledNotifications,
   test,
-  waitForRelayResponse,
+  turnNotificationsOff,
 } from './support';
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
@@ -51,7 +51,10 @@ test('announces the battery once at 20% and once at 10%', async ({
   ]);
 });
 
-test('announces a loose card once', async ({ page, camera }) => {
+test('announces a card that goes missing twice only once', async ({
+  page,
+  camera,
+}) => {
   for (const card of ['missing', 'ok', 'missing'] as const) {
     await camera.setState({ card });
   }
@@ -66,10 +69,7 @@ test('announces nothing while notifications are off', async ({
   camera,
 }) => {
   await openTab(page, 'Settings');
-  await Promise.all([
-    waitForRelayResponse(page, 'DELETE', '/push'),
-    page.getByRole('switch', { name: 'Notifications' }).click(),
-  ]);
+  await turnNotificationsOff(page);
 
   await camera.setState({ card: 'missing', batteryPct: 5 });
 

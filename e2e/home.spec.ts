@@ -23,27 +23,42 @@ test('shows an offline camera with its time, and disables "Watch live" @acceptan
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeDisabled();
 });
 
-test("switches to another camera's name, status and passages, and keeps the selection @acceptance", async ({
+test("switches to the second camera's name, status and passages @acceptance", async ({
   page,
-  camera,
   createCamera,
 }) => {
+  const northCamera = await createCamera({ state: { batteryPct: 82 } });
   const riverCamera = await createCamera({
     site: 'river',
     state: { batteryPct: 57 },
   });
-  const northPassage = await camera.emitPassage({ category: 'vehicle' });
-  const riverPassage = await riverCamera.emitPassage({ category: 'vehicle' });
+  await northCamera.emitPassage({ category: 'animal', sentence: 'A horse.' });
+  await riverCamera.emitPassage({ category: 'animal', sentence: 'A heron.' });
+  await linkCamera(page, northCamera, 'North field');
   await linkCamera(page, riverCamera, 'River');
-  await linkCamera(page, camera, 'North field');
-  await expect(getPassageRows(page)).toContainText(northPassage.sentence);
   const riverChip = page.getByRole('radio', { name: 'River, Online' });
+  await page.getByRole('radio', { name: 'North field, Online' }).click();
+  await expect(getVisibleText(page, '82%')).toBeVisible();
+  await expect(getPassageRows(page)).toHaveText([/A horse/]);
 
   await riverChip.click();
 
   await expect(riverChip).toBeChecked();
   await expect(getVisibleText(page, '57%')).toBeVisible();
-  await expect(getPassageRows(page)).toContainText(riverPassage.sentence);
+  await expect(getPassageRows(page)).toHaveText([/A heron/]);
+});
+
+test('keeps the selected camera after a restart', async ({
+  page,
+  createCamera,
+}) => {
+  for (const name of ['North field', 'River', 'Barn']) {
+    await linkCamera(page, await createCamera(), name);
+  }
+  // Neither the first camera nor the last one linked, which are the plausible defaults.
+  const riverChip = page.getByRole('radio', { name: 'River, Online' });
+  await riverChip.click();
+  await expect(riverChip).toBeChecked();
 
   await page.reload();
 

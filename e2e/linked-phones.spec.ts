@@ -3,10 +3,12 @@ import {
   getNotifications,
   getVisibleText,
   linkCamera,
+  openLiveView,
   openTab,
   test,
 } from './support';
 import { setPhoneLabel } from './support/phone-label';
+import { readPlayback } from './support/video';
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
 
@@ -37,11 +39,8 @@ test('revoking a phone ends its live view and its notifications', async ({
   const lostPhone = await createPhone();
   await setPhoneLabel(lostPhone, 'Pixel 8');
   await linkCamera(lostPhone, camera);
-  await lostPhone.getByRole('button', { name: 'Watch live' }).click();
-  await expect(getVisibleText(lostPhone, 'LIVE')).toBeVisible();
-  const streamUrl = await lostPhone
-    .locator('video')
-    .evaluate((video: HTMLVideoElement) => video.currentSrc);
+  await openLiveView(lostPhone);
+  const { streamUrl } = await readPlayback(lostPhone);
   expect((await page.request.get(streamUrl)).status()).toBe(200);
 
   await openTab(page, 'Settings');

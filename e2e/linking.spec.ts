@@ -1,28 +1,50 @@
+import type { Page } from '@playwright/test';
+
 import { linkPhone } from '../dev/scripts/link-phone';
-import { expect, linkCamera, submitActivationCode, test } from './support';
+import {
+  CONNECTION_ERROR,
+  expect,
+  linkCamera,
+  submitActivationCode,
+  test,
+} from './support';
+
+const CAMERA_NAME = 'North field';
+
+const getWelcomeButton = (page: Page) =>
+  page.getByRole('button', { name: 'Add a camera' });
+
+const getCameraChip = (page: Page) =>
+  page.getByRole('radio', { name: `${CAMERA_NAME}, Online` });
+
+/** Opens the app on a fresh install, and goes from Welcome to Add Camera. */
+const openAddCamera = async (page: Page) => {
+  await page.goto('/');
+  await getWelcomeButton(page).click();
+};
+
+const addCamera = async (page: Page, activationCode: string) => {
+  await openAddCamera(page);
+  await submitActivationCode(page, activationCode, CAMERA_NAME);
+};
 
 test('links a camera from a fresh install, opens Setup step 1 and lists it on Home @acceptance', async ({
   page,
   camera,
 }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Add a camera' }).click();
-
-  await submitActivationCode(page, camera.activationCode, 'North field');
+  await addCamera(page, camera.activationCode);
 
   await expect(page.getByText('Step 1 of 4')).toBeVisible();
   await page.getByRole('button', { name: 'Close setup' }).click();
-  await expect(
-    page.getByRole('radio', { name: 'North field, Online' }),
-  ).toBeChecked();
+  await expect(getCameraChip(page)).toBeChecked();
 });
 
 test('keeps a linked camera after a restart', async ({ page, camera }) => {
-  await linkCamera(page, camera, 'North field');
+  await linkCamera(page, camera, CAMERA_NAME);
 
-  await page.goto('/');
+  await page.reload();
 
-  await expect(page.getByText('North field').first()).toBeVisible();
+  await expect(getCameraChip(page)).toBeChecked();
 });
 
 test('links a code typed in lower case with spaces and dashes', async ({
@@ -32,106 +54,97 @@ test('links a code typed in lower case with spaces and dashes', async ({
   const code = camera.activationCode
     .toLowerCase()
     .replace(/(.{4})(.{4})/, '$1\u00a0$2\u2013');
-  await page.goto('/add-camera');
 
-  await submitActivationCode(page, code, 'North field');
-
-  await expect(page.getByText('Step 1 of 4')).toBeVisible();
-});
-
-test('refuses an unknown code and stores no camera @acceptance', async ({
-  page,
-  allowConsoleError,
-}) => {
-  allowConsoleError(/404.*\/cameras\/link/);
-  await page.goto('/add-camera');
-
-  await submitActivationCode(page, 'ZZZZZZZZZZZZ', 'North field');
-
-  await expect(page.getByText('Unknown code')).toBeVisible();
-  await page.goto('/');
-  await expect(
-    page.getByRole('button', { name: 'Add a camera' }),
-  ).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
-    'North field',
-  );
-});
-
-test('refuses a sixth phone', async ({
-  page,
-  camera,
-  relay,
-  allowConsoleError,
-}) => {
-  allowConsoleError(/409.*\/cameras\/link/);
-  for (const phoneNumber of [1, 2, 3, 4, 5]) {
-    await linkPhone(relay.url, camera.activationCode, `Phone ${phoneNumber}`);
-  }
-  await page.goto('/add-camera');
-
-  await submitActivationCode(page, camera.activationCode, 'North field');
-
-  await expect(page.getByText('Code already used on 5 phones')).toBeVisible();
-});
-
-test('refuses a camera that the phone already holds', async ({
-  page,
-  camera,
-  allowConsoleError,
-}) => {
-  allowConsoleError(/409.*\/cameras\/link/);
-  await linkCamera(page, camera);
-  await page.goto('/add-camera');
-
-  await submitActivationCode(page, camera.activationCode, 'Second name');
-
-  await expect(page.getByText('Already added')).toBeVisible();
-});
-
-test('reports no network and keeps the typed name', async ({
-  page,
-  camera,
-  relay,
-  allowConsoleError,
-}) => {
-  allowConsoleError(/ERR_CONNECTION_REFUSED/);
-  await page.goto('/add-camera');
-  await relay.stop();
-
-  await submitActivationCode(page, camera.activationCode, 'North field');
-
-  await expect(page.getByText('No network')).toBeVisible();
-  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(
-    'North field',
-  );
-});
-
-test('uses one slot when the link is retried after a lost response', async ({
-  page,
-  camera,
-  database,
-  allowConsoleError,
-}) => {
-  allowConsoleError(/cameras\/link/);
-  await page.route(
-    '**/cameras/link',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await page.goto('/add-camera');
-  await submitActivationCode(page, camera.activationCode, 'North field');
-  await expect(page.getByText('No network')).toBeVisible();
-
-  await page.getByRole('button', { name: /Retry|Add camera/ }).click();
+  await addCamera(page, code);
 
   await expect(page.getByText('Step 1 of 4')).toBeVisible();
-  const { rowCount } = await database.query(
-    'SELECT 1 FROM links WHERE camera_id = $1',
-    [camera.id],
+});
+
+test.describe('when the relay refuses the code', () => {
+  test.beforeEach(({ allowConsoleError }) =>
+    allowConsoleError(/status of 40[49].*\/cameras\/link/),
   );
-  expect(rowCount).toBe(1);
+
+  test('shows "Unknown code" and stores no camera @acceptance', async ({
+    page,
+  }) => {
+    await addCamera(page, 'ZZZZZZZZZZZZ');
+
+    await expect(page.getByText('Unknown code')).toBeVisible();
+    await page.goto('/');
+    await expect(getWelcomeButton(page)).toBeVisible();
+    expect(
+      await page.evaluate(() => JSON.stringify(localStorage)),
+    ).not.toContain(CAMERA_NAME);
+  });
+
+  test('shows "Code already used on 5 phones" on a sixth phone', async ({
+    page,
+    camera,
+    relay,
+  }) => {
+    for (const phoneNumber of [1, 2, 3, 4, 5]) {
+      await linkPhone(relay.url, camera.activationCode, `Phone ${phoneNumber}`);
+    }
+
+    await addCamera(page, camera.activationCode);
+
+    await expect(page.getByText('Code already used on 5 phones')).toBeVisible();
+  });
+
+  test('shows "Already added" for a camera that the phone holds', async ({
+    page,
+    camera,
+  }) => {
+    await linkCamera(page, camera);
+    await page.goto('/add-camera');
+
+    await submitActivationCode(page, camera.activationCode, 'Second name');
+
+    await expect(page.getByText('Already added')).toBeVisible();
+  });
+});
+
+test.describe('when no response arrives', () => {
+  test.beforeEach(({ allowConsoleError }) =>
+    allowConsoleError(CONNECTION_ERROR),
+  );
+
+  test('shows "No network" and keeps the typed name', async ({
+    page,
+    camera,
+    relay,
+  }) => {
+    await openAddCamera(page);
+    await relay.stop();
+
+    await submitActivationCode(page, camera.activationCode, CAMERA_NAME);
+
+    await expect(page.getByText('No network')).toBeVisible();
+    await expect(page.getByLabel('Name', { exact: true })).toHaveValue(
+      CAMERA_NAME,
+    );
+  });
+
+  test('a retry reuses the slot of the link that the relay created', async ({
+    page,
+    camera,
+  }) => {
+    await page.route(
+      '**/cameras/link',
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await addCamera(page, camera.activationCode);
+    await expect(page.getByText('No network')).toBeVisible();
+    expect(await camera.countLinks()).toBe(1);
+
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    await expect(page.getByText('Step 1 of 4')).toBeVisible();
+    expect(await camera.countLinks()).toBe(1);
+  });
 });

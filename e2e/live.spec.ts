@@ -1,16 +1,25 @@
 import type { Page } from '@playwright/test';
 
-import { expect, linkCamera, test } from './support';
-import { captureFrame, readPlayback } from './support/video';
+import {
+  closeLiveView,
+  CONNECTION_ERROR,
+  ENDED_LIVE_STREAM_ERROR,
+  expect,
+  getLiveBadge,
+  linkCamera,
+  openLiveView,
+  test,
+  type TestCamera,
+} from './support';
+import {
+  captureFrame,
+  expectDecodedPlayback,
+  readPlayback,
+} from './support/video';
 
 const FRAMES_PER_SECOND = 15;
-
-const getLiveBadge = (page: Page) => page.getByText('LIVE', { exact: true });
-
-const watchLive = async (page: Page) => {
-  await page.getByRole('button', { name: 'Watch live' }).click();
-  await expect(getLiveBadge(page)).toBeVisible({ timeout: 10_000 });
-};
+const PLAYBACK_START_TIMEOUT_MS = 10_000;
+const UPLOAD_STOP_TIMEOUT_MS = 15_000;
 
 const expectMovingVideo = async (page: Page) => {
   await expect(getLiveBadge(page)).toBeVisible();
@@ -19,6 +28,13 @@ const expectMovingVideo = async (page: Page) => {
     .poll(async () => (await readPlayback(page)).frameCount)
     .toBeGreaterThan(frameCount + FRAMES_PER_SECOND);
 };
+
+const expectUploadToStop = (camera: TestCamera) =>
+  expect
+    .poll(async () => (await camera.getSnapshot()).isStreaming, {
+      timeout: UPLOAD_STOP_TIMEOUT_MS,
+    })
+    .toBe(false);
 
 const setAppVisibility = (
   page: Page,
@@ -33,8 +49,7 @@ const setAppVisibility = (
   }, visibilityState);
 
 test.beforeEach(async ({ page, camera, allowConsoleError }) => {
-  // A player's last request can arrive after its session has ended.
-  allowConsoleError(/status of 404.*\/live\//);
+  allowConsoleError(ENDED_LIVE_STREAM_ERROR);
   await linkCamera(page, camera);
 });
 
@@ -46,7 +61,16 @@ test('"Watch live" plays moving video with sound within 10 s @acceptance', async
     if (request.method() === 'POST' && request.url().endsWith('/live'))
       sessionCount++;
   });
-  await watchLive(page);
+
+  await test.step(
+    'from the tap to picture and sound',
+    async () => {
+      await openLiveView(page);
+      await expectDecodedPlayback(page);
+    },
+    { timeout: PLAYBACK_START_TIMEOUT_MS },
+  );
+
   const initialPlayback = await readPlayback(page);
   const initialFrame = await captureFrame(page);
 
@@ -68,20 +92,18 @@ test('closing the live view stops the camera’s upload', async ({
   page,
   camera,
 }) => {
-  await watchLive(page);
+  await openLiveView(page);
   expect((await camera.getSnapshot()).isStreaming).toBe(true);
 
-  await page.getByRole('button', { name: 'Close live view' }).click();
+  await closeLiveView(page);
 
-  await expect
-    .poll(async () => (await camera.getSnapshot()).isStreaming)
-    .toBe(false);
+  await expectUploadToStop(camera);
 });
 
 test('the video keeps playing when muted and in full screen', async ({
   page,
 }) => {
-  await watchLive(page);
+  await openLiveView(page);
 
   await page.getByRole('button', { name: 'Mute' }).click();
   await page.getByRole('button', { name: 'Full screen' }).click();
@@ -100,7 +122,7 @@ test('a stalled upload turns "LIVE" into "Reconnecting…", until it recovers', 
   page,
   camera,
 }) => {
-  await watchLive(page);
+  await openLiveView(page);
 
   await camera.setState({ isStreamStalled: true });
   await expect(page.getByText('Reconnecting…')).toBeVisible({
@@ -117,10 +139,9 @@ test('the picture returns by itself after a relay restart', async ({
   relay,
   allowConsoleError,
 }) => {
-  allowConsoleError(
-    /ERR_CONNECTION|ERR_EMPTY_RESPONSE|WebSocket|status of (404|50\d)/,
-  );
-  await watchLive(page);
+  allowConsoleError(CONNECTION_ERROR);
+  allowConsoleError(/status of (404|50\d)/);
+  await openLiveView(page);
 
   const newSession = page.waitForResponse(
     (response) => response.url().endsWith('/live') && response.status() === 200,
@@ -139,8 +160,8 @@ test('the upload outlasts a backgrounded phone only while another one watches', 
 }) => {
   const secondPhone = await createPhone();
   await linkCamera(secondPhone, camera);
-  await watchLive(page);
-  await watchLive(secondPhone);
+  await openLiveView(page);
+  await openLiveView(secondPhone);
 
   await setAppVisibility(page, 'hidden');
   await expect(page.locator('video')).toHaveCount(0);
@@ -148,11 +169,7 @@ test('the upload outlasts a backgrounded phone only while another one watches', 
   expect((await camera.getSnapshot()).isStreaming).toBe(true);
 
   await setAppVisibility(secondPhone, 'hidden');
-  await expect
-    .poll(async () => (await camera.getSnapshot()).isStreaming, {
-      timeout: 15_000,
-    })
-    .toBe(false);
+  await expectUploadToStop(camera);
 });
 
 test('the stream stops after five minutes, and "Continue?" starts it again', async ({
@@ -161,13 +178,11 @@ test('the stream stops after five minutes, and "Continue?" starts it again', asy
 }) => {
   await page.clock.install();
   await page.reload();
-  await watchLive(page);
+  await openLiveView(page);
 
   await page.clock.fastForward('05:00');
   await expect(page.getByRole('heading', { name: 'Continue?' })).toBeVisible();
-  await expect
-    .poll(async () => (await camera.getSnapshot()).isStreaming)
-    .toBe(false);
+  await expectUploadToStop(camera);
 
   // The relay's clock did not advance, so the phone's returns to it.
   await page.clock.setSystemTime(Date.now());

@@ -1,4 +1,4 @@
-import { expect, getVisibleText, linkCamera, test } from './support';
+import { expect, linkCamera, openLiveView, test } from './support';
 
 // The `relay` fixture searches the log after every test. This one shows that the search works.
 test('the relay logs a live session without its code or tokens', async ({
@@ -10,8 +10,7 @@ test('the relay logs a live session without its code or tokens', async ({
   await linkCamera(page, camera);
   const linkSecretCount = secretMonitor.secrets.size;
 
-  await page.getByRole('button', { name: 'Watch live' }).click();
-  await expect(getVisibleText(page, 'LIVE')).toBeVisible();
+  await openLiveView(page);
 
   expect(relay.log).toContain('/live/{streamToken}/index.m3u8');
   expect(secretMonitor.findLeaks(relay.log)).toEqual([]);

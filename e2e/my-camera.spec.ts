@@ -1,5 +1,14 @@
-import { expect, linkCamera, openTab, test } from './support';
-import { readPlayback } from './support/video';
+import {
+  closeLiveView,
+  ENDED_LIVE_STREAM_ERROR,
+  expect,
+  getVisibleText,
+  linkCamera,
+  openLiveView,
+  openTab,
+  test,
+} from './support';
+import { waitForPlayback } from './support/video';
 
 test.beforeEach(({ page, camera }) => linkCamera(page, camera));
 
@@ -12,9 +21,7 @@ test('My Camera shows "Card missing" once the camera reports it', async ({
 
   await camera.setState({ card: 'missing' });
 
-  await expect(
-    page.getByText('Card missing').filter({ visible: true }).last(),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'Card missing')).toBeVisible();
   await expect(page.getByText(/^Insert a card/)).toBeVisible();
   await expect(page.getByText(/GB used/)).toBeHidden();
 });
@@ -22,16 +29,14 @@ test('My Camera shows "Card missing" once the camera reports it', async ({
 test('live viewing adds to the data estimate, also after a restart', async ({
   page,
   camera,
+  allowConsoleError,
 }) => {
+  allowConsoleError(ENDED_LIVE_STREAM_ERROR);
   // Two seconds of viewing are 0.05 MB, which rounds this figure up.
   await camera.setState({ dataMonthMB: 100.45 });
-  await page.getByRole('button', { name: 'Watch live' }).click();
-  await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
-  const { positionSeconds } = await readPlayback(page);
-  await expect
-    .poll(async () => (await readPlayback(page)).positionSeconds)
-    .toBeGreaterThan(positionSeconds + 3);
-  await page.getByRole('button', { name: 'Close live view' }).click();
+  await openLiveView(page);
+  await waitForPlayback(page, 3);
+  await closeLiveView(page);
   await expect(page.locator('video')).toHaveCount(0);
 
   await page.goto('/my-camera');

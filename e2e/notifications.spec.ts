@@ -1,4 +1,5 @@
 import {
+  CONNECTION_ERROR,
   countDecodedImages,
   expect,
   getNotifications,
@@ -23,6 +24,8 @@ test('notifies a passage with its photo and sentence, and a tap opens Passage De
   page,
   camera,
 }) => {
+  await expect(page.getByRole('switch', { name: 'Detection' })).toBeChecked();
+
   const passage = await camera.emitPassage({ category: 'person' });
 
   const notification = getNotifications(page);
@@ -31,7 +34,7 @@ test('notifies a passage with its photo and sentence, and a tap opens Passage De
 
   await notification.click();
 
-  await expect(page).toHaveURL(new RegExp(passage.id));
+  await expect(page).toHaveURL(`/passage/${camera.id}/${passage.id}`);
   await expect(
     page.getByRole('heading', { name: passage.sentence }),
   ).toBeVisible();
@@ -120,13 +123,13 @@ test('merges what a closed app missed into one notification of the highest prior
   ]);
 });
 
-test('notifies once a passage captured while the relay was down', async ({
+test('sends one notification for a passage captured while the relay was down', async ({
   page,
   camera,
   relay,
   allowConsoleError,
 }) => {
-  allowConsoleError(/ERR_CONNECTION_REFUSED/);
+  allowConsoleError(CONNECTION_ERROR);
   await relay.stop('SIGKILL');
   await camera.setState({ hasNetwork: false });
   const passage = await camera.emitPassage({ category: 'person' });

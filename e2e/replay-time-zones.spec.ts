@@ -1,10 +1,6 @@
 import { expect, getPassageRows, linkCamera, openTab, test } from './support';
-import {
-  expectDecodedPlayback,
-  getReplayClock,
-  readStreamStarts,
-  tapSlider,
-} from './support/replay';
+import { getReplayClock, readStreamStarts, tapSlider } from './support/replay';
+import { expectDecodedPlayback } from './support/video';
 
 test.describe('in a half-hour time zone', () => {
   // UTC+09:30 all year round.

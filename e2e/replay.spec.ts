@@ -8,13 +8,12 @@ import {
   openTab,
   test,
 } from './support';
+import { getReplayClock, readStreamStarts, tapSlider } from './support/replay';
 import {
   expectDecodedPlayback,
-  getReplayClock,
-  readStreamStarts,
-  tapSlider,
-} from './support/replay';
-import { readPlayback } from './support/video';
+  readPlayback,
+  waitForPlayback,
+} from './support/video';
 
 const day = dayjs().subtract(3, 'day').startOf('day');
 const getInstant = (time: string) =>
@@ -50,19 +49,22 @@ test('plays a day from a tap at 09:30, with pause, seek and full screen @accepta
       .poll(() => readPlayback(page))
       .toMatchObject({ isPaused: true });
     await page.getByRole('button', { name: 'Play', exact: true }).click();
-    await expect
-      .poll(() => readPlayback(page))
-      .toMatchObject({ isPaused: false });
+    await waitForPlayback(page, 0.5);
   });
 
   await test.step('seek', async () => {
+    const { streamUrl } = await readPlayback(page);
     await tapSlider(page.getByRole('slider', { name: 'Seek' }), 0.75);
     await expect.poll(() => readStreamStarts(camera)).toHaveLength(2);
     const [, seekStart] = await readStreamStarts(camera);
     expect(
       Math.abs(dayjs(seekStart).diff(getInstant('09:45'), 'minute')),
     ).toBeLessThan(3);
+    await expect
+      .poll(() => readPlayback(page))
+      .not.toMatchObject({ streamUrl });
     await expectDecodedPlayback(page);
+    await expect(getReplayClock(page)).toHaveText(/^09:4\d:\d\d/);
   });
 
   await test.step('full screen', async () => {
@@ -74,7 +76,10 @@ test('plays a day from a tap at 09:30, with pause, seek and full screen @accepta
     await expect
       .poll(async () => (await page.locator('video').boundingBox())?.width)
       .toBeGreaterThan(600);
-    expect(await readPlayback(page)).toMatchObject({ isPaused: false });
+    await waitForPlayback(page, 0.5);
+
+    await page.getByRole('button', { name: 'Exit full screen' }).click();
+    await expect(page.getByRole('tab', { name: 'Replay' })).toBeVisible();
   });
 });
 
@@ -98,7 +103,7 @@ test('replays a passage that has just happened', async ({
   await expectDecodedPlayback(page);
 });
 
-test('jumps over a gap, and ends after the last recording', async ({
+test('skips a gap, and ends after the last recording', async ({
   page,
   camera,
   allowConsoleError,
@@ -124,7 +129,7 @@ test('jumps over a gap, and ends after the last recording', async ({
   await expect(getVisibleText(page, 'End of the recording')).toBeVisible();
 });
 
-test('carries on from one recording to the next, across midnight', async ({
+test('continues from one recording to the next, across midnight', async ({
   page,
   camera,
 }) => {

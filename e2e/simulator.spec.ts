@@ -43,20 +43,13 @@ test('the control page powers a camera off', async ({
     .toMatchObject({ isConnected: false });
 });
 
-test('a repeated history upload adds no passage', async ({
-  camera,
-  database,
-}) => {
+test('a repeated history upload adds no passage', async ({ camera }) => {
   const end = new Date();
   const passages = await camera.uploadHistory(3, end);
 
   await camera.uploadHistory(3, end);
 
-  const { rowCount } = await database.query(
-    'SELECT 1 FROM passages WHERE camera_id = $1',
-    [camera.id],
-  );
-  expect(rowCount).toBe(passages.length);
+  expect(await camera.countPassages()).toBe(passages.length);
 });
 
 test('restamps the passages queued under a wrong clock', async ({

@@ -6,6 +6,7 @@ import {
   expect,
   getVisibleText,
   linkCamera,
+  openLiveView,
   test,
   type TestCamera,
 } from './support';
@@ -18,11 +19,11 @@ import {
   TONE_FREQUENCY_HZ,
 } from './support/microphone';
 
-const openLive = async (page: Page, camera: TestCamera) => {
+/** Links `camera`, and opens its live view with the microphone granted. */
+const prepareToSpeak = async (page: Page, camera: TestCamera) => {
   await installToneMicrophone(page);
   await linkCamera(page, camera);
-  await page.getByRole('button', { name: 'Watch live' }).click();
-  await expect(getVisibleText(page, 'LIVE')).toBeVisible();
+  await openLiveView(page);
 };
 
 /** Holds the button until the camera has received a second of audio, and keeps it held. */
@@ -41,18 +42,18 @@ const waitForUtterance = async (camera: TestCamera) => {
   return camera.readUtterance(utterances[0]!);
 };
 
-test('streams the voice to the camera while the button is held @acceptance', async ({
+test("streams the microphone's audio to the camera while the button is held @acceptance", async ({
   page,
   camera,
 }) => {
-  await openLive(page, camera);
+  await prepareToSpeak(page, camera);
 
   await startSpeaking(page, camera);
   await page.mouse.up();
 
   const frequency = measureFrequency(await waitForUtterance(camera));
   expect(Math.abs(frequency - TONE_FREQUENCY_HZ)).toBeLessThan(15);
-  expect(await isMicrophoneOpen(page)).toBe(false);
+  await expect.poll(() => isMicrophoneOpen(page)).toBe(false);
 });
 
 test('delivers every captured sample in order when the grant takes 500 ms', async ({
@@ -66,7 +67,7 @@ test('delivers every captured sample in order when the grant takes 500 ms', asyn
       phone.send(message);
     });
   });
-  await openLive(page, camera);
+  await prepareToSpeak(page, camera);
 
   await startSpeaking(page, camera);
   await page.mouse.up();
@@ -81,8 +82,8 @@ test('refuses a second speaker until the first phone disconnects', async ({
   createPhone,
 }) => {
   const firstPhone = await createPhone();
-  await openLive(firstPhone, camera);
-  await openLive(page, camera);
+  await prepareToSpeak(firstPhone, camera);
+  await prepareToSpeak(page, camera);
   await startSpeaking(firstPhone, camera);
 
   await holdTalkButton(page);

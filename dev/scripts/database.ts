@@ -49,10 +49,9 @@ export const createDatabaseIfMissing = async (
   try {
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
-    if (!(
-      error instanceof DatabaseError && error.code === UNDEFINED_DATABASE_CODE
-    ))
-      throw error;
+    const isMissing =
+      error instanceof DatabaseError && error.code === UNDEFINED_DATABASE_CODE;
+    if (!isMissing) throw error;
     await createDatabase(databaseUrl);
   }
 };

@@ -47,7 +47,7 @@ const provisionFixture = async (
   return credentials;
 };
 
-const seedPast = async (
+const seedHistory = async (
   database: Pool,
   camera: CameraController,
   { historyDayCount, offlineMinutes = 0 }: CameraFixture,
@@ -73,7 +73,7 @@ export const seedFixtures = async (target: SeedTarget): Promise<void> => {
   }
   await Promise.all(
     [...cameras].map(([fixture, camera]) =>
-      seedPast(target.database, camera, fixture),
+      seedHistory(target.database, camera, fixture),
     ),
   );
 };

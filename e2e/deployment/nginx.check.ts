@@ -6,8 +6,8 @@ import {
   countDecodedImages,
   expect,
   getNotifications,
-  getVisibleText,
   linkCamera,
+  openLiveView,
 } from '../support';
 import { holdTalkButton, installToneMicrophone } from '../support/microphone';
 import { readPlayback } from '../support/video';
@@ -49,8 +49,7 @@ test('links, notifies, plays live and talks through nginx, which logs no secret'
   });
 
   await test.step('live', async () => {
-    await page.getByRole('button', { name: 'Watch live' }).click();
-    await expect(getVisibleText(page, 'LIVE')).toBeVisible();
+    await openLiveView(page);
     await expect
       .poll(async () => (await readPlayback(page)).frameCount)
       .toBeGreaterThan(15);

@@ -44,8 +44,12 @@ export const linkCamera = async (
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
 };
 
-export const openTab = (page: Page, name: string): Promise<void> =>
-  page.getByRole('tab', { name }).click();
+/** Returns once the tab is selected, so that no later assertion matches the previous one. */
+export const openTab = async (page: Page, name: string): Promise<void> => {
+  const tab = page.getByRole('tab', { name });
+  await tab.click();
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+};
 
 /** The passage rows of the visible screen. */
 export const getPassageRows = (page: Page): Locator =>
@@ -58,3 +62,12 @@ export const getVisibleText = (page: Page, text: string | RegExp): Locator =>
   page
     .getByText(text, { exact: true })
     .and(page.locator(':visible:not([aria-hidden="true"] *)'));
+
+/** Counts the images inside `container` that the browser has decoded. */
+export const countDecodedImages = (container: Locator): Promise<number> =>
+  container
+    .locator('img')
+    .evaluateAll(
+      (images: HTMLImageElement[]) =>
+        images.filter((image) => image.naturalWidth > 0).length,
+    );

@@ -1,5 +1,11 @@
 import type { BrowserContext } from '@playwright/test';
 
+/** What Chromium logs while the relay is stopped or the phone has no network. */
+export const CONNECTION_ERROR = /net::ERR_|WebSocket connection/;
+
+/** A player's last request can arrive after its live session has ended. */
+export const ENDED_LIVE_STREAM_ERROR = /status of 404.*\/live\//;
+
 /** FlashList's sticky headers always ask for the native driver, which only a browser lacks. */
 const NATIVE_DRIVER_WARNING = /^Animated: `useNativeDriver` is not supported/;
 

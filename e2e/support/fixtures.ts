@@ -102,9 +102,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   createCamera: ({ backend, secretMonitor }, use) =>
     use(async (options) => {
-      const camera = await createTestCamera(backend, options);
+      const camera = await backend.createCamera(options);
       secretMonitor.secrets.add(camera.activationCode);
-      return camera;
+      return createTestCamera(backend.database, camera);
     }),
 
   camera: async ({ createCamera }, use) => use(await createCamera()),

@@ -1,16 +1,19 @@
 export {
+  countDecodedImages,
   getPassageRows,
   getVisibleText,
-  waitForRelayResponse,
   linkCamera,
   openTab,
   submitActivationCode,
+  waitForRelayResponse,
 } from './app';
+export { CONNECTION_ERROR, ENDED_LIVE_STREAM_ERROR } from './console-monitor';
 export { test } from './fixtures';
+export { closeLiveView, getLiveBadge, openLiveView } from './live';
 export {
-  countDecodedImages,
   getNotifications,
   readSettledNotifications,
+  turnNotificationsOff,
 } from './notifications';
 export type { TestCamera } from './test-camera';
 export { expect } from '@playwright/test';

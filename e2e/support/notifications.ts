@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { waitForRelayResponse } from './app';
 import type { TestCamera } from './test-camera';
 
 export const getNotifications = (page: Page): Locator =>
@@ -18,11 +19,10 @@ export const readSettledNotifications = async (
   return getNotifications(page).allTextContents();
 };
 
-/** Counts the images inside `container` that the browser has decoded. */
-export const countDecodedImages = (container: Locator): Promise<number> =>
-  container
-    .locator('img')
-    .evaluateAll(
-      (images: HTMLImageElement[]) =>
-        images.filter((image) => image.naturalWidth > 0).length,
-    );
+/** Turns the camera's notifications off on the open Settings tab, and waits until the relay has the change. */
+export const turnNotificationsOff = async (page: Page): Promise<void> => {
+  await Promise.all([
+    waitForRelayResponse(page, 'DELETE', '/push'),
+    page.getByRole('switch', { name: 'Notifications' }).click(),
+  ]);
+};

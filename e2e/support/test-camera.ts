@@ -1,12 +1,10 @@
+import type { Pool } from 'pg';
+
 import type { CameraController } from '../../dev/camera/camera-controller';
 import {
   endThrottleWindows,
   takeCameraOffline,
 } from '../../dev/scripts/backdate';
-import type {
-  TemporaryBackend,
-  TemporaryCameraOptions,
-} from '../../dev/scripts/temporary-backend';
 
 export interface TestCamera extends CameraController {
   /** Powers the camera off, and moves its last contact `minutes` into the past. */
@@ -15,23 +13,28 @@ export interface TestCamera extends CameraController {
   endThrottleWindows: () => Promise<void>;
   /** Counts the notifications that are scheduled, or sent but not acknowledged. */
   countPendingNotifications: () => Promise<number>;
+  countLinks: () => Promise<number>;
+  countPassages: () => Promise<number>;
 }
 
-export const createTestCamera = async (
-  backend: TemporaryBackend,
-  options?: TemporaryCameraOptions,
-): Promise<TestCamera> => {
-  const camera = await backend.createCamera(options);
+/** Extends `camera` with the commands that read or backdate its rows in the relay's `database`. */
+export const createTestCamera = (
+  database: Pool,
+  camera: CameraController,
+): TestCamera => {
+  const countRows = async (table: 'links' | 'notifications' | 'passages') => {
+    const { rows } = await database.query(
+      `SELECT FROM ${table} WHERE camera_id = $1`,
+      [camera.id],
+    );
+    return rows.length;
+  };
   return Object.assign(camera, {
     goOffline: (minutes: number) =>
-      takeCameraOffline(backend.database, camera, minutes),
-    endThrottleWindows: () => endThrottleWindows(backend.database, camera.id),
-    countPendingNotifications: async () => {
-      const { rows } = await backend.database.query(
-        'SELECT 1 FROM notifications WHERE camera_id = $1',
-        [camera.id],
-      );
-      return rows.length;
-    },
+      takeCameraOffline(database, camera, minutes),
+    endThrottleWindows: () => endThrottleWindows(database, camera.id),
+    countPendingNotifications: () => countRows('notifications'),
+    countLinks: () => countRows('links'),
+    countPassages: () => countRows('passages'),
   });
 };
