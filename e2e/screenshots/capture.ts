@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
+import { applySafeArea } from './safe-area';
 
 /** Longer than the app's transitions and a thumbnail's load. */
 const SETTLE_DELAY_MS = 700;
@@ -32,6 +33,7 @@ export const captureScreen = async (
   name: string,
   { showNotifications = false } = {},
 ): Promise<void> => {
+  await applySafeArea(page);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({
     style: showNotifications ? undefined : HIDE_NOTIFICATIONS_STYLE,
