@@ -6,6 +6,7 @@ import { AppState, Platform } from 'react-native';
 import { getDeviceServices } from '@/services/device.service';
 import { useCamerasStore } from '@/stores/cameras.store';
 import { buildCamera } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
@@ -32,11 +33,7 @@ test('requests the notification permission', async () => {
   setNotificationPermission('undetermined');
   await renderScreen(<AppSettingsScreen />);
 
-  await act(async () =>
-    fireEvent.press(
-      screen.getByRole('button', { name: 'Allow notifications' }),
-    ),
-  );
+  await pressButton('Allow notifications');
 
   expect(screen.queryByText(/^Not asked yet/)).toBeNull();
 });

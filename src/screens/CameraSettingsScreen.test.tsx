@@ -12,6 +12,7 @@ import {
   buildStatus,
   CAMERA_ID,
 } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import {
   buildErrorReply,
   deferReply,
@@ -38,9 +39,6 @@ const renderSettings = async (seed?: Parameters<typeof seedCamera>[0]) => {
   seedCamera(seed);
   await renderScreen(<CameraSettingsScreen />);
 };
-
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 
 describe('detection', () => {
   test('shows a new level as pending, beside the level in force', async () => {
@@ -105,9 +103,9 @@ test('disables every change, with the reason, while the phone is offline', async
 describe('renaming', () => {
   const submitName = async (name: string) => {
     await renderSettings();
-    pressButton(/^Name:/);
+    await pressButton(/^Name:/);
     fireEvent.changeText(screen.getByLabelText('Name'), name);
-    pressButton('Save');
+    await pressButton('Save');
   };
 
   test('saves the trimmed name', async () => {
@@ -150,9 +148,9 @@ describe('notifications', () => {
     jest.useFakeTimers({ now: new Date('2027-01-10T22:00:00') });
     relay.on(`PUT ${CAMERA_PATH}/push`, { status: 204 });
     await renderSettings();
-    pressButton('Snooze: Off');
+    await pressButton('Snooze: Off');
 
-    await act(async () => pressButton('Until 07:00'));
+    await pressButton('Until 07:00');
 
     expect(
       screen.getByLabelText('Snooze: Until tomorrow 07:00'),
@@ -177,7 +175,7 @@ describe('notifications', () => {
       .mockResolvedValue('blocked');
     await renderSettings();
 
-    pressButton('Open system settings');
+    await pressButton('Open system settings');
 
     expect(getDeviceServices().openSystemSettings).toHaveBeenCalled();
   });
@@ -186,16 +184,16 @@ describe('notifications', () => {
 describe('removal', () => {
   test('keeps the camera when cancelled', async () => {
     await renderSettings();
-    pressButton('Remove camera');
+    await pressButton('Remove camera');
 
-    pressButton('Cancel');
+    await pressButton('Cancel');
 
     expect(getCameras()).toHaveLength(1);
   });
 
   test('removes the camera once confirmed', async () => {
     await renderSettings();
-    pressButton('Remove camera');
+    await pressButton('Remove camera');
 
     fireEvent.press(
       screen.getAllByRole('button', { name: 'Remove camera' }).at(-1)!,
@@ -208,7 +206,7 @@ describe('removal', () => {
 test('offers to link a revoked camera again under its name', async () => {
   await renderSettings({ camera: buildCamera({ isRevoked: true }) });
 
-  pressButton('Link again');
+  await pressButton('Link again');
 
   expect(router.push).toHaveBeenCalledWith({
     pathname: '/add-camera',
@@ -219,7 +217,7 @@ test('offers to link a revoked camera again under its name', async () => {
 test('runs the setup again from its first step', async () => {
   await renderSettings();
 
-  pressButton(/Run setup again/);
+  await pressButton(/Run setup again/);
 
   expect(setupStore.getValue(CAMERA_ID)?.step).toBe('signal');
   expect(router.navigate).toHaveBeenCalledWith(`/setup/${CAMERA_ID}`);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { startSetup } from '@/actions/setup';
@@ -11,6 +11,7 @@ import {
   CAMERA_ID,
   getPastTime,
 } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -126,9 +127,7 @@ test('ends a snooze', async () => {
   });
   await renderScreen(<HomeScreen />);
 
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', { name: 'End snooze' })),
-  );
+  await pressButton('End snooze');
 
   expect(screen.queryByText(/^Snoozed until/)).toBeNull();
 });

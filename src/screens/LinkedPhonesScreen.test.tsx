@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useConnectionStore } from '@/stores/connection.store';
-import { flushPromises } from '@/testing/app';
 import { CAMERA_ID, DAY_MS, getPastTime } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -31,17 +31,13 @@ const current = {
 };
 
 let relay;
-const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-};
 
 beforeEach(() => {
   relay = mockRelay();
   seedCamera();
 });
 
-it('offers Retry when the list cannot be loaded', async () => {
+test('offers Retry when the list cannot be loaded', async () => {
   relay.on(LIST_ROUTE, 'timeout');
   await renderScreen(<LinkedPhonesScreen />);
   relay.on(LIST_ROUTE, { data: [current] });
@@ -55,26 +51,26 @@ describe('with two phones', () => {
     await renderScreen(<LinkedPhonesScreen />);
   });
 
-  it('shows the link date and last use', () => {
+  test('shows the link date and last use', () => {
     expect(
       screen.getByText('Linked 24 Dec 2026, 12:00 Last used 3 days ago'),
     ).toBeOnTheScreen();
   });
 
-  it('marks this phone, and offers to revoke only the other', () => {
+  test('marks this phone, and offers to revoke only the other', () => {
     expect(screen.getByText('This phone')).toBeOnTheScreen();
     expect(
       screen.getByRole('button', { name: /^Revoke/ }),
     ).toHaveAccessibleName('Revoke Pixel 8');
   });
 
-  it('revokes nothing without a confirmation', async () => {
+  test('revokes nothing without a confirmation', async () => {
     await pressButton('Revoke Pixel 8');
     await pressButton('Cancel');
     expect(relay.getRequests(REVOKE_ROUTE)).toEqual([]);
   });
 
-  it('drops a phone once it is revoked', async () => {
+  test('drops a phone once it is revoked', async () => {
     relay.on(REVOKE_ROUTE, { status: 204 });
     relay.on(LIST_ROUTE, { data: [current] });
     await pressButton('Revoke Pixel 8');
@@ -82,7 +78,7 @@ describe('with two phones', () => {
     expect(screen.queryByText(/Pixel 8/)).toBeNull();
   });
 
-  it('says that the phone may still have access after a timeout', async () => {
+  test('says that the phone may still have access after a timeout', async () => {
     relay.on(REVOKE_ROUTE, 'timeout');
     await pressButton('Revoke Pixel 8');
     await pressButton('Revoke phone');
@@ -91,12 +87,12 @@ describe('with two phones', () => {
     ).toBeOnTheScreen();
   });
 
-  it('does not age the last use while offline', () => {
+  test('does not age the last use while offline', () => {
     act(() => useConnectionStore.setState({ hasNetwork: false }));
     expect(screen.getByText(/Last known use/)).toBeOnTheScreen();
   });
 
-  it('keeps the list offline, and says why revoking is disabled', () => {
+  test('keeps the list offline, and says why revoking is disabled', () => {
     act(() => useConnectionStore.setState({ hasNetwork: false }));
     expect(
       screen.getByRole('button', { name: 'Revoke Pixel 8' }),

@@ -9,6 +9,7 @@ import { openSocket } from '@/services/socket.service';
 import { useConnectionStore } from '@/stores/connection.store';
 import { hideToast, useToastStore } from '@/stores/toast.store';
 import { CAMERA_ID } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { grantLiveSessions, LIVE_ROUTE } from '@/testing/live';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
@@ -28,7 +29,7 @@ let socket;
 
 const openLive = async () => {
   await renderScreen(<LiveScreen />);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime();
   startPlayback();
 };
 
@@ -37,8 +38,7 @@ const holdButton = () =>
   act(async () => getByGestureTestId('talk-hold').handlers.onStart());
 const liftFinger = () =>
   act(async () => getByGestureTestId('talk-hold').handlers.onFinalize());
-const waitForLastChunk = () =>
-  act(() => jest.advanceTimersByTimeAsync(LAST_CHUNK_TIMEOUT_MS));
+const waitForLastChunk = () => advanceTime(LAST_CHUNK_TIMEOUT_MS);
 const releaseButton = async () => {
   await liftFinger();
   await waitForLastChunk();
@@ -76,7 +76,7 @@ describe('while the button is held', () => {
     await holdButton();
   });
 
-  it('sends every chunk in order, also those captured before the grant', async () => {
+  test('sends every chunk in order, also those captured before the grant', async () => {
     const earlyChunks = [captureChunk(1), captureChunk(2)];
     await answerTalkRequest({ granted: true });
     const chunks = [...earlyChunks, captureChunk(3)];
@@ -94,7 +94,7 @@ describe('while the button is held', () => {
     ]);
   });
 
-  it('sends the chunk that was being captured at the release, and no later one', async () => {
+  test('sends the chunk that was being captured at the release, and no later one', async () => {
     await liftFinger();
 
     const lastChunk = captureChunk(1);
@@ -107,20 +107,20 @@ describe('while the button is held', () => {
     ]);
   });
 
-  it('waits for the pause before it opens the microphone on iOS only', () => {
+  test('waits for the pause before it opens the microphone on iOS only', () => {
     const [pauseOrder] = getVideoPlayer().pause.mock.invocationCallOrder;
     const [captureOrder] = microphone.startCapture.mock.invocationCallOrder;
 
     expect(pauseOrder < captureOrder).toBe(Platform.OS === 'ios');
   });
 
-  it('pauses the player', () => {
+  test('pauses the player', () => {
     expect(getVideoPlayer().playing).toBe(false);
     expect(screen.getByText('Speaking…')).toBeOnTheScreen();
     expect(screen.queryByText('LIVE')).toBeNull();
   });
 
-  it('draws a louder chunk as a taller bar', () => {
+  test('draws a louder chunk as a taller bar', () => {
     const getNewestBar = () =>
       screen.getAllByTestId('level-bar', { includeHiddenElements: true }).at(-1)
         .props.style.height;
@@ -132,14 +132,14 @@ describe('while the button is held', () => {
     expect(getNewestBar()).toBeGreaterThan(silentHeight);
   });
 
-  it('does not take a long utterance for a stall', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(59_000));
+  test('does not take a long utterance for a stall', async () => {
+    await advanceTime(59_000);
 
     expect(screen.getByText('Speaking…')).toBeOnTheScreen();
     expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(1);
   });
 
-  it('resumes on release with a new player of the same stream', async () => {
+  test('resumes on release with a new player of the same stream', async () => {
     const pausedPlayer = getVideoPlayer();
 
     await releaseButton();
@@ -150,7 +150,7 @@ describe('while the button is held', () => {
     expect(screen.getByText('LIVE')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['a release', releaseButton],
     ['leaving the screen', () => act(async () => screen.unmount())],
     [
@@ -179,7 +179,7 @@ describe('while the button is held', () => {
     expect(stopCapture).toHaveBeenCalledTimes(1);
   });
 
-  it('tells a second speaker, and closes the microphone', async () => {
+  test('tells a second speaker, and closes the microphone', async () => {
     captureChunk();
 
     await answerTalkRequest({ granted: false, reason: 'busy' });
@@ -188,7 +188,7 @@ describe('while the button is held', () => {
     expect(stopCapture).toHaveBeenCalledTimes(1);
   });
 
-  it('says so when the camera drops out', async () => {
+  test('says so when the camera drops out', async () => {
     await act(async () =>
       socket.receiveEvent('talk:ended', { reason: 'camera_unreachable' }),
     );
@@ -196,7 +196,7 @@ describe('while the button is held', () => {
     expect(getToastMessage()).toBe('Your voice did not reach the camera');
   });
 
-  it('queues no audio on a disconnected socket', async () => {
+  test('queues no audio on a disconnected socket', async () => {
     await act(async () => socket.disconnect());
     captureChunk();
 
@@ -205,7 +205,7 @@ describe('while the button is held', () => {
   });
 });
 
-it('closes a microphone that opens after the release', async () => {
+test('closes a microphone that opens after the release', async () => {
   let resolveCapture;
   microphone.startCapture.mockReturnValue(
     new Promise((resolve) => (resolveCapture = resolve)),
@@ -219,7 +219,7 @@ it('closes a microphone that opens after the release', async () => {
   expect(stopCapture).toHaveBeenCalledTimes(1);
 });
 
-it('says so when the microphone cannot be opened', async () => {
+test('says so when the microphone cannot be opened', async () => {
   microphone.startCapture.mockRejectedValue(new Error('Input is in use'));
   await openLive();
 
@@ -228,7 +228,7 @@ it('says so when the microphone cannot be opened', async () => {
   expect(getToastMessage()).toBe('The microphone is not available');
 });
 
-it('asks for the microphone on first use, without opening it', async () => {
+test('asks for the microphone on first use, without opening it', async () => {
   microphone.getPermission.mockResolvedValue('undetermined');
   await openLive();
   expect(microphone.requestPermission).not.toHaveBeenCalled();
@@ -239,7 +239,7 @@ it('asks for the microphone on first use, without opening it', async () => {
   expect(microphone.startCapture).not.toHaveBeenCalled();
 });
 
-it('asks once more after a lapsed grant, and is disabled by a refusal', async () => {
+test('asks once more after a lapsed grant, and is disabled by a refusal', async () => {
   microphone.getPermission.mockResolvedValue('denied');
   microphone.requestPermission.mockResolvedValue('denied');
   await openLive();
@@ -250,7 +250,7 @@ it('asks once more after a lapsed grant, and is disabled by a refusal', async ()
   expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
 });
 
-it('disables the button when access is denied, with a hint that opens the settings', async () => {
+test('disables the button when access is denied, with a hint that opens the settings', async () => {
   microphone.getPermission.mockResolvedValue('blocked');
   await openLive();
 
@@ -260,7 +260,7 @@ it('disables the button when access is denied, with a hint that opens the settin
   expect(getDeviceServices().openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
-it('starts and stops through a screen reader’s action', async () => {
+test('starts and stops through a screen reader’s action', async () => {
   const activateButton = () =>
     act(async () =>
       fireEvent(

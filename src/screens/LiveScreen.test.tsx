@@ -1,15 +1,11 @@
-import {
-  act,
-  fireEvent,
-  renderRouter,
-  screen,
-} from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { STALL_TIMEOUT_MS } from '@/actions/live';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useFullScreenStore } from '@/stores/full-screen.store';
 import { viewingStore } from '@/stores/viewing.store';
 import { buildStatus, CAMERA_ID } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import {
   getDeleteRoute,
   grantLiveSessions,
@@ -29,14 +25,6 @@ import { LiveScreen } from './LiveScreen';
 
 let relay;
 
-const advanceTime = (durationMs = 0) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
-
 const openLive = async (seed = {}, query = '') => {
   seedCamera(seed);
   renderRouter(
@@ -55,7 +43,7 @@ beforeEach(() => {
   grantLiveSessions(relay);
 });
 
-it('keeps the last photo up until the first frame', async () => {
+test('keeps the last photo up until the first frame', async () => {
   await openLive();
   expect(queryPoster()).not.toBeNull();
   expect(screen.getByText('Connecting…')).toBeOnTheScreen();
@@ -65,7 +53,7 @@ it('keeps the last photo up until the first frame', async () => {
   expect(queryPoster()).toBeNull();
 });
 
-it('plays the session’s stream with sound', async () => {
+test('plays the session’s stream with sound', async () => {
   await openLive();
 
   startPlayback();
@@ -80,7 +68,7 @@ it('plays the session’s stream with sound', async () => {
   expect(screen.getByText('LIVE')).toBeOnTheScreen();
 });
 
-it('replaces "LIVE" when the position stops advancing', async () => {
+test('replaces "LIVE" when the position stops advancing', async () => {
   await openLive();
   startPlayback();
 
@@ -92,7 +80,7 @@ it('replaces "LIVE" when the position stops advancing', async () => {
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
 });
 
-it('adds the time played to the data estimate, whatever jumps the position makes', async () => {
+test('adds the time played to the data estimate, whatever jumps the position makes', async () => {
   await openLive();
   startPlayback();
   [0.25, 0.25, -0.75, 0.25, 60].forEach(advancePlayback);
@@ -102,7 +90,7 @@ it('adds the time played to the data estimate, whatever jumps the position makes
   expect(viewingStore.getValue(CAMERA_ID)).toEqual({ '2027-01-10': 1.5 });
 });
 
-it('mutes the player', async () => {
+test('mutes the player', async () => {
   await openLive();
 
   await pressButton('Mute');
@@ -110,7 +98,7 @@ it('mutes the player', async () => {
   expect(getVideoPlayer().muted).toBe(true);
 });
 
-it('keeps the same player in full screen', async () => {
+test('keeps the same player in full screen', async () => {
   await openLive();
   const player = getVideoPlayer();
 
@@ -120,7 +108,7 @@ it('keeps the same player in full screen', async () => {
   expect(getVideoPlayer()).toBe(player);
 });
 
-it('closes on leaving full screen when it was opened in full screen', async () => {
+test('closes on leaving full screen when it was opened in full screen', async () => {
   await openLive({}, '?layout=full-screen');
 
   await pressButton('Exit full screen');
@@ -129,7 +117,7 @@ it('closes on leaving full screen when it was opened in full screen', async () =
   expect(useFullScreenStore.getState().isFullScreen).toBe(false);
 });
 
-it('ends the session on leaving', async () => {
+test('ends the session on leaving', async () => {
   await openLive();
 
   await pressButton('Close live view');
@@ -137,7 +125,7 @@ it('ends the session on leaving', async () => {
   expect(relay.getRequests(getDeleteRoute('session-1'))).toHaveLength(1);
 });
 
-it('retries after the camera did not answer', async () => {
+test('retries after the camera did not answer', async () => {
   relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
   await openLive();
   expect(screen.getByText('The camera is not answering')).toBeOnTheScreen();
@@ -148,7 +136,7 @@ it('retries after the camera did not answer', async () => {
   expect(queryVideoView()).not.toBeNull();
 });
 
-it('asks "Continue?" after five minutes, and then opens a new session', async () => {
+test('asks "Continue?" after five minutes, and then opens a new session', async () => {
   await openLive();
   startPlayback();
   for (
@@ -168,7 +156,7 @@ it('asks "Continue?" after five minutes, and then opens a new session', async ()
   expect(queryVideoView()).not.toBeNull();
 });
 
-it('gives an offline camera no player', async () => {
+test('gives an offline camera no player', async () => {
   const stateSince = new Date(2027, 0, 10, 17, 23).toISOString();
 
   await openLive({ status: buildStatus({ online: false, stateSince }) });
@@ -178,7 +166,7 @@ it('gives an offline camera no player', async () => {
   expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(0);
 });
 
-it('starts once an offline phone is back online', async () => {
+test('starts once an offline phone is back online', async () => {
   useConnectionStore.setState({ hasNetwork: false });
   await openLive();
   expect(screen.getByText('This phone is offline')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useConnectionStore } from '@/stores/connection.store';
 import { viewingStore } from '@/stores/viewing.store';
 import { buildStatus, CAMERA_ID, getPastTime } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -28,7 +29,7 @@ beforeEach(() => {
   relay.on(VIEWING_ROUTE, { data: { secondsByDay: {} } });
 });
 
-it('shows since when the camera is online, and its last contact', async () => {
+test('shows since when the camera is online, and its last contact', async () => {
   await openMyCamera(
     buildStatus({
       stateSince: new Date(2027, 0, 8, 7, 12).toISOString(),
@@ -40,7 +41,7 @@ it('shows since when the camera is online, and its last contact', async () => {
   expect(screen.getByText('Last contact 40 s ago')).toBeOnTheScreen();
 });
 
-it('does not claim that the camera is online now while the phone is offline', async () => {
+test('does not claim that the camera is online now while the phone is offline', async () => {
   useConnectionStore.setState({ hasNetwork: false });
 
   await openMyCamera(buildStatus({ relayTime: getPastTime(4 * 60_000) }));
@@ -48,7 +49,7 @@ it('does not claim that the camera is online now while the phone is offline', as
   expect(screen.getByText('Online at 17:44')).toBeOnTheScreen();
 });
 
-it('does not age the last contact while the phone is offline', async () => {
+test('does not age the last contact while the phone is offline', async () => {
   useConnectionStore.setState({ hasNetwork: false });
 
   await openMyCamera(buildStatus({ lastSeen: getPastTime(3 * 3_600_000) }));
@@ -56,13 +57,13 @@ it('does not age the last contact while the phone is offline', async () => {
   expect(screen.getByText('Last known contact 14:48')).toBeOnTheScreen();
 });
 
-it('shows the card’s used and total space', async () => {
+test('shows the card’s used and total space', async () => {
   await openMyCamera(buildStatus());
 
   expect(screen.getByText('41.2 GB of 64 GB used')).toBeOnTheScreen();
 });
 
-it('says how far back the card’s recordings go', async () => {
+test('says how far back the card’s recordings go', async () => {
   relay.on(RECORDING_DAYS_ROUTE, {
     data: { days: ['2026-12-28', '2027-01-10'] },
   });
@@ -74,7 +75,7 @@ it('says how far back the card’s recordings go', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows advice, and no space, for a missing card', async () => {
+test('shows advice, and no space, for a missing card', async () => {
   await openMyCamera(buildStatus({ card: 'missing' }));
 
   expect(screen.getByText('Card missing')).toBeOnTheScreen();
@@ -82,7 +83,7 @@ it('shows advice, and no space, for a missing card', async () => {
   expect(screen.queryByText(/GB used/)).toBeNull();
 });
 
-it.each([
+test.each([
   ['ok', 'Card OK', /watched in Replay/],
   ['full', 'Card full', /no room left/],
   ['error', 'Card error', /cannot read the card/],
@@ -93,7 +94,7 @@ it.each([
   expect(screen.getByText(advice)).toBeOnTheScreen();
 });
 
-it('adds this phone’s viewing to the data estimate, and shows it', async () => {
+test('adds this phone’s viewing to the data estimate, and shows it', async () => {
   await openMyCamera(buildStatus({ dataMonthMB: 520, data30dMB: 904 }));
 
   act(() => viewingStore.setValue(CAMERA_ID, { '2027-01-10': 80 * 60 }));
@@ -103,22 +104,22 @@ it('adds this phone’s viewing to the data estimate, and shows it', async () =>
   expect(screen.getByText('≈ 1 GB')).toBeOnTheScreen();
 });
 
-it('turns offline by itself ten minutes after the last contact', async () => {
+test('turns offline by itself ten minutes after the last contact', async () => {
   await openMyCamera(buildStatus());
 
-  await act(() => jest.advanceTimersByTimeAsync(10 * 60_000 + 10_000));
+  await advanceTime(10 * 60_000 + 10_000);
 
   expect(screen.getByText('Offline since 17:58')).toBeOnTheScreen();
 });
 
-it('shows the battery and that it is charging', async () => {
+test('shows the battery and that it is charging', async () => {
   await openMyCamera(buildStatus());
 
   expect(screen.getByText('82%')).toBeOnTheScreen();
   expect(screen.getByText('Charging')).toBeOnTheScreen();
 });
 
-it('omits a battery that the camera does not report', async () => {
+test('omits a battery that the camera does not report', async () => {
   await openMyCamera(
     buildStatus({ batteryPct: undefined, charging: undefined }),
   );
@@ -126,7 +127,7 @@ it('omits a battery that the camera does not report', async () => {
   expect(screen.queryByText('Battery')).toBeNull();
 });
 
-it('has its own state for a camera that has never reported', async () => {
+test('has its own state for a camera that has never reported', async () => {
   await openMyCamera(null);
 
   expect(
@@ -134,7 +135,7 @@ it('has its own state for a camera that has never reported', async () => {
   ).toBeOnTheScreen();
 });
 
-it('adds the other phones’ viewing as its own line', async () => {
+test('adds the other phones’ viewing as its own line', async () => {
   relay.on(VIEWING_ROUTE, {
     data: { secondsByDay: { '2027-01-09': 20 * 60 } },
   });
@@ -146,9 +147,6 @@ it('adds the other phones’ viewing as its own line', async () => {
 });
 
 describe('the monthly plan', () => {
-  const pressButton = (name) =>
-    act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
   const enterPlan = async (text) => {
     await pressButton(/^Monthly plan/);
     fireEvent.changeText(screen.getByLabelText('Plan size'), text);
@@ -157,7 +155,7 @@ describe('the monthly plan', () => {
 
   beforeEach(() => openMyCamera(buildStatus({ dataMonthMB: 640 })));
 
-  it('shows the use against it, and the forecast', async () => {
+  test('shows the use against it, and the forecast', async () => {
     await enterPlan(' 2 ');
 
     expect(screen.getByText('≈ 640 MB of a 2 GB plan')).toBeOnTheScreen();
@@ -167,13 +165,13 @@ describe('the monthly plan', () => {
     expect(screen.queryByText(/more than the plan/)).toBeNull();
   });
 
-  it('says when the forecast exceeds it', async () => {
+  test('says when the forecast exceeds it', async () => {
     await enterPlan('1,5');
 
     expect(screen.getByText(/more than the plan/)).toBeOnTheScreen();
   });
 
-  it('keeps a size that is not a number, beside its error', async () => {
+  test('keeps a size that is not a number, beside its error', async () => {
     await enterPlan('lots');
 
     expect(
@@ -182,7 +180,7 @@ describe('the monthly plan', () => {
     expect(screen.getByLabelText('Plan size')).toHaveDisplayValue('lots');
   });
 
-  it('can be removed', async () => {
+  test('can be removed', async () => {
     await enterPlan('2');
 
     await pressButton(/^Monthly plan/);

@@ -14,6 +14,7 @@ import { getDeviceServices } from '@/services/device.service';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useToastStore } from '@/stores/toast.store';
 import { buildPassage, CAMERA_ID } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import {
   buildErrorReply,
   deferReply,
@@ -42,24 +43,17 @@ const VISITOR_ROUTE = `GET /cameras/${CAMERA_ID}/passages/${VISITOR.id}`;
 
 let relay;
 
-const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(0));
-
-const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushRequests();
-};
-
 const swipePhoto = async (translationX) => {
   fireEvent(screen.getByTestId('photo-viewer'), 'layout', {
     nativeEvent: { layout: { width: 320, height: 180 } },
   });
-  await flushRequests();
+  await advanceTime();
   fireGestureHandler(getByGestureTestId('photo-pan'), [
     { state: State.BEGAN },
     { state: State.ACTIVE, translationX },
     { state: State.END, translationX, velocityX: 0 },
   ]);
-  await flushRequests();
+  await advanceTime();
 };
 
 const openVisitor = async () => {
@@ -72,7 +66,7 @@ const openVisitor = async () => {
     },
     { initialUrl: `/passage/${CAMERA_ID}/${VISITOR.id}` },
   );
-  await flushRequests();
+  await advanceTime();
 };
 
 beforeEach(() => {
@@ -90,7 +84,7 @@ describe('a cached passage', () => {
     await openVisitor();
   });
 
-  it('shows its sentence, category and time', () => {
+  test('shows its sentence, category and time', () => {
     expect(
       screen.getByRole('heading', { name: 'Someone walks by.' }),
     ).toBeOnTheScreen();
@@ -98,7 +92,7 @@ describe('a cached passage', () => {
     expect(screen.getByText('Today at 16:05:12')).toBeOnTheScreen();
   });
 
-  it('switches to a neighbour', async () => {
+  test('switches to a neighbour', async () => {
     await pressButton('15:58, A pickup arrives.');
 
     expect(
@@ -106,7 +100,7 @@ describe('a cached passage', () => {
     ).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['the later passage after a swipe to the left', -200, HORSE],
     ['the earlier passage after a swipe to the right', 200, PICKUP],
     ['the same passage after a short drag', 30, VISITOR],
@@ -116,7 +110,7 @@ describe('a cached passage', () => {
     expect(screen.getByRole('heading', { name: sentence })).toBeOnTheScreen();
   });
 
-  it('steps to the last passage, and no further, in full screen', async () => {
+  test('steps to the last passage, and no further, in full screen', async () => {
     await pressButton('Full screen');
 
     await pressButton('Next passage');
@@ -125,7 +119,7 @@ describe('a cached passage', () => {
     expect(screen.getByRole('button', { name: 'Next passage' })).toBeDisabled();
   });
 
-  it('shares its photo file, named by camera and time', async () => {
+  test('shares its photo file, named by camera and time', async () => {
     await pressButton('Share photo');
 
     expect(getDeviceServices().sharing.sharePhoto).toHaveBeenCalledWith(
@@ -134,22 +128,22 @@ describe('a cached passage', () => {
     );
   });
 
-  it('opens Replay 10 s before it', async () => {
+  test('opens Replay 10 s before it', async () => {
     await pressButton('Watch in replay');
 
     expect(screen).toHavePathname('/replay');
     expect(screen).toHaveSearchParams({ at: getTimeToday(16, 5, 2) });
   });
 
-  it('opens the live view of its camera', async () => {
+  test('opens the live view of its camera', async () => {
     await pressButton('Watch live');
 
     expect(screen).toHavePathname(`/live/${CAMERA_ID}`);
   });
 
-  it('disables streaming, and says why, while the phone is offline', async () => {
+  test('disables streaming, and says why, while the phone is offline', async () => {
     act(() => useConnectionStore.setState({ hasNetwork: false }));
-    await flushRequests();
+    await advanceTime();
 
     expect(
       screen.getByRole('button', { name: 'Watch in replay' }),
@@ -162,7 +156,7 @@ describe('a cached passage', () => {
 describe('a passage that is not cached', () => {
   beforeEach(() => void seedCamera());
 
-  it('is fetched', async () => {
+  test('is fetched', async () => {
     relay.on(VISITOR_ROUTE, { data: VISITOR });
 
     await openVisitor();
@@ -172,7 +166,7 @@ describe('a passage that is not cached', () => {
     ).toBeOnTheScreen();
   });
 
-  it('is reported as gone when the relay no longer has it', async () => {
+  test('is reported as gone when the relay no longer has it', async () => {
     relay.on(VISITOR_ROUTE, buildErrorReply(404, 'not_found'));
 
     await openVisitor();
@@ -182,7 +176,7 @@ describe('a passage that is not cached', () => {
     ).toBeOnTheScreen();
   });
 
-  it('can be retried after a timeout', async () => {
+  test('can be retried after a timeout', async () => {
     relay.on(VISITOR_ROUTE, 'timeout');
     await openVisitor();
     relay.on(VISITOR_ROUTE, { data: VISITOR });
@@ -195,13 +189,13 @@ describe('a passage that is not cached', () => {
   });
 });
 
-it('says so when the camera was removed', async () => {
+test('says so when the camera was removed', async () => {
   await openVisitor();
 
   expect(screen.getByText('This camera is no longer linked')).toBeOnTheScreen();
 });
 
-it('says so when a missing photo cannot be shared', async () => {
+test('says so when a missing photo cannot be shared', async () => {
   relay.on(`GET ${VISITOR.photoUrl}`, buildErrorReply(404, 'not_found'));
   seedCamera({ passages: [VISITOR] });
   await openVisitor();
@@ -213,7 +207,7 @@ it('says so when a missing photo cannot be shared', async () => {
   );
 });
 
-it('says that the thumbnail stands in for a full photo that failed', async () => {
+test('says that the thumbnail stands in for a full photo that failed', async () => {
   relay.on(`GET ${VISITOR.photoUrl}`, 'timeout');
   seedCamera({ passages: [VISITOR] });
 
@@ -222,7 +216,7 @@ it('says that the thumbnail stands in for a full photo that failed', async () =>
   expect(screen.getByText('Full photo unavailable')).toBeOnTheScreen();
 });
 
-it('says that the full photo is loading, until it arrives', async () => {
+test('says that the full photo is loading, until it arrives', async () => {
   const reply = deferReply();
   relay.on(`GET ${VISITOR.photoUrl}`, reply.handler);
   seedCamera({ passages: [VISITOR] });
@@ -230,7 +224,7 @@ it('says that the full photo is loading, until it arrives', async () => {
   expect(screen.getByText('Loading full photo…')).toBeOnTheScreen();
 
   reply.resolve(JPEG_REPLY);
-  await flushRequests();
+  await advanceTime();
 
   expect(screen.queryByText('Loading full photo…')).toBeNull();
 });

@@ -13,6 +13,7 @@ import {
   CAMERA_ID,
   getPastTime,
 } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 import { setTimeZone } from '@/testing/time-zone';
@@ -57,7 +58,7 @@ const renderPassages = async (passages: Passage[]) => {
   seedCamera({ passages });
   await renderScreen(<PassagesScreen />);
   // FlashList mounts the rows beyond the viewport a frame later.
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 };
 
 const receivePassage = (passage: Passage) =>
@@ -102,7 +103,7 @@ test('renames Today at midnight', async () => {
   jest.setSystemTime(new Date('2027-01-10T23:59:50'));
   await renderPassages([buildAgedPassage(MINUTE_MS)]);
 
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceTime(MINUTE_MS);
 
   expect(screen.queryAllByText('Today')).toEqual([]);
   expect(screen.getAllByText('Yesterday')).not.toEqual([]);
@@ -112,7 +113,7 @@ test('drops a row when it turns 14 days old', async () => {
   await renderPassages([buildAgedPassage(14 * DAY_MS - 10_000)]);
   expect(getRows()).toHaveLength(1);
 
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('No passages in the last 14 days')).toBeOnTheScreen();
 });
@@ -239,7 +240,7 @@ test('regroups the days after a change of time zone', async () => {
   await renderPassages([buildPassage({ at: '2027-01-10T02:00:00Z' })]);
 
   setTimeZone('America/Chicago');
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceTime(MINUTE_MS);
 
   expect(screen.getByLabelText('Yesterday, 1 passage')).toBeOnTheScreen();
 });

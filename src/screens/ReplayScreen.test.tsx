@@ -8,6 +8,7 @@ import {
 
 import { useConnectionStore } from '@/stores/connection.store';
 import { buildPassage, buildStatus, CAMERA_ID } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { deferReply, type MockRelay, mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -44,12 +45,10 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-const flushRequests = () => act(() => jest.advanceTimersByTimeAsync(0));
-
 const renderReplay = async (seed?: Parameters<typeof seedCamera>[0]) => {
   seedCamera(seed);
   await renderScreen(<ReplayScreen />);
-  await flushRequests();
+  await advanceTime();
 };
 
 const renderTimeline = async (seed?: Parameters<typeof seedCamera>[0]) => {
@@ -60,7 +59,7 @@ const renderTimeline = async (seed?: Parameters<typeof seedCamera>[0]) => {
 };
 
 const getRequestedTimes = async () => {
-  await flushRequests();
+  await advanceTime();
   return relay
     .getRequests(REPLAY_ROUTE)
     .map(({ data }) => (data as { at: string }).at);

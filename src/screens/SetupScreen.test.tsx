@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
 import { createSetupState, type SetupStep } from '@/helpers/setup-machine';
 import { setupStore } from '@/stores/setup.store';
 import { buildCamera, buildPassage, CAMERA_ID } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -27,9 +28,6 @@ const renderStep = async (
   jest.mocked(useLocalSearchParams).mockReturnValue({ cameraId: CAMERA_ID });
   await renderScreen(<SetupScreen />);
 };
-
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('advances the progress bar with the step', async () => {
   await renderStep('signal');

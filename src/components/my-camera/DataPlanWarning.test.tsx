@@ -15,7 +15,7 @@ const renderWarning = (dataMonthMB, planGB) => {
   return renderScreen(<DataPlanWarning cameraId={CAMERA_ID} />);
 };
 
-it.each([
+test.each([
   ['without a plan', 9000, null],
   ['below 80%', 819, 1],
 ])('shows nothing %s', async (_, dataMonthMB, planGB) => {
@@ -24,7 +24,7 @@ it.each([
   expect(screen.toJSON()).toBeNull();
 });
 
-it.each([
+test.each([
   [820, '4G plan running low'],
   [1024, '4G plan used up'],
 ])('warns at %d MB of a 1 GB plan', async (dataMonthMB, title) => {

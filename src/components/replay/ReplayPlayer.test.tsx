@@ -11,6 +11,7 @@ import { useReplayPlayback } from '@/hooks/use-replay-playback';
 import { useConnectionStore } from '@/stores/connection.store';
 import { flushPromises } from '@/testing/app';
 import { CAMERA_ID } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import { buildErrorReply, mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { REPLAY_ROUTE, serveReplay } from '@/testing/replay';
@@ -41,10 +42,6 @@ const Player = () => {
 let relay;
 const getRequestedTimes = () =>
   relay.getRequests(REPLAY_ROUTE).map(({ data }) => data.at);
-const pressButton = async (name) => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-};
 
 beforeEach(async () => {
   relay = mockRelay();
@@ -54,11 +51,11 @@ beforeEach(async () => {
   await renderScreen(<Player />);
 });
 
-it('fetches nothing until the owner asks', () => {
+test('fetches nothing until the owner asks', () => {
   expect(relay.requests).toEqual([]);
 });
 
-it('offers Retry after a failure', async () => {
+test('offers Retry after a failure', async () => {
   relay.on(REPLAY_ROUTE, buildErrorReply(504, 'camera_unreachable'));
   await pressButton('Play');
   expect(screen.getByText('The camera is not answering')).toBeOnTheScreen();
@@ -74,7 +71,7 @@ describe('while playing', () => {
     fireEvent(screen.getByRole('slider'), 'layout', {
       nativeEvent: { layout: { width: 114 } },
     });
-    await act(flushPromises);
+    await advanceTime();
     await act(async () => {
       fireGestureHandler(getByGestureTestId('seek-drag'), [
         { state: State.BEGAN, x: 57 },
@@ -91,24 +88,24 @@ describe('while playing', () => {
     startPlayback();
   });
 
-  it('shows the wall-clock time', () => {
+  test('shows the wall-clock time', () => {
     advancePlayback(1);
     expect(screen.getByTestId('replay-clock')).toHaveTextContent('09:30:01');
   });
 
-  it('pauses and resumes', async () => {
+  test('pauses and resumes', async () => {
     await pressButton('Pause');
     expect(getVideoPlayer().playing).toBe(false);
     await pressButton('Play');
     expect(getVideoPlayer().playing).toBe(true);
   });
 
-  it('mutes', async () => {
+  test('mutes', async () => {
     await pressButton('Mute');
     expect(getVideoPlayer().muted).toBe(true);
   });
 
-  it('seeks once, where a drag is released', async () => {
+  test('seeks once, where a drag is released', async () => {
     await dragSeekBar(State.END);
     expect(getRequestedTimes()).toEqual([
       getLocalTime('09:30:00'),
@@ -116,36 +113,36 @@ describe('while playing', () => {
     ]);
   });
 
-  it('does not seek for a cancelled drag', async () => {
+  test('does not seek for a cancelled drag', async () => {
     await dragSeekBar(State.CANCELLED);
     expect(getRequestedTimes()).toHaveLength(1);
   });
 
-  it('lets a screen reader step back 30 seconds', async () => {
+  test('lets a screen reader step back 30 seconds', async () => {
     fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
-    await act(flushPromises);
+    await advanceTime();
     expect(getRequestedTimes().at(-1)).toBe(getLocalTime('09:29:30'));
   });
 
-  it('says when the recording has ended', async () => {
+  test('says when the recording has ended', async () => {
     act(() => getVideoPlayer().emit('playToEnd'));
-    await act(flushPromises);
+    await advanceTime();
     expect(screen.getByText('End of the recording')).toBeOnTheScreen();
   });
 
-  it('stops when the screen is hidden, and does not restart by itself', async () => {
+  test('stops when the screen is hidden, and does not restart by itself', async () => {
     for (const isFocused of [false, true]) {
       useIsFocused.mockReturnValue(isFocused);
       screen.rerender(<Player />);
-      await act(flushPromises);
+      await advanceTime();
     }
     expect(queryVideoView()).toBeNull();
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
-  it('stops and says why when the phone goes offline', async () => {
+  test('stops and says why when the phone goes offline', async () => {
     act(() => useConnectionStore.setState({ hasNetwork: false }));
     expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
     expect(queryVideoView()).toBeNull();

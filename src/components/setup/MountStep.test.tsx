@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { goToNextStep, startSetup } from '@/actions/setup';
@@ -8,6 +8,7 @@ import { POSITION_TIMEOUT_MS } from '@/services/location.service';
 import { getCamera } from '@/stores/cameras.store';
 import { useToastStore } from '@/stores/toast.store';
 import { CAMERA_ID } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
@@ -24,8 +25,6 @@ const Step = () => (
   <MountStep camera={useCamera(CAMERA_ID)} onContinue={onContinue} />
 );
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const confirmItem = (name) =>
   fireEvent.press(screen.getByRole('checkbox', { name }));
 const setPermission = (status, canAskAgain = true) =>
@@ -109,7 +108,7 @@ test('gives up on a position after the timeout', async () => {
     .mockReturnValue(new Promise(() => {}));
   await pressButton('Save location');
 
-  await act(() => jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS));
+  await advanceTime(POSITION_TIMEOUT_MS);
 
   expect(screen.getByText(/^No position found/)).toBeOnTheScreen();
 });

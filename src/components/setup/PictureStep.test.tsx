@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildStatus, CAMERA_ID } from '@/testing/builders';
+import { pressButton } from '@/testing/interactions';
 import { getDeleteRoute, grantLiveSessions, LIVE_ROUTE } from '@/testing/live';
 import { buildErrorReply, mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
@@ -20,16 +21,13 @@ const openStep = (seed) =>
     <PictureStep camera={seedCamera(seed)} onContinue={onContinue} />,
   );
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
 beforeEach(() => {
   jest.useFakeTimers();
   relay = mockRelay();
   grantLiveSessions(relay);
 });
 
-it('asks for a verdict only once the picture moves', async () => {
+test('asks for a verdict only once the picture moves', async () => {
   await openStep();
   expect(screen.getByText('Connecting…')).toBeOnTheScreen();
   expect(screen.queryByText('The picture looks good')).toBeNull();
@@ -40,7 +38,7 @@ it('asks for a verdict only once the picture moves', async () => {
   expect(onContinue).toHaveBeenCalledTimes(1);
 });
 
-it('opens the live view in full screen', async () => {
+test('opens the live view in full screen', async () => {
   await openStep();
   startPlayback();
 
@@ -52,7 +50,7 @@ it('opens the live view in full screen', async () => {
   });
 });
 
-it('retries a stream that failed', async () => {
+test('retries a stream that failed', async () => {
   relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
   await openStep();
   grantLiveSessions(relay);
@@ -62,7 +60,7 @@ it('retries a stream that failed', async () => {
   expect(queryVideoView()).not.toBeNull();
 });
 
-it('can be passed while the camera is offline', async () => {
+test('can be passed while the camera is offline', async () => {
   await openStep({ status: buildStatus({ online: false }) });
   expect(screen.getByText(/^Camera offline since/)).toBeOnTheScreen();
 
@@ -72,7 +70,7 @@ it('can be passed while the camera is offline', async () => {
   expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(0);
 });
 
-it('ends the stream on leaving', async () => {
+test('ends the stream on leaving', async () => {
   await openStep();
 
   await act(async () => screen.unmount());

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useConnectionStore } from '@/stores/connection.store';
 import { statusStore } from '@/stores/status.store';
 import { buildStatus, CAMERA_ID, getPastTime } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -35,9 +36,6 @@ const openStep = async (status) => {
   return { onContinue };
 };
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 const receiveReport = (signal) =>
   act(() => statusStore.setValue(CAMERA_ID, buildReport(signal)));
 
@@ -45,7 +43,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 10, 17, 48) });
 });
 
-it.each([
+test.each([
   ['good', 'Good signal', 'Continue'],
   ['fair', 'Fair signal', 'Continue'],
   ['weak', 'Weak signal', 'Continue anyway'],
@@ -59,7 +57,7 @@ it.each([
   expect(onContinue).toHaveBeenCalledTimes(1);
 });
 
-it('advises moving the camera when it has no signal', async () => {
+test('advises moving the camera when it has no signal', async () => {
   await openStep(buildReport('none'));
 
   expect(
@@ -67,13 +65,13 @@ it('advises moving the camera when it has no signal', async () => {
   ).toBeOnTheScreen();
 });
 
-it('warns what a weak signal will cost', async () => {
+test('warns what a weak signal will cost', async () => {
   await openStep(buildReport('weak'));
 
   expect(screen.getByText('Live video may freeze')).toBeOnTheScreen();
 });
 
-it('counts the reading’s age', async () => {
+test('counts the reading’s age', async () => {
   await openStep(buildReport('good'));
 
   await advanceTime(4000);
@@ -81,7 +79,7 @@ it('counts the reading’s age', async () => {
   expect(screen.getByText('Measured by the camera 4 s ago')).toBeOnTheScreen();
 });
 
-it('does not show a stale reading as current', async () => {
+test('does not show a stale reading as current', async () => {
   await openStep(buildReport('good', 45_000));
 
   expect(screen.queryByText('Good signal')).toBeNull();
@@ -90,7 +88,7 @@ it('does not show a stale reading as current', async () => {
   ).toBeOnTheScreen();
 });
 
-it('counts down while it waits for the first report', async () => {
+test('counts down while it waits for the first report', async () => {
   await openStep(null);
 
   await advanceTime(20_000);
@@ -100,7 +98,7 @@ it('counts down while it waits for the first report', async () => {
 });
 
 describe('after 3 minutes without a report', () => {
-  it('says what to check', async () => {
+  test('says what to check', async () => {
     await openStep(null);
 
     await advanceTime(TIMEOUT_MS);
@@ -109,17 +107,17 @@ describe('after 3 minutes without a report', () => {
     expect(screen.getByText('Is it switched on?')).toBeOnTheScreen();
   });
 
-  it('waits again on Retry', async () => {
+  test('waits again on Retry', async () => {
     await openStep(null);
     await advanceTime(TIMEOUT_MS);
 
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(0);
+    await advanceTime();
 
     expect(screen.getByRole('timer')).toHaveTextContent('3:00');
   });
 
-  it('recovers on a late report', async () => {
+  test('recovers on a late report', async () => {
     await openStep(null);
     await advanceTime(TIMEOUT_MS);
 
@@ -129,7 +127,7 @@ describe('after 3 minutes without a report', () => {
   });
 });
 
-it('does not blame the camera while the phone is offline', async () => {
+test('does not blame the camera while the phone is offline', async () => {
   useConnectionStore.setState({ hasNetwork: false });
   await openStep(null);
 

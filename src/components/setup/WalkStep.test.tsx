@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createSetupState } from '@/helpers/setup-machine';
@@ -13,6 +13,7 @@ import {
   CAMERA_ID,
   getPastTime,
 } from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -33,18 +34,12 @@ const openStep = async (seed) => {
   await renderScreen(<WalkStep camera={camera} onContinue={onContinue} />);
 };
 
-const advanceTime = (durationMs) =>
-  act(async () => jest.advanceTimersByTime(durationMs));
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
 beforeEach(() => {
   jest.useFakeTimers();
   relay = mockRelay();
 });
 
-it('counts down from five minutes', async () => {
+test('counts down from five minutes', async () => {
   await openStep();
 
   await advanceTime(48_000);
@@ -53,7 +48,7 @@ it('counts down from five minutes', async () => {
   expect(screen.getByText('Detection is on, at medium.')).toBeOnTheScreen();
 });
 
-it('shows the first passage, and then finishes', async () => {
+test('shows the first passage, and then finishes', async () => {
   await openStep();
   const passage = buildPassage({
     at: getPastTime(0),
@@ -74,20 +69,20 @@ describe('after the timeout', () => {
     await advanceTime(WALK_TIMEOUT_MS);
   });
 
-  it('restarts the countdown on Retry', async () => {
+  test('restarts the countdown on Retry', async () => {
     await pressButton('Retry');
 
     expect(screen.getByText('5:00')).toBeOnTheScreen();
   });
 
-  it('can be finished anyway', async () => {
+  test('can be finished anyway', async () => {
     await pressButton('Finish anyway');
 
     expect(onContinue).toHaveBeenCalledTimes(1);
   });
 });
 
-it('offers to turn detection on, and shows the change as pending', async () => {
+test('offers to turn detection on, and shows the change as pending', async () => {
   const detection = buildDetection({ enabled: false });
   relay.on(DETECTION_ROUTE, {
     data: { ...detection, enabled: true, pending: true, version: 1 },
@@ -105,7 +100,7 @@ it('offers to turn detection on, and shows the change as pending', async () => {
   ).toBeOnTheScreen();
 });
 
-it('restarts the countdown once the camera confirms that detection is on', async () => {
+test('restarts the countdown once the camera confirms that detection is on', async () => {
   await openStep({ detection: buildDetection({ enabled: false }) });
   await advanceTime(60_000);
 
@@ -116,7 +111,7 @@ it('restarts the countdown once the camera confirms that detection is on', async
   expect(screen.getByText('5:00')).toBeOnTheScreen();
 });
 
-it('names a silent camera, not the walk, as the cause of a timeout', async () => {
+test('names a silent camera, not the walk, as the cause of a timeout', async () => {
   await openStep({ status: null });
 
   await advanceTime(WALK_TIMEOUT_MS);
@@ -127,7 +122,7 @@ it('names a silent camera, not the walk, as the cause of a timeout', async () =>
   expect(screen.queryByText(/^Walk across/)).toBeNull();
 });
 
-it('gives its reason before it asks for the notification permission', async () => {
+test('gives its reason before it asks for the notification permission', async () => {
   const { notifier } = getDeviceServices();
   notifier.getPermission.mockResolvedValue('undetermined');
   await openStep();
@@ -141,7 +136,7 @@ it('gives its reason before it asks for the notification permission', async () =
   expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-it('says when notifications can arrive on iOS only', async () => {
+test('says when notifications can arrive on iOS only', async () => {
   await openStep();
 
   expect(screen.queryAllByText(/only while Sunpost is open/)).toHaveLength(

@@ -1,0 +1,51 @@
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
+
+import { useFullScreenStore } from '@/stores/full-screen.store';
+import { seedCamera } from '@/testing/stores';
+
+import { TabsLayout } from './TabsLayout';
+
+const EmptyScreen = () => null;
+
+const renderTabs = () =>
+  renderRouter({
+    welcome: EmptyScreen,
+    '(tabs)/_layout': TabsLayout,
+    '(tabs)/index': EmptyScreen,
+    '(tabs)/passages': EmptyScreen,
+    '(tabs)/replay': EmptyScreen,
+    '(tabs)/my-camera': EmptyScreen,
+    '(tabs)/settings': EmptyScreen,
+  });
+
+test('redirects to Welcome when no camera is linked', () => {
+  renderTabs();
+
+  expect(screen).toHavePathname('/welcome');
+});
+
+test('opens and selects the pressed tab', () => {
+  seedCamera();
+  renderTabs();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'My Camera' }));
+
+  expect(screen).toHavePathname('/my-camera');
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(
+    'My Camera',
+  );
+});
+
+test('hides the tab bar in full screen', () => {
+  seedCamera();
+  renderTabs();
+
+  act(() => useFullScreenStore.setState({ isFullScreen: true }));
+
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+});
