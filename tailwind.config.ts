@@ -16,6 +16,7 @@ export default {
       fontSize: {
         display: ['34px', { lineHeight: '39px', letterSpacing: '-1px' }],
         title: ['26px', { lineHeight: '32px', letterSpacing: '-0.6px' }],
+        subtitle: ['22px', { lineHeight: '28px', letterSpacing: '-0.4px' }],
         heading: ['18px', { lineHeight: '24px', letterSpacing: '-0.2px' }],
         body: ['16px', { lineHeight: '22px', letterSpacing: '-0.1px' }],
         small: ['14px', '19px'],

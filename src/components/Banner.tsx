@@ -32,11 +32,11 @@ export const Banner = ({
   >
     <Icon name={icon} size={18} color={color} />
     <View className="flex-1 flex-row flex-wrap gap-x-2 py-2">
-      <Text variant="small" weight="semibold" color={color}>
+      <Text limitScale variant="small" weight="semibold" color={color}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="small" color="soft" className="shrink">
+        <Text limitScale variant="small" color="soft" className="shrink">
           {detail}
         </Text>
       )}
@@ -46,7 +46,7 @@ export const Banner = ({
         onPress={action.onPress}
         className="min-h-11 justify-center px-3.5"
       >
-        <Text variant="small" weight="semibold" color={color}>
+        <Text limitScale variant="small" weight="semibold" color={color}>
           {action.label}
         </Text>
       </Touchable>

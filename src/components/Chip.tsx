@@ -51,16 +51,19 @@ export const Chip = ({
         />
       )}
       <Text
+        limitScale
         variant="small"
         weight="semibold"
         color={selected ? 'background' : 'soft'}
         numberOfLines={1}
+        ellipsizeMode="middle"
         className="shrink"
       >
         {label}
       </Text>
       {count !== undefined && (
         <Text
+          limitScale
           variant="small"
           weight="medium"
           color={selected ? 'background' : 'muted'}

@@ -1,6 +1,5 @@
 import { getErrorMessage } from '@/api/errors';
 
-import { Button } from './Button';
 import { Card } from './Card';
 import { Row } from './Row';
 
@@ -18,14 +17,7 @@ export const ErrorCard = ({ title, error, onRetry }: ErrorCardProps) => (
       iconColor="warning"
       title={title}
       subtitle={getErrorMessage(error)}
-      trailing={
-        <Button
-          label="Retry"
-          variant="secondary"
-          size="small"
-          onPress={onRetry}
-        />
-      }
+      action={{ label: 'Retry', onPress: onRetry }}
     />
   </Card>
 );

@@ -32,9 +32,11 @@ export const Header = ({
     <View className="flex-1">
       {title !== undefined && (
         <Text
+          limitScale
           role="heading"
           variant="heading"
           numberOfLines={1}
+          ellipsizeMode="middle"
           className="text-center"
         >
           {title}
@@ -42,6 +44,7 @@ export const Header = ({
       )}
       {caption !== undefined && (
         <Text
+          limitScale
           variant="small"
           weight="semibold"
           color="muted"

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/helpers/icons';
 import type { ColorName } from '@/helpers/theme';
-import { useIsLargeText } from '@/hooks/use-screen-space';
+import { useIsLargeText, useIsNarrowScreen } from '@/hooks/use-screen-space';
 
+import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -23,6 +24,8 @@ export interface RowProps {
   iconColor?: ColorName;
   /** Replaces the icon disc. */
   leading?: ReactNode;
+  /** A small button: after the text, or under it where the text needs the whole width. */
+  action?: ButtonProps;
   /** Defaults to a chevron when `onPress` is set. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -41,6 +44,7 @@ export const Row = ({
   icon,
   iconColor,
   leading,
+  action,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="muted" />,
   role = 'button',
@@ -49,6 +53,11 @@ export const Row = ({
   className = '',
 }: RowProps) => {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
+  const isActionBelow = isLargeText || isNarrow;
+  const button = action && (
+    <Button variant="secondary" size="small" {...action} />
+  );
   const content = (
     <>
       {leading ??
@@ -65,7 +74,11 @@ export const Row = ({
             {subtitle}
           </Text>
         )}
+        {isActionBelow && button && (
+          <View className="items-start pb-1 pt-2">{button}</View>
+        )}
       </View>
+      {!isActionBelow && button}
       {trailing}
     </>
   );

@@ -1,11 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Footer } from './Footer';
+import { ScrollContent } from './ScrollContent';
 
 export interface ScreenProps extends PropsWithChildren {
   /** Stays above the content. */
@@ -47,22 +45,15 @@ export const Screen = ({
       >
         {header}
         {scrollable ? (
-          <ScrollView
-            tabIndex={0}
-            key={contentKey}
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
-            refreshControl={refreshControl}
-            contentContainerClassName="grow gap-3 px-4 pb-4"
-          >
+          <ScrollContent key={contentKey} refreshControl={refreshControl}>
             {children}
-          </ScrollView>
+          </ScrollContent>
         ) : (
           <View key={contentKey} className="flex-1">
             {children}
           </View>
         )}
-        {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

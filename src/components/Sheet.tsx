@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/helpers/icons';
-import type { ColorName } from '@/helpers/theme';
+import { type ColorName, MAX_CONTENT_WIDTH } from '@/helpers/theme';
 
 import { IconDisc } from './IconDisc';
 import { SlideIn } from './SlideIn';
@@ -54,8 +54,8 @@ export const Sheet = ({
         />
         <View
           onAccessibilityEscape={onClose}
-          className="mt-auto w-full max-w-[480px] shrink self-center"
-          style={{ paddingTop: insets.top + 24 }}
+          className="mt-auto w-full shrink self-center"
+          style={{ maxWidth: MAX_CONTENT_WIDTH, paddingTop: insets.top + 24 }}
         >
           <SlideIn>
             <ScrollView

@@ -21,7 +21,7 @@ export const StatusBadge = ({
     className={`min-h-7 flex-row items-center gap-1.5 rounded-full bg-background/75 px-2.5 py-1 ${className}`}
   >
     {dotColor && <Dot color={dotColor} />}
-    <Text variant="caption" weight="semibold" className="shrink">
+    <Text limitScale variant="caption" weight="semibold" className="shrink">
       {label}
     </Text>
   </View>

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '@/helpers/theme';
 
 import { InlineMessage, type InlineMessageProps } from './InlineMessage';
-import { Text } from './Text';
+import { LIMITED_SCALE, Text } from './Text';
 
 const VARIANT_CLASSES = {
   text: 'font-regular text-[17px]',
@@ -57,7 +57,7 @@ export const TextField = ({
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={LIMITED_SCALE}
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.accent}
         onFocus={(event) => {

@@ -1,4 +1,7 @@
+import { View } from 'react-native';
+
 import type { IconName } from '@/helpers/icons';
+import { useIsLargeText } from '@/hooks/use-screen-space';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,23 +22,32 @@ export const ValueRow = ({
   onPress,
   icon = 'chevron-right',
   disabled = false,
-}: ValueRowProps) => (
-  <Touchable
-    aria-label={value === undefined ? label : `${label}: ${value}`}
-    disabled={disabled}
-    onPress={onPress}
-    className="min-h-14 flex-row items-center gap-2 px-4 py-2.5"
-  >
-    <Text color="muted" className="max-w-[60%]">
-      {label}
-    </Text>
-    <Text
-      weight="semibold"
-      color={disabled ? 'muted' : 'foreground'}
-      className="flex-1 text-right"
+}: ValueRowProps) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      aria-label={value === undefined ? label : `${label}: ${value}`}
+      disabled={disabled}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-2 px-4 py-2.5"
     >
-      {value}
-    </Text>
-    <Icon name={icon} size={20} color={disabled ? 'inactive' : 'muted'} />
-  </Touchable>
-);
+      <View
+        className={
+          isLargeText ? 'flex-1' : 'flex-1 flex-row items-center gap-2'
+        }
+      >
+        <Text color="muted">{label}</Text>
+        {value !== undefined && (
+          <Text
+            weight="semibold"
+            color={disabled ? 'muted' : 'foreground'}
+            className={isLargeText ? '' : 'flex-1 text-right'}
+          >
+            {value}
+          </Text>
+        )}
+      </View>
+      <Icon name={icon} size={20} color={disabled ? 'inactive' : 'muted'} />
+    </Touchable>
+  );
+};

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ScrollView } from 'react-native';
 
+import { RestrictionState } from '@/components/camera/RestrictionState';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { LiveControls } from '@/components/live/LiveControls';
 import { LivePlayer } from '@/components/live/LivePlayer';
@@ -40,14 +40,9 @@ export const LiveScreen = () => {
   );
 
   if (restriction && !isFullScreen) {
-    const { cause, icon, title, message } = restriction;
-    const picture =
-      cause === 'camera-offline'
-        ? ({ illustration: 'cameraOffline' } as const)
-        : { icon };
     return (
       <Screen header={header}>
-        <EmptyState title={title} message={message} {...picture} />
+        <RestrictionState restriction={restriction} />
       </Screen>
     );
   }

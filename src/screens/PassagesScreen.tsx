@@ -1,10 +1,9 @@
-import { ScrollView } from 'react-native';
-
 import { TabScreen } from '@/components/camera/TabScreen';
 import { DetectionOffBanner } from '@/components/detection/DetectionOffBanner';
 import { NoPassages } from '@/components/passages/NoPassages';
 import { PassageBrowser } from '@/components/passages/PassageBrowser';
 import { PullToRefresh } from '@/components/PullToRefresh';
+import { ScrollContent } from '@/components/ScrollContent';
 import { usePassages } from '@/hooks/use-passages';
 import type { Camera } from '@/stores/cameras.store';
 
@@ -13,13 +12,9 @@ const CameraPassages = ({ camera }: { camera: Camera }) => {
   if (passages.length > 0)
     return <PassageBrowser camera={camera} passages={passages} />;
   return (
-    <ScrollView
-      tabIndex={0}
-      contentContainerClassName="grow px-4"
-      refreshControl={<PullToRefresh cameraId={camera.id} />}
-    >
+    <ScrollContent refreshControl={<PullToRefresh cameraId={camera.id} />}>
       <NoPassages cameraId={camera.id} />
-    </ScrollView>
+    </ScrollContent>
   );
 };
 

@@ -1,20 +1,17 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { Redirect, router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
-import { colors } from '@/helpers/theme';
 import { useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useSelectedCamera } from '@/hooks/use-selected-camera';
 
 import logo from '../../assets/brand/icon.png';
 import landscape from '../../assets/illustrations/welcome.jpg';
-
-const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
 
 const BENEFITS = [
   { icon: 'play-circle-outline', text: 'Watch live and speak to your horse' },
@@ -48,11 +45,7 @@ export const WelcomeScreen = () => {
             contentPosition={{ top: '35%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
-          <LinearGradient
-            colors={FADE_COLORS}
-            locations={[0.8, 1]}
-            style={StyleSheet.absoluteFill}
-          />
+          <Scrim className="bottom-0 h-1/5" />
         </View>
         <View className={`pb-4 ${isNarrow ? 'gap-2 px-4' : 'gap-3 px-6'}`}>
           <View className="-ml-1 flex-row items-center gap-1.5">

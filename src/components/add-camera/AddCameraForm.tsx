@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { reportUnexpectedError } from '@/actions/background';
 import { linkCamera } from '@/actions/link';
@@ -16,6 +15,7 @@ import type { Camera } from '@/stores/cameras.store';
 
 import { ActivationCodeField } from './ActivationCodeField';
 import { CameraNameField } from './CameraNameField';
+import { FormContent } from './FormContent';
 import { getLinkFailure, type LinkFailure } from './link-failures';
 
 interface AddCameraFormProps {
@@ -71,6 +71,7 @@ export const AddCameraForm = ({
   return (
     <Screen
       header={<Header />}
+      scrollable={false}
       footer={
         <>
           {canRetry && <InlineMessage {...failure} />}
@@ -82,7 +83,7 @@ export const AddCameraForm = ({
         </>
       }
     >
-      <View className="gap-6">
+      <FormContent>
         <Intro
           title="Add a camera"
           message="Enter the 12-character code from the card in the box."
@@ -104,7 +105,7 @@ export const AddCameraForm = ({
           suggestions={nameSuggestions}
           error={getFieldError(nameState.error)}
         />
-      </View>
+      </FormContent>
     </Screen>
   );
 };

@@ -1,5 +1,4 @@
 import { runInBackground } from '@/actions/background';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { IconName } from '@/helpers/icons';
@@ -50,17 +49,14 @@ export const PermissionRow = ({
       subtitle={state ? `${STATE_LABELS[state]}. ${purpose}` : 'Checking…'}
       icon={icon}
       iconColor="muted"
-      trailing={
-        isRequestable &&
-        canPrompt && (
-          <Button
-            label="Allow"
-            aria-label={`Allow ${title.toLowerCase()}`}
-            variant="secondary"
-            size="small"
-            onPress={() => runInBackground(requestPermission())}
-          />
-        )
+      action={
+        isRequestable && canPrompt
+          ? {
+              label: 'Allow',
+              'aria-label': `Allow ${title.toLowerCase()}`,
+              onPress: () => runInBackground(requestPermission()),
+            }
+          : undefined
       }
     />
   );

@@ -74,6 +74,7 @@ export const RenameRow = ({ camera }: RenameRowProps) => {
         />
         <Button
           label="Save"
+          className="mt-2"
           loading={formState.isSubmitting}
           onPress={saveName}
         />

@@ -28,7 +28,7 @@ const CameraChip = ({
       dotColor={dotColor}
       selected={selected}
       onPress={() => selectCamera(camera.id)}
-      className="max-w-52"
+      className="max-w-48"
     />
   );
 };

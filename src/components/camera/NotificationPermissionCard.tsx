@@ -1,5 +1,4 @@
 import { runInBackground } from '@/actions/background';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { usePermission } from '@/hooks/use-permission';
@@ -27,20 +26,18 @@ export const NotificationPermissionCard = ({
         iconColor="warning"
         title={title}
         subtitle={isBlocked ? 'Off in system settings' : reason}
-        trailing={
-          <Button
-            label={isBlocked ? 'Open' : 'Allow'}
-            aria-label={
-              isBlocked ? 'Open system settings' : 'Allow notifications'
-            }
-            variant="secondary"
-            size="small"
-            onPress={() =>
-              runInBackground(
-                isBlocked ? openSystemSettings() : requestPermission(),
-              )
-            }
-          />
+        action={
+          isBlocked
+            ? {
+                label: 'Open',
+                'aria-label': 'Open system settings',
+                onPress: () => runInBackground(openSystemSettings()),
+              }
+            : {
+                label: 'Allow',
+                'aria-label': 'Allow notifications',
+                onPress: () => runInBackground(requestPermission()),
+              }
         }
       />
     </Card>

@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useSelectedCamera } from '@/hooks/use-selected-camera';
 import type { Camera } from '@/stores/cameras.store';
 import { useFullScreenStore } from '@/stores/full-screen.store';
@@ -26,6 +27,7 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
   const camera = useSelectedCamera();
   const isFocused = useIsFocused();
   const isFullScreen = useFullScreenStore((state) => state.isFullScreen);
+  const isNarrow = useIsNarrowScreen();
   if (!camera) return null;
 
   const header = (
@@ -35,7 +37,11 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
         <CameraSwitcher selectedCameraId={camera.id} />
       ) : (
         <View className="flex-row items-center justify-between gap-3 px-4 py-2">
-          <Text role="heading" variant="title" className="shrink-0">
+          <Text
+            role="heading"
+            variant={isNarrow ? 'subtitle' : 'title'}
+            className="shrink-0"
+          >
             {title}
           </Text>
           <CameraPicker selectedCamera={camera} />

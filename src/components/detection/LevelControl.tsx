@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { LEVEL_DISPLAY } from '@/helpers/detection-display';
+import { useIsLargeText } from '@/hooks/use-screen-space';
 
 import { PendingBadge } from './PendingBadge';
 
@@ -39,6 +40,7 @@ export const LevelControl = ({
   disabled,
   onChange,
 }: LevelControlProps) => {
+  const isLargeText = useIsLargeText();
   const selectedAppearance = pendingNote
     ? APPEARANCES.pending
     : APPEARANCES.confirmed;
@@ -51,7 +53,7 @@ export const LevelControl = ({
       <View
         role="radiogroup"
         aria-label="Sensitivity"
-        className={`flex-row flex-wrap rounded-button bg-background p-1 ${disabled ? 'opacity-50' : 'opacity-100'}`}
+        className={`rounded-button bg-background p-1 ${isLargeText ? 'flex-col' : 'flex-row'} ${disabled ? 'opacity-50' : 'opacity-100'}`}
       >
         {LEVELS.map((option) => {
           const { className, color } =

@@ -1,29 +1,23 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { PassagePhoto } from '@/components/passages/PassagePhoto';
+import { Scrim } from '@/components/Scrim';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
-import { colors } from '@/helpers/theme';
 import { formatAge } from '@/helpers/time';
 import { useCameraStatus } from '@/hooks/use-camera-status';
 import { useNow } from '@/hooks/use-now';
 import { useOnlineDisplay } from '@/hooks/use-online-display';
 import { usePassages } from '@/hooks/use-passages';
-import { useIsNarrowScreen } from '@/hooks/use-screen-space';
+import { useIsLargeText, useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useStreamRestriction } from '@/hooks/use-stream-restriction';
 import type { Camera } from '@/stores/cameras.store';
 
 import { HealthStrip } from './HealthStrip';
-
-const SCRIM_COLORS = [
-  `${colors.background}00`,
-  `${colors.background}cc`,
-] as const;
 
 interface CameraCardProps {
   camera: Camera;
@@ -37,6 +31,7 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
   const [lastPassage] = usePassages(camera.id);
   const now = useNow();
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
@@ -61,14 +56,12 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
         {lastPassage && status?.online === false && (
           <View className="absolute inset-0 bg-background/50" />
         )}
-        <LinearGradient
-          colors={SCRIM_COLORS}
-          locations={[0.6, 1]}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim className="bottom-0 h-2/5 opacity-80" />
         <StatusBadge {...onlineDisplay} className="self-start" />
-        <View className="flex-row flex-wrap items-end justify-between gap-2">
-          <Text variant="caption" className="min-w-24 flex-1 px-0.5">
+        <View
+          className={`gap-2 ${isLargeText ? 'flex-col-reverse' : 'flex-row items-end justify-between'}`}
+        >
+          <Text variant="caption" className="shrink px-0.5">
             {lastPassage
               ? `Last photo ${formatAge(lastPassage.at, now)}`
               : 'No photo yet'}

@@ -1,6 +1,5 @@
 import { endSnooze } from '@/actions/camera-settings';
 import { showErrorToast } from '@/actions/error-toast';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { formatSnoozeEnd, getActiveSnoozeEnd } from '@/helpers/snooze';
@@ -27,16 +26,12 @@ export const SnoozeCard = ({ camera }: SnoozeCardProps) => {
         subtitle={
           isOffline ? 'Cannot be ended offline' : 'Passages are still listed'
         }
-        trailing={
-          <Button
-            label="End"
-            aria-label="End snooze"
-            variant="secondary"
-            size="small"
-            disabled={isOffline}
-            onPress={() => endSnooze(camera.id).catch(showErrorToast)}
-          />
-        }
+        action={{
+          label: 'End',
+          'aria-label': 'End snooze',
+          disabled: isOffline,
+          onPress: () => endSnooze(camera.id).catch(showErrorToast),
+        }}
       />
     </Card>
   );

@@ -1,6 +1,5 @@
 import type { LinkedPhone } from '@/api/types';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { formatLinkDate, getPhoneLabel } from '@/helpers/linked-phones';
 import { formatAge, formatDayAndTime } from '@/helpers/time';
@@ -29,6 +28,15 @@ export const PhoneRow = ({
   const lastUse = isOutdated
     ? `Last known use ${formatDayAndTime(phone.lastUsedAt, now)}`
     : `Last used ${formatAge(phone.lastUsedAt, now)}`;
+  const revokeAction = {
+    label: 'Revoke',
+    'aria-label': isLabelShared
+      ? `Revoke ${label}, linked ${linkDate}`
+      : `Revoke ${label}`,
+    disabled: isOffline,
+    onPress: onRevoke,
+  };
+
   return (
     <Row
       icon="cellphone"
@@ -36,22 +44,7 @@ export const PhoneRow = ({
       title={label}
       subtitle={`Linked ${linkDate}\n${phone.isCurrent ? 'In use now' : lastUse}`}
       badge={phone.isCurrent && <Badge label="This phone" color="accent" />}
-      trailing={
-        !phone.isCurrent && (
-          <Button
-            label="Revoke"
-            aria-label={
-              isLabelShared
-                ? `Revoke ${label}, linked ${linkDate}`
-                : `Revoke ${label}`
-            }
-            variant="secondary"
-            size="small"
-            disabled={isOffline}
-            onPress={onRevoke}
-          />
-        )
-      }
+      action={phone.isCurrent ? undefined : revokeAction}
     />
   );
 };

@@ -11,14 +11,20 @@ import type { LivePlayback } from '@/hooks/use-live-playback';
 import { useIsShortWindow } from '@/hooks/use-screen-space';
 import type { Talk } from '@/hooks/use-talk';
 
-interface CaptionedProps extends PropsWithChildren {
+interface CaptionedControlProps extends PropsWithChildren {
   caption: string;
 }
 
-const Captioned = ({ caption, children }: CaptionedProps) => (
+const CaptionedControl = ({ caption, children }: CaptionedControlProps) => (
   <View className="flex-1 items-center gap-1.5">
     {children}
-    <Text aria-hidden variant="caption" color="muted" className="text-center">
+    <Text
+      aria-hidden
+      limitScale
+      variant="caption"
+      color="muted"
+      className="text-center"
+    >
       {caption}
     </Text>
   </View>
@@ -45,23 +51,23 @@ export const LiveControls = ({
     >
       <LevelMeter store={talk.store} />
       <View className="flex-row items-center">
-        <Captioned caption={isSilent ? 'Muted' : 'Sound on'}>
+        <CaptionedControl caption={isSilent ? 'Muted' : 'Sound on'}>
           <MuteButton
             isMuted={isSilent}
             size="large"
             disabled={isTalking}
             onPress={playback.toggleMute}
           />
-        </Captioned>
+        </CaptionedControl>
         <TalkButton talk={talk} size={isCompact ? 100 : 128} />
-        <Captioned caption="Full screen">
+        <CaptionedControl caption="Full screen">
           <IconButton
             icon="fullscreen"
             label="Full screen"
             size="large"
             onPress={onEnterFullScreen}
           />
-        </Captioned>
+        </CaptionedControl>
       </View>
       <TalkCaption state={talk.state} />
     </View>

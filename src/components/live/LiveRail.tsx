@@ -26,7 +26,7 @@ export const LiveRail = ({ playback, onExitFullScreen }: LiveRailProps) => {
         size="large"
         onPress={playback.toggleMute}
       />
-      <Text variant="small" color="muted" tabular className="py-4">
+      <Text limitScale variant="small" color="muted" tabular className="py-4">
         {countdown}
       </Text>
     </>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { markPassageSeen } from '@/actions/seen-passages';
 import type { Passage } from '@/api/types';
@@ -8,11 +8,12 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { PlayerLayout } from '@/components/player/PlayerLayout';
+import { ScrollContent } from '@/components/ScrollContent';
 import { StatusBadge } from '@/components/StatusBadge';
 import { formatDayAndTime } from '@/helpers/time';
 import { useFullScreen } from '@/hooks/use-full-screen';
 import { useNow } from '@/hooks/use-now';
-import { useIsShortWindow } from '@/hooks/use-screen-space';
+import { useIsLargeText, useIsShortWindow } from '@/hooks/use-screen-space';
 import type { Camera } from '@/stores/cameras.store';
 
 import { NeighbourStrip } from './NeighbourStrip';
@@ -39,6 +40,8 @@ export const PassageView = ({
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
   const now = useNow();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const areActionsFirst = isShortWindow || isLargeText;
   const oldestFirst = useMemo(() => [...passages].reverse(), [passages]);
   const index = oldestFirst.indexOf(passage);
 
@@ -119,21 +122,18 @@ export const PassageView = ({
         oldestFirst[index + 1],
       )}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName="grow gap-5 px-4 pb-3 pt-5"
-      >
+      <ScrollContent spacingClassName="gap-5 pb-3 pt-5">
         <View className="grow">
           <PassageSummary passage={passage} />
         </View>
-        {isShortWindow && <PassageActions passage={passage} />}
+        {areActionsFirst && <PassageActions passage={passage} />}
         <NeighbourStrip
           passages={oldestFirst}
           current={passage}
           onSelect={showPassage}
         />
-        {!isShortWindow && <PassageActions passage={passage} />}
-      </ScrollView>
+        {!areActionsFirst && <PassageActions passage={passage} />}
+      </ScrollContent>
     </PlayerLayout>
   );
 };

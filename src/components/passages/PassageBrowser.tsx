@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { refreshCamera } from '@/actions/refresh';
 import type { Passage, PassageCategory } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { PullToRefresh } from '@/components/PullToRefresh';
+import { ScrollContent } from '@/components/ScrollContent';
 import { CATEGORY_DISPLAY } from '@/helpers/categories';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLoadState } from '@/hooks/use-load-state';
@@ -76,11 +76,7 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
         onSelect={selectCategory}
       />
       {category && matches.length === 0 ? (
-        <ScrollView
-          tabIndex={0}
-          contentContainerClassName="grow px-4"
-          refreshControl={<PullToRefresh cameraId={camera.id} />}
-        >
+        <ScrollContent refreshControl={<PullToRefresh cameraId={camera.id} />}>
           <EmptyState
             icon={CATEGORY_DISPLAY[category].icon}
             iconColor={category}
@@ -95,7 +91,7 @@ export const PassageBrowser = ({ camera, passages }: PassageBrowserProps) => {
               onPress: () => selectCategory(null),
             }}
           />
-        </ScrollView>
+        </ScrollContent>
       ) : (
         <PassageList
           // A change of time zone moves midnight, so the days are grouped anew.

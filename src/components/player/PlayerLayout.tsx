@@ -2,6 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+const RAIL_CLASSES = 'items-center px-1 py-4';
+/** Stands in for a safe area at an edge that has none. */
+const MIN_EDGE_MARGIN = 4;
+
 interface PlayerLayoutProps extends PropsWithChildren {
   isFullScreen: boolean;
   picture: ReactNode;
@@ -21,18 +25,20 @@ export const PlayerLayout = ({
   children,
 }: PlayerLayoutProps) => {
   const insets = useSafeAreaInsets();
-  const rail = 'min-w-20 items-center px-2 py-4';
   return (
     <View
       className={`flex-1 ${isFullScreen ? 'flex-row bg-surface' : 'bg-background'}`}
       style={
         isFullScreen
-          ? { paddingLeft: insets.left, paddingRight: insets.right }
+          ? {
+              paddingLeft: Math.max(insets.left, MIN_EDGE_MARGIN),
+              paddingRight: Math.max(insets.right, MIN_EDGE_MARGIN),
+            }
           : { paddingTop: insets.top, paddingBottom: insets.bottom }
       }
     >
       {isFullScreen ? (
-        <View className={`${rail} justify-between`}>{leftRail}</View>
+        <View className={`${RAIL_CLASSES} justify-between`}>{leftRail}</View>
       ) : (
         header
       )}
@@ -40,7 +46,7 @@ export const PlayerLayout = ({
         {picture}
       </View>
       {isFullScreen ? (
-        <View className={`${rail} justify-center`}>{rightRail}</View>
+        <View className={`${RAIL_CLASSES} justify-center`}>{rightRail}</View>
       ) : (
         children
       )}

@@ -28,20 +28,11 @@ export const PlayerMessage = ({
       className="absolute inset-0 items-center justify-center gap-1 bg-surface/85 px-5"
     >
       {icon && <Icon name={icon} size={28} color="soft" />}
-      <Text
-        weight="semibold"
-        maxFontSizeMultiplier={1.3}
-        className="text-center"
-      >
+      <Text weight="semibold" limitScale className="text-center">
         {title}
       </Text>
       {message !== undefined && (
-        <Text
-          variant="small"
-          color="soft"
-          maxFontSizeMultiplier={1.3}
-          className="text-center"
-        >
+        <Text variant="small" color="soft" limitScale className="text-center">
           {message}
         </Text>
       )}

@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -7,6 +6,7 @@ import {
 
 import { PlayerLayout } from '@/components/player/PlayerLayout';
 import { PullToRefresh } from '@/components/PullToRefresh';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useFullScreen } from '@/hooks/use-full-screen';
 import type { ReplayPlayback } from '@/hooks/use-replay-playback';
 
@@ -36,13 +36,12 @@ export const ReplayLayout = ({ playback, children }: ReplayLayoutProps) => {
         leftRail={<ReplayRail playback={playback} fullScreen={fullScreen} />}
         rightRail={<PlayPauseButton playback={playback} size="large" />}
       >
-        <ScrollView
-          showsVerticalScrollIndicator={false}
-          contentContainerClassName="gap-3 px-4 py-3"
+        <ScrollContent
+          spacingClassName="gap-3 py-3"
           refreshControl={<PullToRefresh cameraId={playback.cameraId} />}
         >
           {children}
-        </ScrollView>
+        </ScrollContent>
       </PlayerLayout>
     </SafeAreaInsetsContext.Provider>
   );

@@ -1,21 +1,29 @@
 import { router } from 'expo-router';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { CardState } from '@/api/types';
 import { RestrictionState } from '@/components/camera/RestrictionState';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { PullToRefresh } from '@/components/PullToRefresh';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
 import type { RecordingsQuery } from '@/hooks/use-recordings';
 import type { StreamRestriction } from '@/hooks/use-stream-restriction';
 
 const NO_RECORDING_TITLE = 'No recording on the memory card';
-const MY_CAMERA_ACTION = {
-  label: 'Open My Camera',
-  onPress: () => router.navigate('/my-camera'),
-};
+
+const EmptyCardState = (props: Pick<EmptyStateProps, 'title' | 'message'>) => (
+  <EmptyState
+    illustration="noCard"
+    action={{
+      label: 'Open My Camera',
+      onPress: () => router.navigate('/my-camera'),
+    }}
+    {...props}
+  />
+);
 
 interface ReplayPlaceholderProps {
   cameraId: string;
@@ -42,42 +50,28 @@ const PlaceholderContent = ({
   restriction,
   daysQuery: { data: days, error, retry },
 }: ReplayPlaceholderProps) => {
-  if (card === 'missing') {
-    const message = 'The card is missing. Insert one to record the whole day.';
+  if (card === 'missing')
     return (
-      <EmptyState
-        illustration="noCard"
+      <EmptyCardState
         title={NO_RECORDING_TITLE}
-        message={message}
-        action={MY_CAMERA_ACTION}
+        message="The card is missing. Insert one to record the whole day."
       />
     );
-  }
-  if (card === 'error') {
-    const message =
-      'Take it out and put it back. If the error stays, replace the card.';
+  if (card === 'error')
     return (
-      <EmptyState
-        illustration="noCard"
+      <EmptyCardState
         title="The memory card cannot be read"
-        message={message}
-        action={MY_CAMERA_ACTION}
+        message="Take it out and put it back. If the error stays, replace the card."
       />
     );
-  }
   if (restriction) return <RestrictionState restriction={restriction} />;
-  if (days?.length === 0) {
-    const message =
-      'The card is empty. What the camera records appears here within minutes.';
+  if (days?.length === 0)
     return (
-      <EmptyState
-        illustration="noCard"
+      <EmptyCardState
         title={NO_RECORDING_TITLE}
-        message={message}
-        action={MY_CAMERA_ACTION}
+        message="The card is empty. What the camera records appears here within minutes."
       />
     );
-  }
   if (error)
     return (
       <ErrorState
@@ -91,10 +85,7 @@ const PlaceholderContent = ({
 
 /** Replaces the player and the timeline while there is nothing to browse. */
 export const ReplayPlaceholder = (props: ReplayPlaceholderProps) => (
-  <ScrollView
-    contentContainerClassName="grow px-4"
-    refreshControl={<PullToRefresh cameraId={props.cameraId} />}
-  >
+  <ScrollContent refreshControl={<PullToRefresh cameraId={props.cameraId} />}>
     <PlaceholderContent {...props} />
-  </ScrollView>
+  </ScrollContent>
 );

@@ -64,7 +64,7 @@ export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
         variant="small"
         weight="semibold"
         tabular
-        maxFontSizeMultiplier={1.3}
+        limitScale
         className="max-w-[50%]"
       >
         {clock}

@@ -27,7 +27,7 @@ export const CountdownRing = ({
         variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'title' : 'small'}
         weight="semibold"
         tabular
-        maxFontSizeMultiplier={1.3}
+        limitScale
       >
         {countdown}
       </Text>

@@ -60,7 +60,7 @@ export const LocationCard = ({ camera }: LocationCardProps) => {
           iconColor="muted"
           title={camera.location ? 'Location not updated' : 'No location saved'}
           subtitle={unsavedMessage}
-          trailing={<Button variant="secondary" size="small" {...action} />}
+          action={action}
         />
       </Card>
     );

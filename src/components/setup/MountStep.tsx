@@ -54,7 +54,7 @@ export const MountStep = ({ camera, onContinue }: SetupStepProps) => {
         <Text
           weight="semibold"
           color="accent"
-          maxFontSizeMultiplier={1.2}
+          limitScale
           className="absolute left-[72%] top-[61%]"
         >
           2–3 m

@@ -1,8 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Footer } from '@/components/Footer';
 import { Intro } from '@/components/Intro';
+import { ScrollContent } from '@/components/ScrollContent';
 import type { Camera } from '@/stores/cameras.store';
 
 /** The props of each step's component. */
@@ -37,18 +39,14 @@ export const SetupStep = ({
 }: SetupStepFrameProps) => (
   <>
     {keepAwake && <KeepAwake />}
-    <ScrollView
-      tabIndex={0}
-      showsVerticalScrollIndicator={false}
-      contentContainerClassName="grow gap-3 px-4 pb-4"
-    >
+    <ScrollContent>
       {title !== undefined && (
         <View className="pb-1">
           <Intro title={title} message={message} />
         </View>
       )}
       {children}
-    </ScrollView>
-    <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>
+    </ScrollContent>
+    <Footer>{footer}</Footer>
   </>
 );

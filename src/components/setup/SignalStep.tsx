@@ -1,22 +1,18 @@
-import { useWindowDimensions } from 'react-native';
-
 import { retrySignalProbe } from '@/actions/signal-probe';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { useIsShortWindow } from '@/hooks/use-screen-space';
 import { useSignalPhase } from '@/hooks/use-signal-phase';
 
 import { SetupStep, type SetupStepProps } from './SetupStep';
 import { getSignalContent } from './signal/signal-content';
 import { SignalGauge } from './signal/SignalGauge';
 
-/** On a shorter screen the regular gauge would push the advice out of view. */
-const MIN_REGULAR_HEIGHT = 700;
-
 export const SignalStep = ({ camera, onContinue }: SetupStepProps) => {
   const phase = useSignalPhase(camera.id);
   const content = getSignalContent(phase);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <SetupStep
       title="Check the 4G signal"

@@ -1,6 +1,6 @@
 import { changeDetection } from '@/actions/detection';
 import type { DetectionSettings } from '@/api/types';
-import { Button } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetectionFailure } from '@/components/detection/DetectionFailure';
 import { PendingBadge } from '@/components/detection/PendingBadge';
@@ -26,6 +26,14 @@ export const WalkDetectionCard = ({
     : 'It will not see you.';
 
   const pendingNote = getPendingNotes(detection, isCameraOnline).enabled;
+  const turnOnAction: ButtonProps = {
+    label: 'Turn on',
+    'aria-label': 'Turn on detection',
+    variant: 'primary',
+    disabled: isPhoneOffline,
+    onPress: () => changeDetection(cameraId, { enabled: true }),
+  };
+
   return (
     <Card className="py-1">
       <Row
@@ -34,17 +42,7 @@ export const WalkDetectionCard = ({
         title={detection.enabled ? 'Turning detection on' : 'Detection off'}
         badge={pendingNote !== undefined && <PendingBadge />}
         subtitle={pendingNote ?? offNote}
-        trailing={
-          !detection.enabled && (
-            <Button
-              label="Turn on"
-              aria-label="Turn on detection"
-              size="small"
-              disabled={isPhoneOffline}
-              onPress={() => changeDetection(cameraId, { enabled: true })}
-            />
-          )
-        }
+        action={detection.enabled ? undefined : turnOnAction}
       />
       <DetectionFailure cameraId={cameraId} />
     </Card>

@@ -55,7 +55,7 @@ const WalkPhaseView = ({
         <SetupStep
           key={phase.name}
           title="Walk past the camera"
-          message="Cross its view about 5 m away. Your first passage will appear here."
+          message="Cross its view about 5&nbsp;m away. Your first passage will appear here."
           keepAwake
           footer={
             <Button label="Finish later" variant="plain" onPress={onLeave} />

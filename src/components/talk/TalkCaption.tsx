@@ -19,11 +19,11 @@ const openSettings = () =>
 
 export const TalkCaption = ({ state, isCompact = false }: TalkCaptionProps) => {
   const { title, hint } = TALK_DISPLAY[state];
-  const detailVariant = isCompact ? 'caption' : 'small';
+  const detailVariant = isCompact ? 'tab' : 'small';
   const lines = (
     <>
       <Text
-        variant={isCompact ? 'caption' : 'heading'}
+        variant={isCompact ? 'tab' : 'heading'}
         color={isCompact ? 'muted' : 'foreground'}
         className="text-center"
       >

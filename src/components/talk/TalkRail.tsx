@@ -12,7 +12,7 @@ interface TalkRailProps {
 
 /** The controls right of the full-screen picture. */
 export const TalkRail = ({ talk }: TalkRailProps) => (
-  <View className="w-24 items-center gap-3">
+  <View className="w-[84px] items-center gap-3">
     <LevelMeter store={talk.store} barCount={9} />
     <TalkButton talk={talk} size={76} />
     <View className="min-h-14">

@@ -63,12 +63,13 @@ export const DayPicker = ({ days, selectedDay, onSelect }: DayPickerProps) => {
               <Text
                 variant="caption"
                 color={isSelected ? 'background' : 'muted'}
-                maxFontSizeMultiplier={1.3}
+                limitScale
               >
                 {date.isSame(now, 'day') ? 'Today' : date.format('ddd')}
               </Text>
               <Text
                 variant="heading"
+                limitScale
                 color={isSelected ? 'background' : 'foreground'}
                 tabular
               >

@@ -167,7 +167,7 @@ export const HourRuler = ({
           variant="caption"
           weight="bold"
           color="background"
-          maxFontSizeMultiplier={1.2}
+          limitScale
           tabular
         >
           {formatTimeWithSeconds(time) + getRepeatedHourSuffix(time)}
