@@ -1,6 +1,7 @@
 import { expect, getVisibleText, linkCamera, test } from '../support';
 import { setPhoneLabel } from '../support/phone-label';
 import { captureScreen } from './capture';
+import { fulfillWithError } from './routes';
 
 test('Linked phones', async ({
   page,
@@ -29,14 +30,7 @@ test('Linked phones', async ({
   await captureScreen(page, 'linked-phones-revoke');
 
   await page.route('**/links/*', (route) =>
-    route.fulfill({
-      status: 503,
-      headers: { 'access-control-allow-origin': '*' },
-      json: {
-        code: 'service_unavailable',
-        message: 'The database is unavailable',
-      },
-    }),
+    fulfillWithError(route, 503, 'service_unavailable'),
   );
   await page.getByRole('button', { name: 'Revoke phone' }).click();
   await expect(page.getByText('The phone may still have access')).toBeVisible();

@@ -10,6 +10,10 @@ test('Welcome and Add Camera', async ({ page, context, allowConsoleError }) => {
   await page.getByRole('button', { name: 'Add a camera' }).click();
   await captureScreen(page, 'add-camera');
 
+  await submitActivationCode(page, 'AAAA', '');
+  await expect(page.getByText('Enter a name')).toBeVisible();
+  await captureScreen(page, 'add-camera-invalid');
+
   await submitActivationCode(page, 'AAAA-BBBB-CCCC', 'North field');
   await expect(page.getByText('Unknown code')).toBeVisible();
   await captureScreen(page, 'add-camera-unknown-code');

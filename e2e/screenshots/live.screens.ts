@@ -2,6 +2,7 @@ import { expect, linkCamera, test } from '../support';
 import { holdTalkButton, installToneMicrophone } from '../support/microphone';
 import { captureScreen } from './capture';
 import { captureFullScreen } from './full-screen';
+import { holdRequests } from './routes';
 
 test('Live', async ({ page, camera, allowConsoleError }) => {
   allowConsoleError(/status of (404|504)/);
@@ -56,4 +57,47 @@ test('Live with the microphone denied, and after five minutes', async ({
   await page.clock.fastForward('05:00');
   await expect(page.getByText('Continue?')).toBeVisible();
   await captureScreen(page, 'live-continue');
+});
+
+test('Live before the first frame, and with the phone offline', async ({
+  page,
+  context,
+  camera,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/ERR_INTERNET_DISCONNECTED/);
+  await camera.emitPassage({ category: 'animal' });
+  await linkCamera(page, camera);
+  await holdRequests(page, /\/cameras\/.*\/live$/);
+  await page.getByRole('button', { name: 'Watch live' }).click();
+  await expect(page.getByText('Connecting…')).toBeVisible();
+  await captureScreen(page, 'live-connecting');
+
+  await context.setOffline(true);
+  await expect(
+    page.getByText('This phone is offline', { exact: true }),
+  ).toBeVisible();
+  await captureScreen(page, 'live-phone-offline');
+});
+
+test('Live while another phone speaks', async ({
+  page,
+  camera,
+  createPhone,
+}) => {
+  const speaker = await createPhone();
+  for (const phone of [speaker, page]) {
+    await installToneMicrophone(phone);
+    await linkCamera(phone, camera);
+    await phone.getByRole('button', { name: 'Watch live' }).click();
+    await expect(phone.getByText('LIVE', { exact: true })).toBeVisible();
+  }
+  await holdTalkButton(speaker);
+  await expect
+    .poll(async () => (await camera.getSnapshot()).talkDurationMs)
+    .toBeGreaterThan(0);
+
+  await holdTalkButton(page);
+  await expect(page.getByText('Someone is already speaking')).toBeVisible();
+  await captureScreen(page, 'live-busy');
 });

@@ -1,5 +1,6 @@
 import { expect, getVisibleText, linkCamera, openTab, test } from '../support';
 import { captureScreen } from './capture';
+import { captureFullScreen } from './full-screen';
 
 const getYesterdayAt = (hours: number, minutes = 0): Date => {
   const date = new Date();
@@ -42,15 +43,7 @@ test('Replay', async ({ page, context, camera, allowConsoleError }) => {
   await captureScreen(page, 'replay-dragging');
   await page.mouse.up();
 
-  const portrait = page.viewportSize() ?? { width: 0, height: 0 };
-  await page.getByRole('button', { name: 'Full screen' }).click();
-  await page.setViewportSize({
-    width: portrait.height,
-    height: portrait.width,
-  });
-  await captureScreen(page, 'replay-full-screen');
-  await page.getByRole('button', { name: 'Exit full screen' }).click();
-  await page.setViewportSize(portrait);
+  await captureFullScreen(page, 'replay-full-screen');
 
   await context.setOffline(true);
   await captureScreen(page, 'replay-phone-offline');

@@ -1,6 +1,7 @@
 import { expect, getVisibleText, openTab, test } from '../support';
 import { captureScreen } from './capture';
 import { linkReadyCamera } from './link-ready-camera';
+import { fulfillWithError } from './routes';
 
 test('Detection', async ({ page, camera }) => {
   await camera.emitPassage({ category: 'animal' });
@@ -42,10 +43,7 @@ test('Camera Settings', async ({
 
   await page.route('**/detection', (route) =>
     route.request().method() === 'PUT'
-      ? route.fulfill({
-          status: 400,
-          json: { code: 'invalid_request', message: 'Refused' },
-        })
+      ? fulfillWithError(route, 400, 'invalid_request')
       : route.fallback(),
   );
   await page.getByRole('radio', { name: 'Low' }).click();
@@ -80,4 +78,14 @@ test('Quiet alerts', async ({ page, camera }) => {
   await captureScreen(page, 'settings-quiet');
   await openTab(page, 'Home');
   await captureScreen(page, 'home-snoozed');
+});
+
+test('Notifications blocked by the system', async ({ page, camera }) => {
+  await linkReadyCamera(page, camera);
+  await page.evaluate(() =>
+    localStorage.setItem('dev.permission.notifications', 'blocked'),
+  );
+  await page.reload();
+  await expect(getVisibleText(page, 'No alerts can arrive')).toBeVisible();
+  await captureScreen(page, 'home-notifications-blocked');
 });

@@ -35,7 +35,11 @@ export const ProgressRing = ({
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
-      <View aria-hidden className="absolute inset-0 -rotate-90">
+      <View
+        aria-hidden
+        className="absolute inset-0"
+        style={{ transform: [{ rotate: '-90deg' }] }}
+      >
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.raised} />
           <Circle
