@@ -7,6 +7,7 @@ import {
   MP4,
 } from 'mediabunny';
 
+import { loadClip } from '../dev/camera/media/footage';
 import { createSegment, type Segment } from '../dev/camera/media/remux';
 
 const SEGMENT_COUNT = 30;
@@ -48,11 +49,15 @@ test('video and audio timestamps are continuous across loops and clips', async (
   for (const track of tracks) await expectContinuousTimestamps(track);
 });
 
-test('one init segment serves every clip', async () => {
-  const [day, dusk] = [
-    await createSecond(0),
-    await createSecond(SEGMENT_COUNT),
-  ];
+// The init segments themselves are not compared, because each holds its creation time.
+test('every clip has the same decoder configuration, so one init segment serves all', async () => {
+  const { videoConfig, audioConfig } = await loadClip('north', 'day');
 
-  expect(dusk.initSegment).toEqual(day.initSegment);
+  for (const site of ['north', 'river'] as const) {
+    for (const lighting of ['day', 'dusk', 'night'] as const) {
+      const clip = await loadClip(site, lighting);
+      expect(clip.videoConfig, `${site}-${lighting}`).toEqual(videoConfig);
+      expect(clip.audioConfig, `${site}-${lighting}`).toEqual(audioConfig);
+    }
+  }
 });
