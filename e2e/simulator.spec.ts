@@ -52,22 +52,43 @@ test('a repeated history upload adds no passage', async ({ camera }) => {
   expect(await camera.countPassages()).toBe(passages.length);
 });
 
-test('restamps the passages queued under a wrong clock', async ({
+test('restamps only the queued passages that follow a clock reset', async ({
   camera,
   database,
 }) => {
-  const startTime = Date.now();
   await camera.setState({ hasNetwork: false });
-  await camera.setClock(new Date(startTime - 3_600_000));
+  const beforeReset = await camera.emitPassage({ category: 'animal' });
+  await camera.setClock(dayjs().subtract(1, 'hour').toDate());
   await camera.emitPassage({ category: 'person' });
 
   await camera.setState({ hasNetwork: true });
 
-  const { rows } = await database.query(
-    'SELECT at FROM passages WHERE camera_id = $1',
+  const { rows } = await database.query<{ at: Date }>(
+    'SELECT at FROM passages WHERE camera_id = $1 ORDER BY sequence',
     [camera.id],
   );
-  expect(Math.abs(rows[0].at - startTime)).toBeLessThan(60_000);
+  expect(rows).toHaveLength(2);
+  expect(rows[0]?.at).toEqual(new Date(beforeReset.at));
+  expect(dayjs(rows[1]?.at).diff(beforeReset.at, 'minute')).toBe(0);
+});
+
+test('the control API answers a malformed body in JSON', async ({
+  camera,
+  backend,
+}) => {
+  const response = await fetch(
+    `${backend.simulator.url}/api/cameras/${camera.id}`,
+    {
+      method: 'PATCH',
+      headers: { 'Content-Type': 'application/json' },
+      body: '{',
+    },
+  );
+
+  expect(response.status).toBe(400);
+  expect(await response.json()).toEqual({
+    message: expect.stringContaining('Malformed JSON'),
+  });
 });
 
 test("reports the card's recordings, with one day of exactly 08:00 to 12:00", async ({

@@ -2,6 +2,8 @@ const TOLERANCE_MS = 1000;
 
 /** The camera's real-time clock, which can be wrong until the relay corrects it. */
 export class CameraClock {
+  /** False until the relay has confirmed or corrected the time, and again after `setTime`. */
+  isSynchronized = false;
   private offsetMs = 0;
 
   getTime(): Date {
@@ -10,6 +12,7 @@ export class CameraClock {
 
   setTime(time: Date): void {
     this.offsetMs = time.getTime() - Date.now();
+    this.isSynchronized = false;
   }
 
   /**
@@ -17,6 +20,7 @@ export class CameraClock {
    * the latency explains the difference. Returns the correction in milliseconds.
    */
   synchronize(relayTime: Date, roundTripMs: number): number {
+    this.isSynchronized = true;
     const correctionMs = relayTime.getTime() - this.getTime().getTime();
     if (Math.abs(correctionMs) <= roundTripMs + TOLERANCE_MS) return 0;
     this.offsetMs += correctionMs;

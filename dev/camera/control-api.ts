@@ -39,6 +39,8 @@ const sendError: ErrorRequestHandler = (
 ) => {
   if (error instanceof z.ZodError) {
     response.status(400).json({ message: z.prettifyError(error) });
+  } else if (error instanceof SyntaxError) {
+    response.status(400).json({ message: `Malformed JSON: ${error.message}` });
   } else if (error instanceof ControlError) {
     response.status(error.status).json({ message: error.message });
   } else {

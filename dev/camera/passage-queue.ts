@@ -32,6 +32,8 @@ const finalResponseSchema = z.union([
 /** Uploads passages in capture order, and retries each until the relay has it. */
 export class PassageQueue {
   private readonly passages: CapturedPassage[] = [];
+  /** Those stamped by a clock that the relay has yet to check. */
+  private readonly provisionalPassages: CapturedPassage[] = [];
   private isPaused = true;
   private isUploading = false;
 
@@ -44,14 +46,18 @@ export class PassageQueue {
     return this.passages.length;
   }
 
-  enqueue(passages: CapturedPassage[]): void {
+  enqueue(
+    passages: CapturedPassage[],
+    { isTimeProvisional = false } = {},
+  ): void {
     this.passages.push(...passages);
+    if (isTimeProvisional) this.provisionalPassages.push(...passages);
     void this.uploadAll();
   }
 
-  /** Moves the capture time of every queued passage by `correctionMs`. */
+  /** Adds `correctionMs` to each provisional time. A passage from before a clock reset is already correct. */
   restamp(correctionMs: number): void {
-    for (const passage of this.passages) {
+    for (const passage of this.provisionalPassages.splice(0)) {
       passage.at = new Date(
         Date.parse(passage.at) + correctionMs,
       ).toISOString();

@@ -127,7 +127,9 @@ export class SimulatedCamera {
       options,
     );
     this.card.sendUpdateBurst();
-    this.passageQueue.enqueue([passage]);
+    this.passageQueue.enqueue([passage], {
+      isTimeProvisional: !this.clock.isSynchronized && !options.at,
+    });
     return passage;
   }
 
