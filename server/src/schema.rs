@@ -1,4 +1,4 @@
-// The tables that `migrations/` creates, in the format of `diesel print-schema`.
+// @generated automatically by Diesel CLI.
 
 pub mod sql_types {
     #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
@@ -171,8 +171,8 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use super::sql_types::CardState;
     use super::sql_types::SignalQuality;
+    use super::sql_types::CardState;
 
     status_reports (camera_id) {
         camera_id -> Uuid,
