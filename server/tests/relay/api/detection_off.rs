@@ -20,18 +20,25 @@ async fn while_off_is_pending_a_passage_is_stored_and_notifies_nobody() {
 }
 
 #[actix_web::test]
-async fn an_upload_that_is_discarded_while_off_notifies_once_detection_is_on() {
+async fn a_passage_captured_after_the_confirmation_is_discarded() {
     let mut subscriber = Subscriber::start_connected().await;
     confirm_off(&subscriber).await;
     subscriber.advance_seconds(120).await;
-    let passage = PassageBuilder::at(subscriber.app.now());
 
-    subscriber.camera.upload(&passage).await.assert_status(200);
+    subscriber.camera.upload(&PassageBuilder::at(subscriber.app.now())).await.assert_status(200);
+
     assert!(subscriber.phone.list_passages().await.is_empty());
     subscriber.assert_nothing_received().await;
+}
+
+#[actix_web::test]
+async fn a_passage_notifies_as_soon_as_on_is_requested() {
+    let mut subscriber = Subscriber::start_connected().await;
+    confirm_off(&subscriber).await;
 
     subscriber.phone.request_detection(true, "medium").await;
-    let id = subscriber.camera.store_passage(passage).await;
+    let id = subscriber.upload("animal").await;
+
     assert_eq!(subscriber.receive_field("passageId").await, [id]);
 }
 

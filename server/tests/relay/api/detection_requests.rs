@@ -122,7 +122,7 @@ async fn each_phone_numbers_its_own_requests() {
 }
 
 #[actix_web::test]
-async fn a_phone_whose_numbering_restarts_is_obeyed_after_two_minutes() {
+async fn a_phone_whose_numbering_restarts_is_accepted_after_two_minutes() {
     let app = TestApp::start().await;
     let phone = app.create_camera().await.link_phone().await;
     request_level(&phone, "high", 500).await;

@@ -6,17 +6,17 @@ use super::subscriber::Subscriber;
 /// A subscriber whose camera has just reported.
 async fn start_online() -> Subscriber {
     let subscriber = Subscriber::start_connected().await;
-    report(&subscriber).await;
+    send_report(&subscriber).await;
     subscriber
 }
 
-async fn report(subscriber: &Subscriber) {
+async fn send_report(subscriber: &Subscriber) {
     subscriber.camera.connect_and_report().await;
     health::check_connections(&subscriber.app.state).await.unwrap();
 }
 
 /// Runs the monitor often enough that the relay counts as up throughout.
-async fn stay_silent(subscriber: &Subscriber, minutes: i64) {
+async fn advance_minutes(subscriber: &Subscriber, minutes: i64) {
     for elapsed in (0..minutes).step_by(5) {
         subscriber.app.advance(TimeDelta::minutes((minutes - elapsed).min(5)));
         health::check_connections(&subscriber.app.state).await.unwrap();
@@ -27,9 +27,9 @@ async fn stay_silent(subscriber: &Subscriber, minutes: i64) {
 async fn thirty_minutes_of_silence_alert() {
     let mut subscriber = start_online().await;
 
-    stay_silent(&subscriber, 29).await;
+    advance_minutes(&subscriber, 29).await;
     subscriber.assert_nothing_received().await;
-    stay_silent(&subscriber, 1).await;
+    advance_minutes(&subscriber, 1).await;
 
     assert_eq!(subscriber.receive_field("kind").await, ["camera_offline"]);
 }
@@ -38,9 +38,9 @@ async fn thirty_minutes_of_silence_alert() {
 async fn an_episode_alerts_once_as_it_begins_and_once_as_it_ends() {
     let mut subscriber = start_online().await;
 
-    stay_silent(&subscriber, 90).await;
-    report(&subscriber).await;
-    report(&subscriber).await;
+    advance_minutes(&subscriber, 90).await;
+    send_report(&subscriber).await;
+    send_report(&subscriber).await;
 
     assert_eq!(subscriber.receive_field("kind").await, ["camera_offline", "camera_online"]);
 }
@@ -50,8 +50,8 @@ async fn gaps_under_thirty_minutes_never_alert() {
     let mut subscriber = start_online().await;
 
     for minutes in [11, 29, 20] {
-        stay_silent(&subscriber, minutes).await;
-        report(&subscriber).await;
+        advance_minutes(&subscriber, minutes).await;
+        send_report(&subscriber).await;
     }
 
     subscriber.assert_nothing_received().await;
@@ -61,8 +61,8 @@ async fn gaps_under_thirty_minutes_never_alert() {
 async fn a_flapping_camera_is_back_online_only_after_ten_minutes_of_contact() {
     let mut subscriber = start_online().await;
     for _ in 0..6 {
-        stay_silent(&subscriber, 35).await;
-        report(&subscriber).await;
+        advance_minutes(&subscriber, 35).await;
+        send_report(&subscriber).await;
     }
     assert_eq!(
         subscriber.receive_field("kind").await,
@@ -70,8 +70,8 @@ async fn a_flapping_camera_is_back_online_only_after_ten_minutes_of_contact() {
     );
 
     for _ in 0..2 {
-        stay_silent(&subscriber, 5).await;
-        report(&subscriber).await;
+        advance_minutes(&subscriber, 5).await;
+        send_report(&subscriber).await;
     }
 
     assert_eq!(subscriber.receive_field("kind").await, ["camera_online"]);
@@ -81,7 +81,7 @@ async fn a_flapping_camera_is_back_online_only_after_ten_minutes_of_contact() {
 async fn a_camera_that_has_never_reported_does_not_alert() {
     let mut subscriber = Subscriber::start_connected().await;
 
-    stay_silent(&subscriber, 60).await;
+    advance_minutes(&subscriber, 60).await;
 
     subscriber.assert_nothing_received().await;
 }
@@ -91,8 +91,8 @@ async fn an_outage_of_the_relay_does_not_alert() {
     let mut subscriber = start_online().await;
 
     subscriber.app.advance(TimeDelta::hours(3));
-    stay_silent(&subscriber, 2).await;
-    report(&subscriber).await;
+    advance_minutes(&subscriber, 2).await;
+    send_report(&subscriber).await;
 
     subscriber.assert_nothing_received().await;
 }
@@ -103,7 +103,7 @@ async fn a_camera_that_stays_silent_after_an_outage_of_the_relay_alerts() {
     subscriber.app.advance(TimeDelta::hours(3));
     health::check_connections(&subscriber.app.state).await.unwrap();
 
-    stay_silent(&subscriber, 30).await;
+    advance_minutes(&subscriber, 30).await;
 
     assert_eq!(subscriber.receive_field("kind").await, ["camera_offline"]);
 }
@@ -113,7 +113,7 @@ async fn phones_get_one_status_event_when_the_camera_turns_offline() {
     let subscriber = start_online().await;
     let mut socket = subscriber.phone.connect().await;
 
-    stay_silent(&subscriber, 20).await;
+    advance_minutes(&subscriber, 20).await;
 
     let [status] = socket.drain_payloads("status").await.try_into().unwrap();
     assert_eq!(status["online"], false);

@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 use super::subscriber::Subscriber;
 
 /// Sends one report a minute, each with one of `values` in `field_name`.
-async fn report_each(
+async fn report_values(
     subscriber: &Subscriber,
     field_name: &str,
     values: &[impl Into<Value> + Copy],
@@ -18,7 +18,7 @@ async fn report_each(
 
 async fn assert_battery_alerts(levels: &[i32], expected: &[i32]) {
     let mut subscriber = Subscriber::start_connected().await;
-    report_each(&subscriber, "batteryPct", levels).await;
+    report_values(&subscriber, "batteryPct", levels).await;
 
     let expected: Vec<_> = expected
         .iter()
@@ -49,17 +49,17 @@ async fn a_missing_or_faulty_card_alerts_and_a_full_one_does_not() {
     {
         let mut subscriber = Subscriber::start_connected().await;
 
-        report_each(&subscriber, "card", &[card]).await;
+        report_values(&subscriber, "card", &[card]).await;
 
         assert_eq!(subscriber.receive_field("kind").await, expected);
     }
 }
 
 #[actix_web::test]
-async fn a_card_with_a_loose_contact_alerts_once() {
+async fn a_card_with_an_intermittent_fault_alerts_once() {
     let mut subscriber = Subscriber::start_connected().await;
 
-    report_each(&subscriber, "card", &["missing", "ok", "error", "ok"].repeat(4)).await;
+    report_values(&subscriber, "card", &["missing", "ok", "error", "ok"].repeat(4)).await;
 
     assert_eq!(subscriber.receive_notifications().await.len(), 1);
 }
@@ -68,7 +68,8 @@ async fn a_card_with_a_loose_contact_alerts_once() {
 async fn a_card_alerts_again_after_working_for_ten_minutes() {
     let mut subscriber = Subscriber::start_connected().await;
 
-    report_each(&subscriber, "card", &[&["missing"][..], &["ok"; 10], &["missing"]].concat()).await;
+    report_values(&subscriber, "card", &[&["missing"][..], &["ok"; 10], &["missing"]].concat())
+        .await;
 
     assert_eq!(subscriber.receive_notifications().await.len(), 2);
 }
@@ -83,7 +84,7 @@ async fn an_alert_ignores_the_snooze_the_switches_and_the_detection_setting() {
         .await;
     subscriber.phone.request_detection(false, "medium").await;
 
-    report_each(&subscriber, "card", &["missing"]).await;
+    report_values(&subscriber, "card", &["missing"]).await;
 
     assert_eq!(subscriber.receive_field("kind").await, ["card_fault"]);
 }
@@ -93,17 +94,17 @@ async fn an_alert_ignores_the_throttle() {
     let mut subscriber = Subscriber::start_connected().await;
     subscriber.upload("person").await;
 
-    report_each(&subscriber, "batteryPct", &[15]).await;
+    report_values(&subscriber, "batteryPct", &[15]).await;
 
     assert_eq!(subscriber.receive_field("kind").await, ["passage", "battery_low"]);
 }
 
 #[actix_web::test]
-async fn an_alert_obeys_the_notifications_switch() {
+async fn an_alert_needs_a_push_registration() {
     let mut subscriber = Subscriber::start_connected().await;
     subscriber.phone.http.delete("/push").await.assert_status(204);
 
-    report_each(&subscriber, "card", &["missing"]).await;
+    report_values(&subscriber, "card", &["missing"]).await;
 
     subscriber.assert_nothing_received().await;
 }
@@ -111,7 +112,7 @@ async fn an_alert_obeys_the_notifications_switch() {
 #[actix_web::test]
 async fn undelivered_alerts_are_not_merged_on_connect() {
     let mut subscriber = Subscriber::start_disconnected().await;
-    report_each(&subscriber, "batteryPct", &[20, 10]).await;
+    report_values(&subscriber, "batteryPct", &[20, 10]).await;
     subscriber.upload("animal").await;
 
     subscriber.connect().await;

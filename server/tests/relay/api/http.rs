@@ -1,7 +1,7 @@
 use reqwest::Method;
 use serde_json::json;
 
-use crate::support::{TestApp, TestResponse};
+use crate::support::{TestApp, TestDatabase, TestResponse};
 
 #[actix_web::test]
 async fn health_is_204_while_the_database_answers() {
@@ -12,8 +12,8 @@ async fn health_is_204_while_the_database_answers() {
 
 #[actix_web::test]
 async fn health_is_503_without_a_database() {
-    let missing = crate::support::TestDatabase::create().url.clone();
-    let app = TestApp::start_with(&[("DATABASE_URL", missing.as_str())]).await;
+    let dropped_url = TestDatabase::create().url.clone();
+    let app = TestApp::start_with(&[("DATABASE_URL", dropped_url.as_str())]).await;
 
     app.http.get("/health").await.assert_error(503, "service_unavailable");
 }

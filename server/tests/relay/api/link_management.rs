@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use super::subscriber::Subscriber;
-use crate::support::TestApp;
+use crate::support::{CloseReason, TestApp};
 
 #[actix_web::test]
 async fn a_rename_applies_to_a_notification_that_is_still_undelivered() {
@@ -48,7 +48,7 @@ async fn unlinking_revokes_the_token_and_ends_its_socket() {
     phone.http.delete("/link").await.assert_status(204);
 
     phone.http.delete("/link").await.assert_error(401, "link_revoked");
-    assert!(socket.wait_for_close().await);
+    assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
 }
 
 #[actix_web::test]

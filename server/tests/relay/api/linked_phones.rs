@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::subscriber::Subscriber;
-use crate::support::{TestApp, TestPhone};
+use crate::support::{CloseReason, TestApp, TestPhone};
 
 async fn list_phones(phone: &TestPhone) -> Vec<Value> {
     phone.http.get("/links").await.expect_json().as_array().unwrap().clone()
@@ -57,7 +57,7 @@ async fn revoking_a_phone_ends_its_token_and_its_socket() {
 
     owner.http.delete(&format_link_path(&lost).await).await.assert_status(204);
 
-    assert!(socket.wait_for_close().await);
+    assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
     lost.http.get("/status").await.assert_error(401, "link_revoked");
     assert_eq!(list_phones(&owner).await.len(), 1);
 }

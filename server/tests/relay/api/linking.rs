@@ -2,7 +2,7 @@ use futures_util::future::join_all;
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::TestApp;
+use crate::support::{CloseReason, TestApp};
 
 #[actix_web::test]
 async fn a_valid_code_returns_the_camera_and_a_working_token() {
@@ -114,7 +114,7 @@ async fn linking_again_revokes_the_previous_link_of_the_installation() {
     camera.link_phone_with(json!({ "installationId": "first" })).await;
 
     previous.http.get("/status").await.assert_error(401, "link_revoked");
-    assert!(socket.wait_for_close().await);
+    assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
 }
 
 #[actix_web::test]

@@ -61,7 +61,7 @@ async fn a_phone_without_a_registration_is_not_notified() {
 }
 
 #[actix_web::test]
-async fn unregistering_silences_only_that_phone() {
+async fn unregistering_affects_only_that_phone() {
     let app = TestApp::start().await;
     let camera = app.create_camera().await;
     let phone = camera.link_phone().await;

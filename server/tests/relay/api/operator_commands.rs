@@ -4,7 +4,7 @@ use reqwest::Method;
 use serde_json::json;
 
 use crate::support::{
-    HttpClient, Installation, RelayProcess, SocketClient, TestCamera, TestResponse,
+    CloseReason, HttpClient, Installation, RelayProcess, SocketClient, TestCamera, TestResponse,
 };
 
 /// A phone watching a camera live.
@@ -50,7 +50,7 @@ async fn reset_camera_ends_the_sockets_and_streams_of_its_phones() {
 
     installation.run_for_json(&["reset-camera", &view.camera.id.to_string()]).await;
 
-    assert!(view.phone_socket.wait_for_close().await);
+    assert_eq!(view.phone_socket.wait_for_close().await, CloseReason::Disconnect);
     view.camera_socket.receive_event("live:stop").await;
     view.fetch_playlist().await.assert_error(404, "stream_not_found");
 }
@@ -62,7 +62,7 @@ async fn rotate_camera_token_ends_the_socket_and_streams_of_the_camera_and_keeps
 
     installation.run_for_json(&["rotate-camera-token", &view.camera.id.to_string()]).await;
 
-    assert!(view.camera_socket.wait_for_close().await);
+    assert_eq!(view.camera_socket.wait_for_close().await, CloseReason::Disconnect);
     view.fetch_playlist().await.assert_error(404, "stream_not_found");
     view.phone_socket.wait_for_handlers().await;
 }

@@ -44,7 +44,7 @@ async fn an_image_is_privately_cacheable_until_its_passage_expires() {
 }
 
 #[actix_web::test]
-async fn an_undecodable_photo_costs_only_the_photo() {
+async fn a_passage_with_an_undecodable_photo_is_stored_without_images() {
     let app = TestApp::start().await;
     let (phone, path) = store_photo(&app, b"not a JPEG".to_vec()).await;
 

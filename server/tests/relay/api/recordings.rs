@@ -3,7 +3,7 @@ use sunpost_relay::recordings;
 
 use crate::support::{TestApp, TestCamera, TestPhone};
 
-const LONG_AGO: &str = "1970-01-01T00:00";
+const UNIX_EPOCH: &str = "1970-01-01T00:00";
 
 /// Times are UTC, to the minute.
 struct Card {
@@ -28,12 +28,12 @@ impl Card {
         let app = TestApp::start().await;
         let camera = app.create_camera().await;
         let card = Self { phone: camera.link_phone().await, camera, app };
-        assert_eq!(card.update(LONG_AGO, LONG_AGO, segments).await, json!({}));
+        assert_eq!(card.send_update(UNIX_EPOCH, UNIX_EPOCH, segments).await, json!({}));
         card
     }
 
     /// Returns the acknowledgement.
-    async fn update(
+    async fn send_update(
         &self,
         oldest_start: &str,
         replace_from: &str,
@@ -121,7 +121,8 @@ async fn a_day_follows_the_offsets_of_its_time_zone() {
 async fn an_update_extends_the_current_recording() {
     let card = Card::create(&[("2027-01-09T08:00", "2027-01-09T09:00")]).await;
 
-    card.update(LONG_AGO, "2027-01-09T09:00", &[("2027-01-09T09:00", "2027-01-09T09:01")]).await;
+    card.send_update(UNIX_EPOCH, "2027-01-09T09:00", &[("2027-01-09T09:00", "2027-01-09T09:01")])
+        .await;
 
     card.assert_segments("day=2027-01-09", &[("2027-01-09T08:00", "2027-01-09T09:01")]).await;
 }
@@ -134,7 +135,7 @@ async fn an_update_removes_what_the_card_has_overwritten_and_what_it_replaces() 
     ])
     .await;
 
-    card.update("2027-01-09T09:00", "2027-01-09T11:00", &[]).await;
+    card.send_update("2027-01-09T09:00", "2027-01-09T11:00", &[]).await;
 
     card.assert_segments("day=2027-01-09", &[("2027-01-09T09:00", "2027-01-09T11:00")]).await;
 }
@@ -143,7 +144,8 @@ async fn an_update_removes_what_the_card_has_overwritten_and_what_it_replaces() 
 async fn a_reversed_segment_is_refused_and_changes_nothing() {
     let card = Card::create(&[("2027-01-09T08:00", "2027-01-09T12:00")]).await;
 
-    let ack = card.update(LONG_AGO, LONG_AGO, &[("2027-01-09T14:00", "2027-01-09T13:00")]).await;
+    let ack =
+        card.send_update(UNIX_EPOCH, UNIX_EPOCH, &[("2027-01-09T14:00", "2027-01-09T13:00")]).await;
 
     assert_eq!(ack["code"], "invalid_request");
     assert_eq!(card.list_days("UTC").await, json!(["2027-01-09"]));
@@ -151,7 +153,7 @@ async fn a_reversed_segment_is_refused_and_changes_nothing() {
 
 #[actix_web::test]
 async fn a_segment_from_a_reset_clock_is_left_out() {
-    let card = Card::create(&[(LONG_AGO, "1970-01-01T00:05")]).await;
+    let card = Card::create(&[(UNIX_EPOCH, "1970-01-01T00:05")]).await;
 
     assert_eq!(card.list_days("UTC").await, json!([]));
 }

@@ -6,7 +6,7 @@ use tokio::time::{sleep, timeout};
 
 use super::database_proxy::{DatabaseProxy, ProxyMode};
 use crate::support::{
-    HttpClient, Installation, PassageBuilder, RelayProcess, TestCamera, TestPhone,
+    CloseReason, HttpClient, Installation, PassageBuilder, RelayProcess, TestCamera, TestPhone,
 };
 
 const TIMEOUT: Duration = Duration::from_secs(30);
@@ -115,5 +115,5 @@ async fn a_reset_that_the_relay_missed_during_an_outage_still_ends_the_socket() 
 
     deployment.restore_database().await;
 
-    assert!(socket.wait_for_close().await);
+    assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
 }

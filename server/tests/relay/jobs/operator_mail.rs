@@ -6,7 +6,6 @@ use serde_json::json;
 use sunpost_relay::jobs::{JobQueue, enqueue_operator_mail, enqueue_webhooks};
 use wiremock::MockServer;
 
-use super::count_rows;
 use super::smtp_server::SmtpServer;
 use super::worker::TestWorker;
 use crate::support::{Installation, PassageBuilder, TestApp, TestCamera};
@@ -101,7 +100,7 @@ async fn a_suppressed_failure_is_not_mailed_later() {
     scenario.app.advance(TimeDelta::hours(1));
     enqueue_operator_mail(&scenario.queue).await.unwrap();
 
-    assert_eq!(count_rows(&scenario.app.database, "apalis.jobs"), 1);
+    assert_eq!(scenario.app.database.count_rows("apalis.jobs"), 1);
 }
 
 #[actix_web::test]

@@ -6,7 +6,6 @@ use serde_json::json;
 use sunpost_relay::jobs::delete_expired_data;
 use sunpost_relay::passages::ImageKind;
 
-use super::{count_rows, wait_until_empty};
 use crate::support::{Installation, PassageBuilder, TestApp, TestCamera};
 
 /// Returns the paths of the photo and the thumbnail.
@@ -28,7 +27,7 @@ async fn an_expired_passage_is_deleted_with_its_files() {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    assert_eq!(count_rows(&app.database, "passages"), 0);
+    assert_eq!(app.database.count_rows("passages"), 0);
     assert_eq!(paths.map(|path| path.exists()), [false, false]);
 }
 
@@ -40,7 +39,7 @@ async fn a_passage_of_exactly_14_days_is_kept() {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    assert_eq!(count_rows(&app.database, "passages"), 1);
+    assert_eq!(app.database.count_rows("passages"), 1);
     assert_eq!(paths.map(|path| path.exists()), [true, true]);
 }
 
@@ -51,7 +50,7 @@ async fn a_passage_from_a_reset_clock_is_kept() {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    assert_eq!(count_rows(&app.database, "passages"), 1);
+    assert_eq!(app.database.count_rows("passages"), 1);
 }
 
 #[actix_web::test]
@@ -67,7 +66,7 @@ async fn several_batches_of_passages_without_files_are_deleted() {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    assert_eq!(count_rows(&app.database, "passages"), 0);
+    assert_eq!(app.database.count_rows("passages"), 0);
 }
 
 #[actix_web::test]
@@ -81,7 +80,7 @@ async fn an_expired_notification_is_deleted() {
 
     delete_expired_data(&app.state).await.unwrap();
 
-    assert_eq!(count_rows(&app.database, "notifications"), 1);
+    assert_eq!(app.database.count_rows("notifications"), 1);
 }
 
 #[actix_web::test]
@@ -96,7 +95,7 @@ async fn an_undeletable_file_keeps_its_row_and_delays_no_other_camera() {
     let result = delete_expired_data(&app.state).await;
 
     assert!(result.is_err());
-    assert_eq!((count_rows(&app.database, "passages"), other_path.exists()), (1, false));
+    assert_eq!((app.database.count_rows("passages"), other_path.exists()), (1, false));
 }
 
 #[actix_web::test]
@@ -109,5 +108,5 @@ async fn the_served_relay_catches_up_at_start() {
 
     let _relay = installation.serve().await;
 
-    wait_until_empty(&installation.database, "passages").await;
+    installation.database.wait_for_row_count("passages", 0).await;
 }

@@ -1,8 +1,10 @@
+use std::time::Duration;
+
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::mpsc::{self, UnboundedReceiver, UnboundedSender};
 
-use super::WAIT_TIMEOUT;
+const RECEIVE_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// An SMTP server on a loopback port, which lasts as long as the test's runtime.
 pub struct SmtpServer {
@@ -11,7 +13,7 @@ pub struct SmtpServer {
 }
 
 impl SmtpServer {
-    /// Turns its first `refusal_count` connections away.
+    /// Refuses its first `refusal_count` connections with a 421.
     pub async fn start(refusal_count: usize) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let url = format!("smtp://{}", listener.local_addr().unwrap());
@@ -31,7 +33,7 @@ impl SmtpServer {
 
     /// Returns the headers and the body.
     pub async fn receive_message(&mut self) -> String {
-        tokio::time::timeout(WAIT_TIMEOUT, self.messages.recv()).await.unwrap().unwrap()
+        tokio::time::timeout(RECEIVE_TIMEOUT, self.messages.recv()).await.unwrap().unwrap()
     }
 
     pub fn drain_subjects(&mut self) -> Vec<String> {

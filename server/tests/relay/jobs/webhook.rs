@@ -5,13 +5,12 @@ use wiremock::matchers::{any, method, path};
 use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use super::worker::TestWorker;
-use super::{count_rows, wait_until_empty};
 use crate::support::{Installation, PassageBuilder, TestApp, TestPhone};
 
 /// A registered phone without a socket, and a passage that it has not been shown.
-pub struct Scenario {
-    pub app: TestApp,
-    pub queue: JobQueue,
+struct Scenario {
+    app: TestApp,
+    queue: JobQueue,
     webhook: MockServer,
     phone: TestPhone,
     passage_id: String,
@@ -19,7 +18,7 @@ pub struct Scenario {
 
 impl Scenario {
     /// The webhook answers with `statuses` in order, and then with 204.
-    pub async fn start(statuses: &[u16]) -> Self {
+    async fn start(statuses: &[u16]) -> Self {
         let webhook = start_webhook(statuses).await;
         let url = format!("{}/push", webhook.uri());
         let app = TestApp::start_with(&[
@@ -35,20 +34,20 @@ impl Scenario {
         Self { app, queue, webhook, phone, passage_id }
     }
 
-    pub async fn sweep_after(&self, seconds: i64) {
+    async fn sweep_after(&self, seconds: i64) {
         self.app.advance(TimeDelta::seconds(seconds));
         enqueue_webhooks(&self.queue).await.unwrap();
     }
 
     /// Returns the bodies that the webhook has received.
-    pub async fn run_jobs(&self) -> Vec<Value> {
+    async fn run_jobs(&self) -> Vec<Value> {
         TestWorker::start(self.queue.clone()).finish_jobs(&self.app).await;
         let requests = self.webhook.received_requests().await.unwrap();
         requests.iter().map(|request| request.body_json().unwrap()).collect()
     }
 
     fn count_jobs(&self) -> i64 {
-        count_rows(&self.app.database, "apalis.jobs")
+        self.app.database.count_rows("apalis.jobs")
     }
 
     async fn count_notifications_on_connect(&self) -> usize {
@@ -168,15 +167,16 @@ async fn a_retry_is_delayed() {
     let database = &scenario.app.database;
 
     let _worker = TestWorker::start(scenario.queue.clone());
-    wait_until_empty(
-        database,
-        "apalis.jobs WHERE status <> 'Done' AND run_at = (SELECT min(run_at) FROM apalis.jobs)",
-    )
-    .await;
+    database
+        .wait_for_row_count(
+            "apalis.jobs WHERE status <> 'Done' AND run_at = (SELECT min(run_at) FROM apalis.jobs)",
+            0,
+        )
+        .await;
 
     let delayed_jobs =
         "apalis.jobs WHERE run_at >= (SELECT min(run_at) FROM apalis.jobs) + interval '5 seconds'";
-    assert_eq!(count_rows(database, delayed_jobs), 1);
+    assert_eq!(database.count_rows(delayed_jobs), 1);
 }
 
 #[actix_web::test]
@@ -195,11 +195,8 @@ async fn the_worker_recovers_from_a_database_error() {
     let database = &scenario.app.database;
     database.execute("ALTER FUNCTION apalis.get_jobs RENAME TO unavailable");
     let worker = TestWorker::start(scenario.queue.clone());
-    wait_until_empty(
-        database,
-        "(SELECT count(*) AS worker_count FROM apalis.workers) AS t WHERE worker_count < 2",
-    )
-    .await;
+    // A second row means that the first worker has failed and been replaced.
+    database.wait_for_row_count("(SELECT FROM apalis.workers LIMIT 2) AS workers", 2).await;
 
     database.execute("ALTER FUNCTION apalis.unavailable RENAME TO get_jobs");
 
@@ -221,12 +218,11 @@ async fn the_cleanup_deletes_finished_jobs_only() {
 
 #[actix_web::test]
 async fn the_served_relay_calls_the_webhook_by_itself() {
-    let webhook = start_webhook(&[]).await;
+    let (webhook, proxy) = (start_webhook(&[]).await, MockServer::start().await);
     let mut installation = Installation::create();
-    installation.variables.extend([
-        ("SUNPOST_PUSH_WEBHOOK_URL", webhook.uri()),
-        ("SUNPOST_PUBLIC_URL", "https://relay.example".to_owned()),
-    ]);
+    installation
+        .variables
+        .extend([("SUNPOST_PUSH_WEBHOOK_URL", webhook.uri()), ("SUNPOST_PUBLIC_URL", proxy.uri())]);
     let relay = installation.serve().await;
     let camera = installation.provision_camera(&relay).await;
     camera.link_phone().await.register_push(json!({})).await;
@@ -235,7 +231,7 @@ async fn the_served_relay_calls_the_webhook_by_itself() {
     installation
         .database
         .execute("UPDATE notifications SET released_at = released_at - interval '10 seconds'");
-    wait_until_empty(&installation.database, "notifications").await;
+    installation.database.wait_for_row_count("notifications", 0).await;
 
     assert_eq!(webhook.received_requests().await.unwrap().len(), 1);
     relay.send_signal("TERM").await;

@@ -2,10 +2,9 @@ use sunpost_relay::jobs::{JobQueue, run_worker};
 use tokio::sync::watch;
 use tokio::task::JoinHandle;
 
-use super::wait_until_empty;
 use crate::support::TestApp;
 
-pub const UNFINISHED_JOBS: &str = "apalis.jobs WHERE status <> 'Done'";
+const UNFINISHED_JOBS: &str = "apalis.jobs WHERE status <> 'Done'";
 
 /// A running worker, stopped with this value.
 pub struct TestWorker {
@@ -30,7 +29,7 @@ impl TestWorker {
             }
         };
         tokio::select! {
-            () = wait_until_empty(&app.database, UNFINISHED_JOBS) => {}
+            () = app.database.wait_for_row_count(UNFINISHED_JOBS, 0) => {}
             () = skip_delays => {}
         }
     }

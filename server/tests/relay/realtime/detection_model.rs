@@ -169,8 +169,8 @@ impl Model {
         Ok(is_pending)
     }
 
-    /// The camera is online and works through its commands. No phone asks again.
-    async fn settle(&mut self) {
+    /// Connects the camera, then applies and acknowledges every command.
+    async fn run_until_converged(&mut self) {
         if self.camera_socket.is_none() {
             self.run_step(Step::Connect).await;
         }
@@ -190,7 +190,7 @@ async fn check_interleaving(app: &TestApp, steps: Vec<Step>) -> TestCaseResult {
         model.check_invariants().await?;
     }
 
-    model.settle().await;
+    model.run_until_converged().await;
 
     prop_assert_eq!(&model.applied, &model.requested);
     prop_assert!(!model.check_invariants().await?);
@@ -198,7 +198,7 @@ async fn check_interleaving(app: &TestApp, steps: Vec<Step>) -> TestCaseResult {
 }
 
 #[test]
-fn the_camera_converges_on_the_last_request_and_pending_is_always_truthful() {
+fn the_camera_converges_on_the_last_request_and_pending_matches_the_model() {
     let system = actix_web::rt::System::new();
     let app = system.block_on(TestApp::start());
     let config = Config {

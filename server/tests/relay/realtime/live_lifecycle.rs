@@ -14,7 +14,7 @@ async fn ending_the_last_session_stops_the_upload() {
 }
 
 #[actix_web::test]
-async fn an_ended_session_loses_its_stream_while_another_phone_watches_on() {
+async fn an_ended_session_loses_its_stream_and_another_phone_keeps_it() {
     let mut scenario = Scenario::start().await;
     let Viewing { session, .. } = scenario.start_live().await;
     let other_session = join_live(&scenario.camera.link_phone().await).await;

@@ -51,7 +51,7 @@ async fn an_offline_camera_is_refused() {
 }
 
 #[actix_web::test]
-async fn a_silent_camera_is_unreachable_after_seven_seconds() {
+async fn a_camera_that_uploads_nothing_is_unreachable_after_seven_seconds() {
     let mut scenario = Scenario::start_with_recordings().await;
     let request = scenario.spawn_replay_request("09:30:00");
     let stream_id = scenario.receive_stream_id("replay:fetch").await;

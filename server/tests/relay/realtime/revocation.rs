@@ -4,7 +4,7 @@ use serde_json::json;
 use sunpost_relay::auth::Audience;
 
 use super::scenario::{Scenario, join_live};
-use crate::support::{SocketClient, TestPhone};
+use crate::support::{CloseReason, SocketClient, TestPhone};
 
 /// `requester` revokes the scenario's phone.
 async fn revoke_phone(scenario: &Scenario, requester: &TestPhone) {
@@ -16,14 +16,14 @@ async fn revoke_phone(scenario: &Scenario, requester: &TestPhone) {
 }
 
 #[actix_web::test]
-async fn every_socket_is_disconnected_and_cannot_return() {
+async fn every_socket_is_disconnected_and_cannot_reconnect() {
     let scenario = Scenario::start().await;
     let sockets = [scenario.phone.connect().await, scenario.phone.connect().await];
 
     revoke_phone(&scenario, &scenario.camera.link_phone().await).await;
 
     for mut socket in sockets {
-        assert!(socket.wait_for_close().await);
+        assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
     }
     let path = format!("/cameras/{}/socket.io", scenario.camera.id);
     let result =
@@ -32,7 +32,7 @@ async fn every_socket_is_disconnected_and_cannot_return() {
 }
 
 #[actix_web::test]
-async fn its_live_session_ends_and_that_of_the_requester_goes_on() {
+async fn its_live_session_ends_and_that_of_the_requester_continues() {
     let mut scenario = Scenario::start().await;
     let session = scenario.start_live().await.session;
     let requester = scenario.camera.link_phone().await;

@@ -48,7 +48,7 @@ async fn start_speaking() -> (Scenario, Viewer, Viewer) {
     (scenario, speaker, listener)
 }
 
-async fn speak_for(scenario: &Scenario, speaker: &mut Viewer, seconds: i64) {
+async fn send_audio_for_seconds(scenario: &Scenario, speaker: &mut Viewer, seconds: i64) {
     for _ in 0..seconds {
         scenario.advance_seconds(1);
         speaker.send_audio(&[0, 0]).await;
@@ -135,10 +135,10 @@ async fn three_seconds_without_audio_release_the_lock() {
 #[actix_web::test]
 async fn an_utterance_is_cut_after_60_seconds() {
     let (mut scenario, mut speaker, _) = start_speaking().await;
-    speak_for(&scenario, &mut speaker, 59).await;
+    send_audio_for_seconds(&scenario, &mut speaker, 59).await;
     assert_eq!(scenario.drain_camera_event_names().await, ["talk:audio"; 59]);
 
-    speak_for(&scenario, &mut speaker, 1).await;
+    send_audio_for_seconds(&scenario, &mut speaker, 1).await;
 
     assert_eq!(scenario.drain_camera_event_names().await, ["talk:stop"]);
 }
@@ -153,7 +153,7 @@ async fn the_speaker_is_told_when_silence_ends_its_lock() {
 }
 
 #[actix_web::test]
-async fn the_speaker_is_told_when_the_camera_has_gone() {
+async fn the_speaker_is_told_when_the_camera_has_disconnected() {
     let (mut scenario, mut speaker, _) = start_speaking().await;
     scenario.app.state.hub.disconnect_camera(scenario.camera.id);
     scenario.camera_socket.wait_for_close().await;
@@ -170,7 +170,7 @@ async fn the_speaker_is_told_when_the_camera_has_gone() {
 async fn talk_keeps_a_paused_stream_running() {
     let (scenario, mut speaker, _) = start_speaking().await;
 
-    speak_for(&scenario, &mut speaker, 20).await;
+    send_audio_for_seconds(&scenario, &mut speaker, 20).await;
 
     scenario.fetch_playlist(&speaker.session).await.assert_status(200);
 }

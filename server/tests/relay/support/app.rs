@@ -20,11 +20,11 @@ const START_TIME: &str = "2027-01-10T12:00:00Z";
 pub struct TestApp {
     pub address: SocketAddr,
     pub state: SharedState,
-    pub clock: ManualClock,
     /// Sends no token, and takes paths from the root.
     pub http: HttpClient,
     pub database: TestDatabase,
     pub photo_directory: TempDir,
+    clock: ManualClock,
     server: ServerHandle,
 }
 

@@ -16,4 +16,4 @@ pub use http_client::{HttpClient, TestResponse};
 pub use passage::{PassageBuilder, create_jpeg};
 pub use phone::TestPhone;
 pub use process::{Installation, RelayProcess};
-pub use socket_client::{Event, SocketClient};
+pub use socket_client::{CloseReason, Event, SocketClient};

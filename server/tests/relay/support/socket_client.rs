@@ -21,6 +21,14 @@ pub struct Event {
     pub ack_id: Option<u64>,
 }
 
+#[derive(Debug, PartialEq)]
+pub enum CloseReason {
+    /// The relay sent DISCONNECT, after which a client does not reconnect.
+    Disconnect,
+    /// The relay closed only the transport, after which a client reconnects.
+    Transport,
+}
+
 #[derive(Debug)]
 pub struct SocketClient {
     stream: WebSocketStream<MaybeTlsStream<TcpStream>>,
@@ -97,13 +105,14 @@ impl SocketClient {
         self.events.drain(..).collect()
     }
 
-    /// Returns whether DISCONNECT preceded the close.
-    pub async fn wait_for_close(&mut self) -> bool {
-        let mut is_disconnected = false;
+    pub async fn wait_for_close(&mut self) -> CloseReason {
+        let mut reason = CloseReason::Transport;
         while let Some(text) = self.receive_text().await {
-            is_disconnected |= text == "41";
+            if text == "41" {
+                reason = CloseReason::Disconnect;
+            }
         }
-        is_disconnected
+        reason
     }
 
     /// The relay refuses an unknown event only after it has handled all that the client sent before.
