@@ -44,12 +44,19 @@ pub async fn create_link(
     request: LinkRequest,
 ) -> Result<LinkResponse> {
     let link = build_link(&request, state.clock.now())?;
-    let _permit = state.link_attempts.begin_attempt(client_address).await?;
-    redeem_code(state, request, link).await.inspect_err(|error| {
-        if error.code() == ErrorCode::UnknownCode {
-            state.link_attempts.record_failure(client_address);
-        }
-    })
+    let permit = state.link_attempts.begin_attempt(client_address).await?;
+    let state = state.clone();
+    // A task of its own, because a disconnect cancels the handler. That must neither release the
+    // permit while the hash is computed, nor skip what follows the commit.
+    let attempt = tokio::spawn(async move {
+        let _permit = permit;
+        redeem_code(&state, request, link).await.inspect_err(|error| {
+            if error.code() == ErrorCode::UnknownCode {
+                state.link_attempts.record_failure(client_address);
+            }
+        })
+    });
+    attempt.await.map_err(ApiError::internal)?
 }
 
 fn build_link(request: &LinkRequest, now: DateTime<Utc>) -> Result<NewLink> {

@@ -1,5 +1,8 @@
+use diesel::connection::SimpleConnection;
 use futures_util::future::join_all;
 use serde_json::json;
+use tokio::io::AsyncWriteExt;
+use tokio::net::TcpStream;
 use uuid::Uuid;
 
 use crate::support::{CloseReason, TestApp};
@@ -114,6 +117,36 @@ async fn linking_again_revokes_the_previous_link_of_the_installation() {
     camera.link_phone_with(json!({ "installationId": "first" })).await;
 
     previous.http.get("/status").await.assert_error(401, "link_revoked");
+    assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
+}
+
+#[actix_web::test]
+async fn the_previous_link_loses_its_socket_even_if_the_request_is_cancelled() {
+    const BLOCKED_QUERIES: &str =
+        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    let app = TestApp::start().await;
+    let camera = app.create_camera().await;
+    let previous = camera.link_phone_with(json!({ "installationId": "first" })).await;
+    let mut socket = previous.connect().await;
+    let mut lock_holder = app.database.connect();
+    lock_holder.batch_execute("BEGIN; SELECT FROM cameras FOR UPDATE").unwrap();
+    let body =
+        json!({ "code": camera.code, "name": "Gate", "installationId": "first" }).to_string();
+    let request = format!(
+        "POST /cameras/link HTTP/1.1\r\nHost: relay\r\nContent-Type: application/json\r\n\
+         Content-Length: {}\r\n\r\n{body}",
+        body.len()
+    );
+    let mut stream = TcpStream::connect(app.address).await.unwrap();
+    stream.write_all(request.as_bytes()).await.unwrap();
+    app.database.wait_for_row_count(BLOCKED_QUERIES, 1).await;
+
+    // A TCP reset cancels the handler. The relay's one worker sees it before the next request.
+    stream.set_zero_linger().unwrap();
+    drop(stream);
+    app.http.get("/health").await;
+    lock_holder.batch_execute("COMMIT").unwrap();
+
     assert_eq!(socket.wait_for_close().await, CloseReason::Disconnect);
 }
 
