@@ -1,6 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 
+use super::notification_backlog::DEBOUNCE_SECONDS;
 use super::subscriber::Subscriber;
 
 async fn enable_only(categories: Value) -> Subscriber {
@@ -54,7 +55,7 @@ async fn a_summary_counts_only_the_enabled_categories() {
         subscriber.upload_late(category, TimeDelta::days(1)).await;
     }
 
-    subscriber.advance_seconds(15).await;
+    subscriber.advance_seconds(DEBOUNCE_SECONDS).await;
 
     assert_eq!(subscriber.receive_field("body").await, ["A horse is grazing. (+1 more passage)"]);
 }

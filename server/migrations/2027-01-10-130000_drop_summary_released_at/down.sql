@@ -1,0 +1,1 @@
+ALTER TABLE links ADD COLUMN summary_released_at timestamptz;

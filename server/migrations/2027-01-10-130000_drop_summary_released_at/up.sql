@@ -1,0 +1,1 @@
+ALTER TABLE links DROP COLUMN summary_released_at;
