@@ -2,6 +2,7 @@
 
 use actix_web::web;
 
+use crate::app::ActiveRequests;
 use crate::auth::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
@@ -24,6 +25,7 @@ pub struct AppState {
     pub clock: Clock,
     pub database: Database,
     pub metrics: Metrics,
+    pub active_requests: ActiveRequests,
     pub token_keys: TokenKeys,
     pub link_attempts: AttemptLimiter,
     pub photos: PhotoStore,
@@ -41,6 +43,7 @@ impl AppState {
         Ok(web::Data::new(Self {
             database: Database::new(&config.database_url, config.database_pool_size),
             metrics: Metrics::default(),
+            active_requests: ActiveRequests::default(),
             token_keys: TokenKeys::new(&config.token_secret)?,
             link_attempts: AttemptLimiter::new(clock.clone()),
             photos: PhotoStore::new(&config.photo_directory),

@@ -1,6 +1,7 @@
 //! The HTTP application: its routes, middleware and OpenAPI document.
 
 mod client_address;
+mod drain;
 mod health;
 mod openapi;
 mod request_log;
@@ -25,6 +26,7 @@ use crate::{
     viewing,
 };
 pub use client_address::get_client_address;
+pub use drain::ActiveRequests;
 pub use openapi::render_openapi;
 
 const MAX_JSON_BYTES: usize = 64 * 1024;
@@ -86,6 +88,7 @@ fn create_app(
         .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
         .wrap(create_cors(&state.config.allowed_origins))
         .wrap(from_fn(request_log::log_request))
+        .wrap(from_fn(drain::track_request))
 }
 
 fn create_cors(allowed_origins: &[String]) -> Cors {

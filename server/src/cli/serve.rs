@@ -1,5 +1,7 @@
 use std::net::{SocketAddr, TcpListener};
+use std::time::Duration;
 
+use actix_server::ServerHandle;
 use anyhow::{Context, Result};
 use tokio::net::TcpSocket;
 use tokio::signal::unix::{SignalKind, signal};
@@ -8,7 +10,9 @@ use crate::state::SharedState;
 use crate::{app, cameras, db, health, jobs, metrics, notifications, streams};
 
 /// How long requests in progress may take to finish after a signal.
-const DRAIN_TIMEOUT_SECONDS: u64 = 10;
+const DRAIN_TIMEOUT: Duration = Duration::from_secs(10);
+/// How long the last responses and close frames may then take to be written.
+const CLOSE_TIMEOUT_SECONDS: u64 = 1;
 /// After a restart the whole fleet connects within seconds.
 const LISTEN_BACKLOG: u32 = 4096;
 
@@ -27,7 +31,7 @@ pub async fn serve(state: SharedState) -> Result<()> {
     }
     let listener = bind_listener(config.listen_address)?;
     let address = listener.local_addr()?;
-    let server = app::build_server(listener, &state)?.shutdown_timeout(DRAIN_TIMEOUT_SECONDS).run();
+    let server = app::build_server(listener, &state)?.shutdown_timeout(CLOSE_TIMEOUT_SECONDS).run();
     let server_handle = server.handle();
     let mut server_task = tokio::spawn(server);
     tokio::spawn(cameras::run_revocation_listener(state.clone()));
@@ -42,12 +46,19 @@ pub async fn serve(state: SharedState) -> Result<()> {
         _ = interrupt.recv() => {}
     }
     tracing::info!("shutting down");
-    // No connection is accepted from here on, so no client can reconnect to this process.
-    server_handle.pause().await;
-    state.hub.close_all();
-    let ((), jobs_result) = tokio::join!(server_handle.stop(true), jobs.stop());
+    let ((), jobs_result) = tokio::join!(stop_server(&state, server_handle), jobs.stop());
     jobs_result?;
     Ok(server_task.await??)
+}
+
+async fn stop_server(state: &SharedState, server: ServerHandle) {
+    // Precedes the closing of the sockets, so that their clients do not reconnect to this process.
+    server.pause().await;
+    state.hub.close_all();
+    if tokio::time::timeout(DRAIN_TIMEOUT, state.active_requests.drain()).await.is_err() {
+        tracing::warn!("cancelling the requests that are still in progress");
+    }
+    server.stop(true).await;
 }
 
 fn bind_listener(address: SocketAddr) -> Result<TcpListener> {

@@ -67,18 +67,10 @@ where
 {
     let address = listener.local_addr()?;
     let socket_thread = SocketThread::spawn()?;
-    let builder = Server::build();
-    let shutdown = builder.graceful_shutdown_signal();
-    builder.listen("relay", listener, move || {
-        let (state, socket_thread, shutdown) =
-            (state.clone(), socket_thread.clone(), shutdown.clone());
+    Server::build().listen("relay", listener, move || {
+        let (state, socket_thread) = (state.clone(), socket_thread.clone());
         let app = create_app().into_factory().map_err(|error| error.error_response());
         HttpService::build()
-            // As in `HttpServer`: idle connections close at shutdown, and do not hold up the drain.
-            .graceful_shutdown_signal(move || {
-                let shutdown = shutdown.clone();
-                async move { shutdown.notified().await }
-            })
             .keep_alive(KEEP_ALIVE)
             .tcp_nodelay(true)
             .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
