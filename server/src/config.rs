@@ -34,7 +34,14 @@ pub struct Config {
 #[derive(Clone)]
 pub struct WebhookConfig {
     pub url: Url,
-    pub public_url: Url,
+    public_url: Url,
+}
+
+impl WebhookConfig {
+    /// The absolute URL of the relay's root-relative `path`.
+    pub fn format_public_url(&self, path: &str) -> String {
+        format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))
+    }
 }
 
 #[derive(Clone)]

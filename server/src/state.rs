@@ -7,6 +7,7 @@ use crate::auth::TokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::db::Database;
+use crate::health::PublicUrlProbe;
 use crate::links::AttemptLimiter;
 use crate::live::LiveStreams;
 use crate::mail::OperatorAlerts;
@@ -30,6 +31,7 @@ pub struct AppState {
     pub link_attempts: AttemptLimiter,
     pub photos: PhotoStore,
     pub signal_probes: SignalProbes,
+    pub public_url_probe: Option<PublicUrlProbe>,
     pub hub: Hub,
     pub live: LiveStreams,
     pub replay: ReplayStreams,
@@ -48,6 +50,7 @@ impl AppState {
             link_attempts: AttemptLimiter::new(clock.clone()),
             photos: PhotoStore::new(&config.photo_directory),
             signal_probes: SignalProbes::default(),
+            public_url_probe: config.webhook.as_ref().map(PublicUrlProbe::new).transpose()?,
             hub: Hub::default(),
             live: LiveStreams::default(),
             replay: ReplayStreams::default(),

@@ -10,9 +10,9 @@ use crate::notifications::{Alert, Delivery, create_alerts};
 use crate::schema::health_states;
 use crate::status::{CardState, Telemetry, is_online};
 
-pub const SILENCE_THRESHOLD: TimeDelta = TimeDelta::minutes(30);
+pub const INACTIVITY_THRESHOLD: TimeDelta = TimeDelta::minutes(30);
 /// A camera that is announced offline this soon after a recovery has a flapping link.
-const RELAPSE_PERIOD: TimeDelta = TimeDelta::hours(2);
+const FLAP_DETECTION_PERIOD: TimeDelta = TimeDelta::hours(2);
 /// How long a flapping camera must stay in contact, and a card must work, for its episode to end.
 const STABLE_DURATION: TimeDelta = TimeDelta::minutes(10);
 /// Lowest first.
@@ -78,13 +78,13 @@ impl HealthState {
     fn track_connection(&mut self, camera: &LockedCamera, now: DateTime<Utc>) -> Option<Alert> {
         let last_seen = camera.last_seen?;
         let Some(announced_at) = self.offline_announced_at else {
-            self.offline_announced_at = (now - last_seen >= SILENCE_THRESHOLD).then_some(now);
+            self.offline_announced_at = (now - last_seen >= INACTIVITY_THRESHOLD).then_some(now);
             return self.offline_announced_at.map(|_| Alert::CameraOffline);
         };
 
         let is_flapping = self
             .recovery_announced_at
-            .is_some_and(|recovered_at| announced_at - recovered_at < RELAPSE_PERIOD);
+            .is_some_and(|recovered_at| announced_at - recovered_at < FLAP_DETECTION_PERIOD);
         let is_stable = last_seen - camera.online_since? >= STABLE_DURATION;
         if !is_online(last_seen, now) || (is_flapping && !is_stable) {
             return None;

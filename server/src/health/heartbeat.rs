@@ -1,4 +1,4 @@
-//! The relay's record of its own availability, which tells its outages from a camera's silence.
+//! The relay's record of its own availability, which distinguishes its outages from a camera's.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use diesel::prelude::*;
@@ -6,13 +6,13 @@ use diesel::prelude::*;
 use crate::error::Result;
 use crate::schema::relay_heartbeat;
 
-/// A longer gap between two heartbeats means that the relay or its database was down.
+/// A longer gap between two heartbeats means that the relay was down or unreachable.
 const MAX_HEARTBEAT_GAP: TimeDelta = TimeDelta::minutes(5);
 
 pub struct Heartbeat {
     pub previous_at: DateTime<Utc>,
     /// The end of the last outage, if there has been one.
-    pub observed_since: Option<DateTime<Utc>>,
+    pub outage_ended_at: Option<DateTime<Utc>>,
 }
 
 pub fn record_heartbeat(connection: &mut PgConnection, now: DateTime<Utc>) -> Result<Heartbeat> {
@@ -20,13 +20,13 @@ pub fn record_heartbeat(connection: &mut PgConnection, now: DateTime<Utc>) -> Re
         .select((relay_heartbeat::beat_at, relay_heartbeat::outage_ended_at))
         .first(connection)?;
     let previous_at = previous_at.unwrap_or(now);
-    let observed_since =
+    let outage_ended_at =
         if now - previous_at > MAX_HEARTBEAT_GAP { Some(now) } else { outage_ended_at };
     diesel::update(relay_heartbeat::table)
         .set((
             relay_heartbeat::beat_at.eq(now),
-            relay_heartbeat::outage_ended_at.eq(observed_since),
+            relay_heartbeat::outage_ended_at.eq(outage_ended_at),
         ))
         .execute(connection)?;
-    Ok(Heartbeat { previous_at, observed_since })
+    Ok(Heartbeat { previous_at, outage_ended_at })
 }

@@ -3,6 +3,8 @@
 mod episodes;
 mod heartbeat;
 mod monitor;
+mod reachability;
 
 pub use episodes::check_telemetry;
 pub use monitor::{check_connections, run_monitor};
+pub use reachability::PublicUrlProbe;

@@ -1,4 +1,4 @@
-//! Notices the cameras that fall silent, which no request does.
+//! Detects the cameras that have stopped making contact, which no request can do.
 
 use std::time::Duration;
 
@@ -6,8 +6,9 @@ use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use uuid::Uuid;
 
-use super::episodes::{SILENCE_THRESHOLD, check_connection};
+use super::episodes::{INACTIVITY_THRESHOLD, check_connection};
 use super::heartbeat::{Heartbeat, record_heartbeat};
+use super::reachability::is_reachable;
 use crate::cameras::lock_camera;
 use crate::error::Result;
 use crate::notifications::emit_deliveries;
@@ -28,26 +29,46 @@ pub async fn run_monitor(state: SharedState) {
 }
 
 /// Emits the status of each camera that has turned offline, and sends the offline and online alerts.
+/// While the relay is unreachable it records no heartbeat, so that time counts as an outage.
 pub async fn check_connections(state: &SharedState) -> Result<()> {
+    if !is_reachable(state).await {
+        return Ok(());
+    }
     let now = state.clock.now();
-    let heartbeat = state.database.run(move |connection| record_heartbeat(connection, now)).await?;
+    let Heartbeat { previous_at, outage_ended_at } =
+        state.database.run(move |connection| record_heartbeat(connection, now)).await?;
+    emit_offline_statuses(state, previous_at, now).await?;
+    send_connection_alerts(state, outage_ended_at, now).await
+}
 
-    let timed_out = cameras::table
-        .filter(cameras::last_seen.ge(heartbeat.previous_at - OFFLINE_TIMEOUT))
+/// Covers the cameras that have turned offline between `since` and `now`.
+async fn emit_offline_statuses(
+    state: &SharedState,
+    since: DateTime<Utc>,
+    now: DateTime<Utc>,
+) -> Result<()> {
+    let query = cameras::table
+        .filter(cameras::last_seen.ge(since - OFFLINE_TIMEOUT))
         .filter(cameras::last_seen.lt(now - OFFLINE_TIMEOUT))
         .select(cameras::id);
-    for camera_id in state.database.run(move |connection| Ok(timed_out.load(connection)?)).await? {
+    for camera_id in state.database.run(move |connection| Ok(query.load(connection)?)).await? {
         let status =
             state.database.run(move |connection| load_status(connection, camera_id, now)).await?;
         emit_status(state, status);
     }
+    Ok(())
+}
 
-    let Heartbeat { observed_since, .. } = heartbeat;
-    for camera_id in state
+async fn send_connection_alerts(
+    state: &SharedState,
+    outage_ended_at: Option<DateTime<Utc>>,
+    now: DateTime<Utc>,
+) -> Result<()> {
+    let camera_ids = state
         .database
-        .run(move |connection| list_candidates(connection, observed_since, now))
-        .await?
-    {
+        .run(move |connection| list_candidates(connection, outage_ended_at, now))
+        .await?;
+    for camera_id in camera_ids {
         let check = move |connection: &mut PgConnection| {
             let camera = lock_camera(connection, camera_id)?;
             check_connection(connection, &camera, now)
@@ -62,11 +83,11 @@ pub async fn check_connections(state: &SharedState) -> Result<()> {
     Ok(())
 }
 
-/// The cameras whose offline episode may begin or end. Silence before `observed_since`, when the
-/// relay itself was down, does not count.
+/// The cameras whose offline episode may begin or end. Inactivity before `outage_ended_at` does not
+/// count, because the camera could not have made contact.
 fn list_candidates(
     connection: &mut PgConnection,
-    observed_since: Option<DateTime<Utc>>,
+    outage_ended_at: Option<DateTime<Utc>>,
     now: DateTime<Utc>,
 ) -> Result<Vec<Uuid>> {
     let is_announced = health_states::offline_announced_at.is_not_null();
@@ -75,9 +96,9 @@ fn list_candidates(
         .filter(is_announced.and(cameras::last_seen.ge(now - OFFLINE_TIMEOUT)))
         .select(cameras::id)
         .into_boxed();
-    if observed_since.is_none_or(|since| now - since >= SILENCE_THRESHOLD) {
+    if outage_ended_at.is_none_or(|since| now - since >= INACTIVITY_THRESHOLD) {
         query = query.or_filter(
-            diesel::dsl::not(is_announced).and(cameras::last_seen.le(now - SILENCE_THRESHOLD)),
+            diesel::dsl::not(is_announced).and(cameras::last_seen.le(now - INACTIVITY_THRESHOLD)),
         );
     }
     Ok(query.load(connection)?)

@@ -61,8 +61,8 @@ pub async fn send_notification(queue: &JobQueue, notification_id: Uuid) -> Resul
     let (Some(webhook), Some(mut body)) = (&state.config.webhook, body) else {
         return Ok(());
     };
-    let origin = webhook.public_url.as_str().trim_end_matches('/');
-    body.notification.thumb_url = body.notification.thumb_url.map(|path| format!("{origin}{path}"));
+    body.notification.thumb_url =
+        body.notification.thumb_url.map(|path| webhook.format_public_url(&path));
 
     // The URL can hold the webhook's secret, so it is kept out of the error.
     let request = queue.http_client.post(webhook.url.clone()).json(&body);

@@ -130,6 +130,10 @@ impl Hub {
         self.cameras.read().contains_key(&camera_id)
     }
 
+    pub fn has_connections(&self) -> bool {
+        !self.cameras.read().is_empty() || !self.phones.read().is_empty()
+    }
+
     pub fn count_connections(&self) -> ConnectionCounts {
         let phones = self.phones.read().values().map(Vec::len).sum();
         ConnectionCounts { phones, cameras: self.cameras.read().len() }

@@ -16,7 +16,7 @@ async fn send_report(subscriber: &Subscriber) {
 }
 
 /// Runs the monitor often enough that the relay counts as up throughout.
-async fn advance_minutes(subscriber: &Subscriber, minutes: i64) {
+pub async fn advance_minutes(subscriber: &Subscriber, minutes: i64) {
     for elapsed in (0..minutes).step_by(5) {
         subscriber.app.advance(TimeDelta::minutes((minutes - elapsed).min(5)));
         health::check_connections(&subscriber.app.state).await.unwrap();
@@ -24,7 +24,7 @@ async fn advance_minutes(subscriber: &Subscriber, minutes: i64) {
 }
 
 #[actix_web::test]
-async fn thirty_minutes_of_silence_alert() {
+async fn thirty_minutes_without_contact_alert() {
     let mut subscriber = start_online().await;
 
     advance_minutes(&subscriber, 29).await;
@@ -98,7 +98,7 @@ async fn an_outage_of_the_relay_does_not_alert() {
 }
 
 #[actix_web::test]
-async fn a_camera_that_stays_silent_after_an_outage_of_the_relay_alerts() {
+async fn a_camera_that_does_not_return_after_an_outage_of_the_relay_alerts() {
     let mut subscriber = start_online().await;
     subscriber.app.advance(TimeDelta::hours(3));
     health::check_connections(&subscriber.app.state).await.unwrap();

@@ -3,6 +3,7 @@ mod detection_off;
 mod detection_reconciliation;
 mod detection_requests;
 mod health_connection;
+mod health_reachability;
 mod health_telemetry;
 mod http;
 mod link_attempts;

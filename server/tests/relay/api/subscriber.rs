@@ -16,7 +16,11 @@ pub struct Subscriber {
 
 impl Subscriber {
     pub async fn start_disconnected() -> Self {
-        let app = TestApp::start().await;
+        Self::register(TestApp::start().await).await
+    }
+
+    /// Adds a camera and a disconnected phone to `app`.
+    pub async fn register(app: TestApp) -> Self {
         let camera = app.create_camera().await;
         let phone = camera.link_phone().await;
         phone.register_push(json!({})).await;
