@@ -84,7 +84,7 @@ fn create_app(
         .configure(configure_routes)
         .into_app()
         .default_service(web::to(refuse_unknown_route))
-        // A copy in the HTTP cache of a phone would outlive the removal of its camera.
+        // A copy in the HTTP cache of a phone would outlive its camera's link or its stream.
         .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
         .wrap(create_cors(&state.config.allowed_origins))
         .wrap(from_fn(request_log::log_request))

@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::schema::cameras;
+use crate::state::SharedState;
 pub use activation_code::ActivationCode;
 pub use provisioning::{ProvisionedCamera, provision_camera, reset_camera, rotate_camera_token};
 pub use revocations::run_revocation_listener;
@@ -24,6 +25,10 @@ pub struct LockedCamera {
     pub last_passage_sequence: i64,
     pub quota_day: Option<NaiveDate>,
     pub quota_count: i32,
+}
+
+pub async fn list_camera_ids(state: &SharedState) -> Result<Vec<Uuid>> {
+    state.database.run(|connection| Ok(cameras::table.select(cameras::id).load(connection)?)).await
 }
 
 /// Every transaction that changes a camera's links, detection, passages or notifications begins

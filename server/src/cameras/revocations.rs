@@ -11,9 +11,10 @@ use tokio::sync::Notify;
 use uuid::Uuid;
 
 use crate::error::Result;
+use crate::links::end_link_access;
 use crate::schema::{links, revocations};
 use crate::state::SharedState;
-use crate::{live, replay, socketio};
+use crate::streams::end_link_streams;
 
 const CHANNEL: &str = "sunpost_revocations";
 const POLL_INTERVAL: Duration = Duration::from_secs(10);
@@ -80,7 +81,7 @@ fn apply_revocations(state: &SharedState, connection: &mut PgConnection) -> Resu
             .returning((revocations::camera_id, revocations::link_id));
         for (camera_id, link_id) in delete.load(connection)? {
             match link_id {
-                Some(link_id) => socketio::end_link_access(state, camera_id, link_id),
+                Some(link_id) => end_link_access(state, camera_id, link_id),
                 None => end_camera_access(state, connection, camera_id)?,
             }
         }
@@ -97,8 +98,7 @@ fn end_camera_access(
     for link_id in
         links::table.filter(links::camera_id.eq(camera_id)).select(links::id).load(connection)?
     {
-        live::end_link_sessions(state, camera_id, link_id);
-        replay::end_link_stream(state, camera_id, link_id);
+        end_link_streams(state, camera_id, link_id);
     }
     state.hub.disconnect_camera(camera_id);
     Ok(())

@@ -23,7 +23,7 @@ pub async fn serve(state: SharedState) -> Result<()> {
     let mut terminate = signal(SignalKind::terminate())?;
     let mut interrupt = signal(SignalKind::interrupt())?;
 
-    let jobs = jobs::start(&state).await?;
+    let jobs = jobs::start_jobs(&state).await?;
     if let Some(address) = config.metrics_address {
         let listener = bind_listener(address)?;
         tracing::info!("serving metrics on {}", listener.local_addr()?);

@@ -18,7 +18,7 @@ pub use migrations::{apply_migrations, connect};
 const RESOURCE_NAME: &str = "database";
 const CHECKOUT_TIMEOUT: Duration = Duration::from_secs(2);
 const QUERY_TIMEOUT: Duration = Duration::from_secs(5);
-/// Make libpq give up on a peer that has vanished, which frees the thread that waits for it.
+/// Make libpq time out on an unresponsive server, which frees the thread that waits for it.
 const NETWORK_PARAMETERS: &str =
     "connect_timeout=5&tcp_user_timeout=10000&keepalives_idle=10&keepalives_interval=5";
 const SESSION_SETTINGS: &str = "

@@ -23,8 +23,8 @@ pub use worker::run_worker;
 // Second, minute, hour, day, month and weekday, in UTC.
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
-const EVERY_DAY: &str = "0 43 3 * * *";
 const EVERY_HOUR: &str = "0 17 * * * *";
+const EVERY_DAY: &str = "0 43 3 * * *";
 
 pub struct RunningJobs {
     state: SharedState,
@@ -34,7 +34,7 @@ pub struct RunningJobs {
 }
 
 /// The queue and its database connections exist only where a job could be enqueued.
-pub async fn start(state: &SharedState) -> anyhow::Result<RunningJobs> {
+pub async fn start_jobs(state: &SharedState) -> anyhow::Result<RunningJobs> {
     let schedule = Schedule::start().await?;
     let run_retention = |state| async move { Ok(delete_expired_data(&state).await?) };
     schedule.add_task("retention", EVERY_HOUR, state.clone(), run_retention).await?;

@@ -7,7 +7,7 @@ use serde::Serialize;
 use uuid::Uuid;
 
 use super::queue::{Job, JobQueue};
-use crate::notifications::{Notification, acknowledge, load_deliverable};
+use crate::notifications::{Notification, acknowledge_notification, load_deliverable};
 use crate::schema::{notifications, push_registrations};
 
 const ACK_TIMEOUT: TimeDelta = TimeDelta::seconds(10);
@@ -68,7 +68,7 @@ pub async fn send_notification(queue: &JobQueue, notification_id: Uuid) -> Resul
     let request = queue.http_client.post(webhook.url.clone()).json(&body);
     let status = request.send().await.map_err(reqwest::Error::without_url)?.status();
     ensure!(status.is_success(), "push webhook answered {status}");
-    Ok(acknowledge(state, notification_id).await?)
+    Ok(acknowledge_notification(state, notification_id).await?)
 }
 
 fn load_body(

@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use super::queue::{Attempt, Job, JobQueue};
 use super::{operator_mail, webhook};
-use crate::mail::AlertCause;
+use crate::mail::{AlertCause, raise_alert};
 
 const CONCURRENCY: usize = 32;
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
@@ -29,7 +29,7 @@ pub async fn run_worker(queue: JobQueue, shutdown: watch::Receiver<bool>) {
         let signal = async move {
             shutdown.changed().await.map_err(|error| WorkerError::BackendError(error.into()))
         };
-        // A new name, because apalis recovers a job only when its worker's name stays silent.
+        // A new name, because apalis recovers a job only when its worker's name has no heartbeat.
         let worker = WorkerBuilder::new(format!("relay-{}", Uuid::new_v4()))
             .backend(queue.create_storage().poll_with_interval(POLL_INTERVAL))
             .concurrency(CONCURRENCY)
@@ -52,11 +52,7 @@ async fn run_attempt(attempt: Attempt, queue: Data<JobQueue>) -> Result<()> {
     let Some(&delay) = RETRY_DELAYS.get(failure_count) else {
         tracing::error!(?job, error, "job is out of retries");
         if matches!(job, Job::PushWebhook { .. }) {
-            queue.state.operator_alerts.raise_alert(
-                AlertCause::PushWebhook,
-                error,
-                queue.state.clock.now(),
-            );
+            raise_alert(&queue.state, AlertCause::PushWebhook, error);
         }
         return Ok(());
     };

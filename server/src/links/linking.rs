@@ -6,13 +6,12 @@ use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use uuid::Uuid;
 
-use super::{LinkRequest, LinkResponse, parse_camera_name};
+use super::{LinkRequest, LinkResponse, end_link_access, parse_camera_name};
 use crate::auth::Audience;
 use crate::cameras::ActivationCode;
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::notifications::{Alert, Delivery, create_alerts, emit_deliveries};
 use crate::schema::{cameras, links};
-use crate::socketio;
 use crate::state::SharedState;
 use crate::text::{truncate_text, validate_text};
 
@@ -93,7 +92,7 @@ async fn redeem_code(
         .await?;
 
     if let Some(replaced_link_id) = replaced_link_id {
-        socketio::end_link_access(state, camera_id, replaced_link_id);
+        end_link_access(state, camera_id, replaced_link_id);
     }
     emit_deliveries(state, alerts);
     let device_token = state.token_keys.sign_token(Audience::Phone, camera_id, link_id)?;
@@ -130,7 +129,7 @@ fn store_link(
         let message = format!("camera is already linked to {MAX_LINKS_PER_CAMERA} phones");
         return Err(ApiError::new(ErrorCode::PhoneLimitReached, message));
     }
-    // A replaced link is a phone that the others already know.
+    // The other phones were alerted when the replaced link was created.
     let alert = Alert::PhoneLinked { phone_label: link.phone_label.clone() };
     let alerts = match replaced_link_id {
         Some(_) => Vec::new(),

@@ -3,11 +3,10 @@
 use diesel::prelude::*;
 use uuid::Uuid;
 
-use super::{LinkedPhone, lock_link, parse_camera_name};
+use super::{LinkedPhone, end_link_access, lock_link, parse_camera_name};
 use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::schema::links;
-use crate::socketio;
 use crate::state::SharedState;
 
 /// Oldest first. A phone whose socket is open counts as in use now.
@@ -59,7 +58,7 @@ pub async fn revoke_link(
             lock_link(connection, requester)?;
             Result::<_>::Ok(delete.execute(connection)?)
         })?;
-        socketio::end_link_access(&task_state, camera_id, link_id);
+        end_link_access(&task_state, camera_id, link_id);
         Ok(())
     };
     state.database.run(revoke).await

@@ -14,7 +14,8 @@ use crate::auth::AuthenticatedLink;
 use crate::error::Result;
 use crate::state::SharedState;
 use crate::streams::{
-    LIVE_SEGMENT_DURATION, SegmentKey, StreamCommand, create_unreachable_error, ensure_still_linked,
+    LIVE_SEGMENT_DURATION, Playlist, SegmentKey, StreamCommand, create_stream_not_found_error,
+    create_unreachable_error, ensure_still_linked,
 };
 use crate::viewing::Usage;
 
@@ -95,12 +96,18 @@ pub fn store_segment(
     .is_some()
 }
 
+pub fn read_playlist(state: &SharedState, camera_id: Uuid, token: &str) -> Result<Playlist> {
+    update_stream(state, camera_id, |stream, now| stream.read_playlist(token, now))
+        .flatten()
+        .ok_or_else(create_stream_not_found_error)
+}
+
 pub fn read_segment(
     state: &SharedState,
     camera_id: Uuid,
     token: &str,
     key: SegmentKey,
-) -> Option<Bytes> {
+) -> Result<Bytes> {
     update_stream(state, camera_id, |stream, now| {
         if let SegmentKey::Media(sequence) = key
             && let Some(link_id) = stream.assign_share(token, sequence)
@@ -109,7 +116,9 @@ pub fn read_segment(
             state.viewing.record_usage(AuthenticatedLink { camera_id, link_id }, usage, now);
         }
         stream.read_segment(token, key, now)
-    })?
+    })
+    .flatten()
+    .ok_or_else(create_stream_not_found_error)
 }
 
 /// Repeats a `live:start` that the camera missed while its socket was reconnecting.
@@ -128,7 +137,7 @@ pub fn sweep_streams(state: &SharedState) {
 }
 
 /// Runs `update` on the camera's active stream, if it has one, and stops a stream left without sessions.
-pub fn update_stream<T>(
+fn update_stream<T>(
     state: &SharedState,
     camera_id: Uuid,
     update: impl FnOnce(&mut LiveStream, DateTime<Utc>) -> T,

@@ -3,14 +3,13 @@ use actix_web::{HttpResponse, delete, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::registry::{end_session, read_segment, start_session, update_stream};
+use super::registry::{end_session, read_playlist, read_segment, start_session};
 use super::types::LiveSession;
 use crate::auth::AuthenticatedLink;
 use crate::error::{ErrorBody, Result};
 use crate::state::SharedState;
 use crate::streams::{
-    SegmentKey, create_media_response, create_playlist_response, create_stream_not_found_error,
-    ensure_camera_online,
+    SegmentKey, create_media_response, create_playlist_response, ensure_camera_online,
 };
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -67,9 +66,7 @@ async fn delete_live_session(
 #[get("/cameras/{cameraId}/live/{streamToken}/index.m3u8")]
 async fn get_live_playlist(state: SharedState, path: Path<(Uuid, String)>) -> Result<HttpResponse> {
     let (camera_id, token) = path.into_inner();
-    let playlist =
-        update_stream(&state, camera_id, |stream, now| stream.read_playlist(&token, now));
-    create_playlist_response(&playlist.flatten().ok_or_else(create_stream_not_found_error)?)
+    create_playlist_response(&read_playlist(&state, camera_id, &token)?)
 }
 
 /// The init segment that the playlist names.
@@ -87,7 +84,7 @@ async fn get_live_init_segment(
     path: Path<(Uuid, String)>,
 ) -> Result<HttpResponse> {
     let (camera_id, token) = path.into_inner();
-    serve_segment(&state, camera_id, &token, SegmentKey::Init)
+    read_segment(&state, camera_id, &token, SegmentKey::Init).map(create_media_response)
 }
 
 /// A media segment that the playlist names.
@@ -105,16 +102,5 @@ async fn get_live_media_segment(
     path: Path<(Uuid, String, u32)>,
 ) -> Result<HttpResponse> {
     let (camera_id, token, sequence) = path.into_inner();
-    serve_segment(&state, camera_id, &token, SegmentKey::Media(sequence))
-}
-
-fn serve_segment(
-    state: &SharedState,
-    camera_id: Uuid,
-    token: &str,
-    key: SegmentKey,
-) -> Result<HttpResponse> {
-    read_segment(state, camera_id, token, key)
-        .map(create_media_response)
-        .ok_or_else(create_stream_not_found_error)
+    read_segment(&state, camera_id, &token, SegmentKey::Media(sequence)).map(create_media_response)
 }

@@ -148,7 +148,7 @@ impl LiveStream {
         self.buffer.get(key)
     }
 
-    /// Returns the link that pays for an uploaded segment: the one that asked for the stream last.
+    /// Returns the link that an uploaded segment is metered for: the one with the latest request.
     pub fn assign_upload(&mut self, sequence: u32) -> Option<Uuid> {
         let link_id = self.sessions.values().max_by_key(|session| session.last_request_at)?.link_id;
         self.buffer.add_viewer(sequence, link_id);

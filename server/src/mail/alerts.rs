@@ -38,10 +38,9 @@ pub struct OperatorAlert {
 #[derive(Default)]
 pub struct OperatorAlerts(Mutex<HashMap<AlertCause, OperatorAlert>>);
 
-impl OperatorAlerts {
-    pub fn raise_alert(&self, cause: AlertCause, error: String, at: DateTime<Utc>) {
-        self.0.lock().entry(cause).or_insert(OperatorAlert { cause, error, at });
-    }
+pub fn raise_alert(state: &SharedState, cause: AlertCause, error: String) {
+    let alert = OperatorAlert { cause, error, at: state.clock.now() };
+    state.operator_alerts.0.lock().entry(cause).or_insert(alert);
 }
 
 /// Drops the alerts whose cause was mailed within the hour. The rest stay until they are marked.

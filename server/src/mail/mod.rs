@@ -5,5 +5,7 @@
 mod alerts;
 mod smtp;
 
-pub use alerts::{AlertCause, OperatorAlert, OperatorAlerts, list_due_alerts, mark_alert_enqueued};
+pub use alerts::{
+    AlertCause, OperatorAlert, OperatorAlerts, list_due_alerts, mark_alert_enqueued, raise_alert,
+};
 pub use smtp::Mailer;

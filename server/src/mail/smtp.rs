@@ -26,7 +26,7 @@ impl Mailer {
 
     /// The operator's address is also the sender, which its mail server is sure to accept.
     pub async fn send_alert(&self, alert: &OperatorAlert) -> Result<()> {
-        let (subject, advice) = get_wording(alert.cause);
+        let (subject, advice) = get_subject_and_advice(alert.cause);
         let message = Message::builder()
             .from(Mailbox::new(Some("Sunpost relay".to_owned()), self.operator.email.clone()))
             .to(self.operator.clone())
@@ -43,7 +43,7 @@ impl Mailer {
     }
 }
 
-fn get_wording(cause: AlertCause) -> (&'static str, &'static str) {
+fn get_subject_and_advice(cause: AlertCause) -> (&'static str, &'static str) {
     match cause {
         AlertCause::PhotoStorage => (
             "Sunpost: photo storage is failing",

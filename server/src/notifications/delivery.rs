@@ -20,8 +20,9 @@ const DISPATCH_INTERVAL: Duration = Duration::from_secs(1);
 pub fn emit_deliveries(state: &SharedState, deliveries: Vec<Delivery>) {
     for Delivery { link_id, notification } in deliveries {
         let (ack_state, notification_id) = (state.clone(), notification.id);
-        let on_ack =
-            move |_: IgnoredAny| async move { acknowledge(&ack_state, notification_id).await };
+        let on_ack = move |_: IgnoredAny| async move {
+            acknowledge_notification(&ack_state, notification_id).await
+        };
         state.hub.emit_to_link_with_ack(
             notification.camera_id,
             link_id,
@@ -32,7 +33,7 @@ pub fn emit_deliveries(state: &SharedState, deliveries: Vec<Delivery>) {
     }
 }
 
-pub async fn acknowledge(state: &SharedState, notification_id: Uuid) -> Result<()> {
+pub async fn acknowledge_notification(state: &SharedState, notification_id: Uuid) -> Result<()> {
     let delete = diesel::delete(notifications::table.find(notification_id));
     state.database.run(move |connection| Ok(delete.execute(connection)?)).await?;
     Ok(())
@@ -55,18 +56,18 @@ pub fn load_deliverable(
         .map(|recipient| row.into_delivery(&recipient)))
 }
 
-/// Calls `deliver_due` periodically, and never returns.
+/// Calls `deliver_due_notifications` periodically, and never returns.
 pub async fn run_dispatcher(state: SharedState) {
     loop {
-        if let Err(error) = deliver_due(&state).await {
+        if let Err(error) = deliver_due_notifications(&state).await {
             tracing::error!(error = error.format_chain(), "cannot deliver scheduled notifications");
         }
         tokio::time::sleep(DISPATCH_INTERVAL).await;
     }
 }
 
-/// Releases and emits the deferred notifications and summaries whose time has come.
-pub async fn deliver_due(state: &SharedState) -> Result<()> {
+/// Releases and emits the deferred notifications and summaries that are due.
+pub async fn deliver_due_notifications(state: &SharedState) -> Result<()> {
     let query = notifications::table
         .filter(notifications::released_at.is_null())
         .filter(notifications::deliver_at.le(state.clock.now()))
@@ -99,7 +100,11 @@ fn release_for_camera(
 }
 
 /// Called when a phone connects: emits what it has not acknowledged.
-pub async fn deliver_pending(state: &SharedState, camera_id: Uuid, link_id: Uuid) -> Result<()> {
+pub async fn deliver_pending_notifications(
+    state: &SharedState,
+    camera_id: Uuid,
+    link_id: Uuid,
+) -> Result<()> {
     let now = state.clock.now();
     let deliveries = state
         .database

@@ -1,4 +1,4 @@
-//! Notifications: who is told of what, and when.
+//! Notifications: their recipients, their scheduling and their delivery.
 //!
 //! A row is stored per phone, in the transaction of its cause. It is released once `deliver_at` has
 //! passed, emitted on the phone's socket, and deleted when it is acknowledged.
@@ -14,7 +14,8 @@ mod types;
 
 pub use alerts::{Alert, create_alerts};
 pub use delivery::{
-    acknowledge, deliver_due, deliver_pending, emit_deliveries, load_deliverable, run_dispatcher,
+    acknowledge_notification, deliver_due_notifications, deliver_pending_notifications,
+    emit_deliveries, load_deliverable, run_dispatcher,
 };
 pub use routes::configure;
 pub use row::Delivery;

@@ -19,7 +19,7 @@ pub struct Recipient {
     window_category: Option<PassageCategory>,
     enabled_categories: Vec<Option<PassageCategory>>,
     snoozed_until: Option<DateTime<Utc>>,
-    /// The requested value: "off" silences passages before the camera confirms it.
+    /// The requested value: "off" suppresses notifications before the camera confirms it.
     is_detection_enabled: bool,
 }
 

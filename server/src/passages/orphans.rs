@@ -6,8 +6,9 @@ use chrono::TimeDelta;
 use diesel::prelude::*;
 use uuid::Uuid;
 
+use crate::cameras::list_camera_ids;
 use crate::error::Result;
-use crate::schema::{cameras, passages};
+use crate::schema::passages;
 use crate::state::SharedState;
 
 /// A younger file may belong to an upload that has yet to commit.
@@ -16,12 +17,8 @@ const MIN_ORPHAN_AGE: TimeDelta = TimeDelta::hours(1);
 /// Visits only the cameras in the database, so that a relay started on the wrong database, or on
 /// one that is not restored yet, deletes nothing.
 pub async fn delete_orphans(state: &SharedState) -> Result<()> {
-    let camera_ids: Vec<Uuid> = state
-        .database
-        .run(|connection| Ok(cameras::table.select(cameras::id).load(connection)?))
-        .await?;
     let mut file_count = 0;
-    for camera_id in camera_ids {
+    for camera_id in list_camera_ids(state).await? {
         match delete_camera_orphans(state, camera_id).await {
             Ok(count) => file_count += count,
             Err(error) if state.database.is_reachable() => {

@@ -100,6 +100,22 @@ impl PhotoStore {
         .await
     }
 
+    /// Succeeds for a file that does not exist.
+    pub async fn delete_images(&self, camera_id: Uuid, passage_ids: &[Uuid]) -> Result<()> {
+        let list_paths = |&passage_id: &Uuid| {
+            [ImageKind::Photo, ImageKind::Thumbnail]
+                .map(|kind| self.get_path(camera_id, passage_id, kind))
+        };
+        let paths: Vec<_> = passage_ids.iter().flat_map(list_paths).collect();
+        self.run_io(move || {
+            paths.iter().try_for_each(|path| match fs::remove_file(path) {
+                Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
+                result => result,
+            })
+        })
+        .await
+    }
+
     pub(super) async fn list_files(&self, camera_id: Uuid) -> Result<Vec<StoredFile>> {
         let directory = self.get_directory(camera_id);
         self.run_io(move || match fs::read_dir(directory) {

@@ -11,7 +11,7 @@ use crate::cameras::{LockedCamera, lock_camera};
 use crate::clock::MIN_PLAUSIBLE_TIME;
 use crate::detection::DetectionState;
 use crate::error::{ApiError, ErrorCode, Result};
-use crate::mail::AlertCause;
+use crate::mail::{AlertCause, raise_alert};
 use crate::notifications::{self, Delivery};
 use crate::schema::{cameras, passages};
 use crate::state::SharedState;
@@ -37,7 +37,7 @@ pub async fn receive_passage(
     let now = state.clock.now();
     let mut passage = build_row(camera_id, metadata, now);
 
-    // Decided before the photo is touched, so that a retry costs no decoding and replaces no file.
+    // Decided before the photo is processed, so that a retry costs no decoding and replaces no file.
     let (candidate, task_state) = (passage.clone(), state.clone());
     let is_admitted = state
         .database
@@ -66,12 +66,9 @@ async fn store_photo(
             return Ok(false);
         }
     };
-    let raise_alert = |error: &ApiError| {
-        let now = state.clock.now();
-        state.operator_alerts.raise_alert(AlertCause::PhotoStorage, error.format_chain(), now);
-    };
     let result = state.photos.write_images(camera_id, passage_id, photo, thumbnail).await;
-    result.inspect_err(raise_alert)?;
+    result
+        .inspect_err(|error| raise_alert(state, AlertCause::PhotoStorage, error.format_chain()))?;
     Ok(true)
 }
 

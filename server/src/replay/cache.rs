@@ -32,7 +32,7 @@ pub struct ChunkCache {
 }
 
 struct Slot {
-    /// The fetch, or the last upload of an earlier chunk: a slow camera works through a queue.
+    /// The fetch, or the last upload of an earlier chunk: a camera uploads its chunks in order.
     waiting_since: DateTime<Utc>,
     sender: watch::Sender<Option<Bytes>>,
 }

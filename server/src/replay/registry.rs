@@ -71,7 +71,7 @@ pub async fn read_segment(
     {
         return Ok(segment);
     }
-    // The wait also ends when the stream does, which is no fault of the camera.
+    // The wait also ends when the stream does, which is a 404 and not a timeout.
     handle_request(state, camera_id, token, |_, _| Some(()))?;
     Err(create_unreachable_error())
 }

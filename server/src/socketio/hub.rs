@@ -74,12 +74,10 @@ impl Hub {
         event_name: &'static str,
         payload: &impl Serialize,
         on_ack: impl FnOnce(A) -> F + Clone + Send + 'static,
-    ) -> bool {
-        let sockets = self.list_link_sockets(camera_id, link_id);
-        for socket in &sockets {
+    ) {
+        for socket in self.list_link_sockets(camera_id, link_id) {
             socket.send(Command::emit_with_ack(event_name, payload, on_ack.clone()));
         }
-        !sockets.is_empty()
     }
 
     pub fn emit_to_camera(
@@ -101,12 +99,9 @@ impl Hub {
         )
     }
 
-    /// Emits an event that has no payload.
-    pub fn signal_camera(&self, camera_id: Uuid, event_name: &str) -> bool {
-        self.send_to_camera(
-            camera_id,
-            Command::Send(EncodedPacket::from_event(event_name, Payload::Empty)),
-        )
+    pub fn emit_empty_to_camera(&self, camera_id: Uuid, event_name: &str) {
+        let packet = EncodedPacket::from_event(event_name, Payload::Empty);
+        self.send_to_camera(camera_id, Command::Send(packet));
     }
 
     pub fn emit_to_camera_with_ack<
@@ -118,8 +113,8 @@ impl Hub {
         event_name: &'static str,
         payload: &impl Serialize,
         on_ack: impl FnOnce(A) -> F + Send + 'static,
-    ) -> bool {
-        self.send_to_camera(camera_id, Command::emit_with_ack(event_name, payload, on_ack))
+    ) {
+        self.send_to_camera(camera_id, Command::emit_with_ack(event_name, payload, on_ack));
     }
 
     pub fn is_link_connected(&self, camera_id: Uuid, link_id: Uuid) -> bool {

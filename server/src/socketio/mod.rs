@@ -15,9 +15,9 @@ mod socket;
 mod socket_thread;
 mod task_queue;
 mod transport;
+mod upgrade;
 
 pub use hub::{ConnectionCounts, Hub};
-pub use phone::end_link_access;
 pub use server::build_server;
 
 /// The largest incoming message, after reassembly of its fragments.

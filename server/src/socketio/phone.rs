@@ -13,17 +13,10 @@ use super::{
 use crate::{
     auth::{self, AuthenticatedLink},
     error::{ApiError, Result},
-    live, notifications, replay,
+    notifications,
     state::SharedState,
     talk::{self, Speaker, TalkRefusal},
 };
-
-/// Ends the sockets and streams of a link. Call it after the link's deletion is committed.
-pub fn end_link_access(state: &SharedState, camera_id: Uuid, link_id: Uuid) {
-    state.hub.disconnect_link(camera_id, link_id);
-    live::end_link_sessions(state, camera_id, link_id);
-    replay::end_link_stream(state, camera_id, link_id);
-}
 
 pub struct PhoneEndpoint {
     pub state: SharedState,
@@ -56,7 +49,7 @@ impl Session for PhoneSession {
         async move {
             // A revocation between the first check and the registration found no socket to end.
             auth::authenticate_link(&state, camera_id, &token).await?;
-            notifications::deliver_pending(&state, camera_id, link_id).await
+            notifications::deliver_pending_notifications(&state, camera_id, link_id).await
         }
         .boxed_local()
     }

@@ -1,4 +1,4 @@
-//! The checks around the start of a stream.
+//! The checks at the start of a stream, and its end when access is revoked.
 
 use uuid::Uuid;
 
@@ -6,7 +6,7 @@ use crate::auth::AuthenticatedLink;
 use crate::error::{ApiError, ErrorCode, Result};
 use crate::links::lock_link;
 use crate::state::SharedState;
-use crate::status;
+use crate::{live, replay, status};
 
 pub async fn ensure_camera_online(state: &SharedState, camera_id: Uuid) -> Result<()> {
     let is_online = status::is_camera_online(state, camera_id).await?;
@@ -20,9 +20,7 @@ pub async fn ensure_still_linked(state: &SharedState, link: AuthenticatedLink) -
     state.database.run(move |connection| lock_link(connection, link)).await
 }
 
-pub fn create_unreachable_error() -> ApiError {
-    ApiError::new(
-        ErrorCode::CameraUnreachable,
-        "camera did not upload the requested segments in time",
-    )
+pub fn end_link_streams(state: &SharedState, camera_id: Uuid, link_id: Uuid) {
+    live::end_link_sessions(state, camera_id, link_id);
+    replay::end_link_stream(state, camera_id, link_id);
 }

@@ -11,10 +11,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-pub use access::{create_unreachable_error, ensure_camera_online, ensure_still_linked};
+pub use access::{end_link_streams, ensure_camera_online, ensure_still_linked};
 pub use playlist::{LIVE_SEGMENT_DURATION, Playlist};
 pub use responses::{
     create_media_response, create_playlist_response, create_stream_not_found_error,
+    create_unreachable_error,
 };
 pub use routes::configure;
 pub use sweeper::{apply_timeouts, run_sweeper};

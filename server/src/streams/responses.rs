@@ -1,5 +1,4 @@
 use actix_web::HttpResponse;
-use actix_web::http::header::{CacheControl, CacheDirective};
 use bytes::Bytes;
 
 use super::Playlist;
@@ -8,21 +7,20 @@ use crate::error::{ApiError, ErrorCode, Result};
 pub fn create_playlist_response(playlist: &Playlist) -> Result<HttpResponse> {
     let mut body = Vec::new();
     playlist.to_media_playlist().write_to(&mut body).map_err(ApiError::internal)?;
-    Ok(create_response("application/vnd.apple.mpegurl", body.into()))
+    Ok(HttpResponse::Ok().content_type("application/vnd.apple.mpegurl").body(body))
 }
 
 pub fn create_media_response(segment: Bytes) -> HttpResponse {
-    create_response("video/mp4", segment)
+    HttpResponse::Ok().content_type("video/mp4").body(segment)
 }
 
 pub fn create_stream_not_found_error() -> ApiError {
     ApiError::new(ErrorCode::StreamNotFound, "stream has ended or has no such segment")
 }
 
-/// `no-store` keeps a cache from serving a stream after its session has ended.
-fn create_response(content_type: &'static str, body: Bytes) -> HttpResponse {
-    HttpResponse::Ok()
-        .content_type(content_type)
-        .insert_header(CacheControl(vec![CacheDirective::NoStore]))
-        .body(body)
+pub fn create_unreachable_error() -> ApiError {
+    ApiError::new(
+        ErrorCode::CameraUnreachable,
+        "camera did not upload the requested segments in time",
+    )
 }

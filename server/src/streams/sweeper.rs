@@ -13,7 +13,7 @@ pub async fn run_sweeper(state: SharedState) {
     }
 }
 
-/// Ends the sessions, streams and talk locks whose time is up.
+/// Ends the sessions, streams and talk locks that have timed out.
 pub fn apply_timeouts(state: &SharedState) {
     live::sweep_streams(state);
     replay::sweep_streams(state);

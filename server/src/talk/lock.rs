@@ -135,5 +135,5 @@ fn emit_interruption(state: &SharedState, speaker: Speaker, reason: TalkEndReaso
 }
 
 fn emit_stop(state: &SharedState, camera_id: Uuid) {
-    state.hub.signal_camera(camera_id, "talk:stop");
+    state.hub.emit_empty_to_camera(camera_id, "talk:stop");
 }

@@ -50,7 +50,7 @@ impl Subscriber {
     /// Advances the clock, then runs the dispatcher once.
     pub async fn advance_seconds(&self, seconds: i64) {
         self.app.advance(TimeDelta::seconds(seconds));
-        notifications::deliver_due(&self.app.state).await.unwrap();
+        notifications::deliver_due_notifications(&self.app.state).await.unwrap();
     }
 
     /// Acknowledges and returns the notifications that have arrived since the last call.

@@ -59,6 +59,17 @@ async fn a_player_receives_the_uploaded_bytes() {
 }
 
 #[actix_web::test]
+async fn a_playlist_and_its_segments_must_not_be_stored() {
+    let mut scenario = Scenario::start().await;
+
+    let Viewing { session, .. } = scenario.start_live().await;
+
+    for name in ["index.m3u8", "1.m4s"] {
+        assert_eq!(scenario.fetch_file(&session, name).await.headers["Cache-Control"], "no-store");
+    }
+}
+
+#[actix_web::test]
 async fn five_phones_share_one_upload() {
     let mut scenario = Scenario::start().await;
     scenario.start_live().await;

@@ -65,7 +65,7 @@ async fn a_new_camera_connection_replaces_the_previous_one() {
     let mut new_socket = scenario.camera.connect().await;
 
     assert_eq!(scenario.camera_socket.wait_for_close().await, CloseReason::Disconnect);
-    scenario.app.state.hub.signal_camera(scenario.camera.id, "signal:probe");
+    scenario.app.state.hub.emit_empty_to_camera(scenario.camera.id, "signal:probe");
     assert_eq!(new_socket.drain_payloads("signal:probe").await.len(), 1);
 }
 
