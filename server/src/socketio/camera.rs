@@ -3,16 +3,14 @@
 use futures_util::FutureExt;
 use uuid::Uuid;
 
-use super::{
-    endpoint::{
-        Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error, parse_payload,
-    },
-    packet::Payload,
-    socket::Socket,
+use super::endpoint::{
+    Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error, parse_payload,
 };
-use crate::{
-    auth, detection, error::Result, live, recordings, replay, state::SharedState, status, talk,
-};
+use super::packet::Payload;
+use super::socket::Socket;
+use crate::error::Result;
+use crate::state::SharedState;
+use crate::{auth, detection, live, recordings, replay, status, talk};
 
 pub struct CameraEndpoint {
     pub state: SharedState,

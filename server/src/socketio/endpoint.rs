@@ -1,9 +1,12 @@
 //! What a connection needs from the application.
 
-use futures_util::{FutureExt, future::LocalBoxFuture};
-use serde::{Serialize, de::DeserializeOwned};
+use futures_util::FutureExt;
+use futures_util::future::LocalBoxFuture;
+use serde::Serialize;
+use serde::de::DeserializeOwned;
 
-use super::{packet::Payload, socket::Socket};
+use super::packet::Payload;
+use super::socket::Socket;
 use crate::error::{ApiError, Result};
 
 /// Asynchronous work that runs in order with the other events of its connection.

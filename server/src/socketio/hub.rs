@@ -4,13 +4,12 @@ use std::collections::HashMap;
 
 use bytes::Bytes;
 use parking_lot::RwLock;
-use serde::{Serialize, de::DeserializeOwned};
+use serde::Serialize;
+use serde::de::DeserializeOwned;
 use uuid::Uuid;
 
-use super::{
-    packet::{EncodedPacket, Payload},
-    socket::{Command, Socket},
-};
+use super::packet::{EncodedPacket, Payload};
+use super::socket::{Command, Socket};
 use crate::error::Result;
 
 /// A further socket replaces the oldest, which is usually one that a network change left open.

@@ -3,12 +3,10 @@
 //! The reader of actix-web-actors neither reassembles fragments nor limits how far it reads ahead
 //! of the actor. This one reads only when no complete frame is buffered, so TCP slows a fast peer.
 
-use std::{
-    io,
-    mem::MaybeUninit,
-    pin::Pin,
-    task::{Context, Poll, ready},
-};
+use std::io;
+use std::mem::MaybeUninit;
+use std::pin::Pin;
+use std::task::{Context, Poll, ready};
 
 use actix_codec::Decoder;
 use actix_http::ws::{Codec, Frame, Item, Message, ProtocolError};

@@ -3,20 +3,16 @@
 use futures_util::{FutureExt, future};
 use uuid::Uuid;
 
-use super::{
-    endpoint::{
-        Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error, parse_payload,
-    },
-    packet::{EncodedPacket, Payload},
-    socket::{Command, Socket},
+use super::endpoint::{
+    Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error, parse_payload,
 };
-use crate::{
-    auth::{self, AuthenticatedLink},
-    error::{ApiError, Result},
-    notifications,
-    state::SharedState,
-    talk::{self, Speaker, TalkRefusal},
-};
+use super::packet::{EncodedPacket, Payload};
+use super::socket::{Command, Socket};
+use crate::auth::{self, AuthenticatedLink};
+use crate::error::{ApiError, Result};
+use crate::notifications;
+use crate::state::SharedState;
+use crate::talk::{self, Speaker, TalkRefusal};
 
 pub struct PhoneEndpoint {
     pub state: SharedState,

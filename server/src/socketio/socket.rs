@@ -2,13 +2,12 @@
 
 use actix::Addr;
 use futures_util::FutureExt;
-use serde::{Serialize, de::DeserializeOwned};
+use serde::Serialize;
+use serde::de::DeserializeOwned;
 
-use super::{
-    connection::Connection,
-    endpoint::{Task, parse_payload},
-    packet::{EncodedPacket, Payload},
-};
+use super::connection::Connection;
+use super::endpoint::{Task, parse_payload};
+use super::packet::{EncodedPacket, Payload};
 use crate::error::Result;
 
 /// Builds the task that handles an acknowledgement.

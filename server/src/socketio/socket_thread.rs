@@ -9,7 +9,9 @@ use bytes::BytesMut;
 use tokio::net::TcpStream;
 use tokio::sync::{mpsc, oneshot};
 
-use super::{endpoint::Endpoint, message_reader::MessageReader, transport::run_connection};
+use super::endpoint::Endpoint;
+use super::message_reader::MessageReader;
+use super::transport::run_connection;
 
 /// A connection whose WebSocket handshake has been answered.
 pub struct UpgradedConnection {

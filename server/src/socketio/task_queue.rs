@@ -1,6 +1,8 @@
 //! Runs the asynchronous work of one connection in order of arrival.
 
-use std::{cell::RefCell, collections::VecDeque, rc::Rc};
+use std::cell::RefCell;
+use std::collections::VecDeque;
+use std::rc::Rc;
 
 use futures_util::future::LocalBoxFuture;
 

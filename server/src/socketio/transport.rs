@@ -1,12 +1,10 @@
 //! Runs a connection actor on a byte stream, with a bounded outgoing queue.
 
-use std::{
-    future::poll_fn,
-    io,
-    pin::{Pin, pin},
-    task::{Context, Poll, ready},
-    time::Duration,
-};
+use std::future::poll_fn;
+use std::io;
+use std::pin::{Pin, pin};
+use std::task::{Context, Poll, ready};
+use std::time::Duration;
 
 use actix::AsyncContext;
 use actix_web_actors::ws::WebsocketContext;
@@ -14,7 +12,9 @@ use bytes::{Buf, Bytes, BytesMut};
 use futures_util::{Stream, stream};
 use tokio::io::{AsyncRead, AsyncWrite, AsyncWriteExt};
 
-use super::{connection::Connection, endpoint::Endpoint, message_reader::MessageReader};
+use super::connection::Connection;
+use super::endpoint::Endpoint;
+use super::message_reader::MessageReader;
 
 /// Output that the kernel has not accepted. A peer that is further behind is disconnected.
 pub const MAX_QUEUED_BYTES: usize = 1024 * 1024;

@@ -4,13 +4,9 @@ use actix_web_actors::ws::CloseCode;
 use futures_util::{FutureExt, future};
 
 use super::{Connection, Context, Phase, get_socket, write_packet};
-use crate::{
-    error::ApiError,
-    socketio::{
-        packet::{Event, OutgoingPacket, Payload},
-        socket::Command,
-    },
-};
+use crate::error::ApiError;
+use crate::socketio::packet::{Event, OutgoingPacket, Payload};
+use crate::socketio::socket::Command;
 
 impl Connection {
     pub(super) fn handle_event(&mut self, event: Event, context: &mut Context) {

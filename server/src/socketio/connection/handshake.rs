@@ -7,17 +7,14 @@ use actix_web_actors::ws::CloseCode;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{
-    Connection, Context, Phase,
-    events::log_error,
-    get_socket,
-    heartbeat::{PING_INTERVAL, PING_TIMEOUT},
-    write_packet,
-};
-use crate::{
-    error::ApiError,
-    socketio::{MAX_MESSAGE_BYTES, endpoint::Session, packet::OutgoingPacket, socket::Command},
-};
+use super::events::log_error;
+use super::heartbeat::{PING_INTERVAL, PING_TIMEOUT};
+use super::{Connection, Context, Phase, get_socket, write_packet};
+use crate::error::ApiError;
+use crate::socketio::MAX_MESSAGE_BYTES;
+use crate::socketio::endpoint::Session;
+use crate::socketio::packet::OutgoingPacket;
+use crate::socketio::socket::Command;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 

@@ -10,12 +10,10 @@ mod tests;
 use actix::{Actor, ActorContext, AsyncContext, Handler, SpawnHandle, StreamHandler};
 use actix_web_actors::ws::{CloseCode, Message, ProtocolError, WebsocketContext};
 
-use super::{
-    endpoint::{Endpoint, Session},
-    packet::{Decoder, EncodedPacket, IncomingPacket, OutgoingPacket},
-    socket::{Command, Socket},
-    task_queue::TaskQueue,
-};
+use super::endpoint::{Endpoint, Session};
+use super::packet::{Decoder, EncodedPacket, IncomingPacket, OutgoingPacket};
+use super::socket::{Command, Socket};
+use super::task_queue::TaskQueue;
 use acks::PendingAcks;
 
 type Context = WebsocketContext<Connection>;

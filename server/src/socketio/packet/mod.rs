@@ -7,7 +7,8 @@ mod encode;
 mod tests;
 
 use bytes::Bytes;
-use serde::{Serialize, de::DeserializeOwned};
+use serde::Serialize;
+use serde::de::DeserializeOwned;
 use serde_json::Value;
 
 pub use decode::Decoder;

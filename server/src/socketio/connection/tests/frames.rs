@@ -2,7 +2,9 @@ use actix_http::ws::Item;
 use bytes::Bytes;
 
 use super::*;
-use crate::socketio::{MAX_MESSAGE_BYTES, packet::EncodedPacket, transport::MAX_QUEUED_BYTES};
+use crate::socketio::MAX_MESSAGE_BYTES;
+use crate::socketio::packet::EncodedPacket;
+use crate::socketio::transport::MAX_QUEUED_BYTES;
 
 const BINARY_ECHO: &str = r#"451-1["echo",{"_placeholder":true,"num":0}]"#;
 

@@ -5,7 +5,8 @@ mod frames;
 mod handshake;
 mod heartbeat;
 
-use std::{sync::Arc, time::Duration};
+use std::sync::Arc;
+use std::time::Duration;
 
 use actix_codec::Framed;
 use actix_http::ws::{CloseCode, Codec, Frame, Message};
@@ -14,17 +15,15 @@ use futures_util::{FutureExt, SinkExt, StreamExt, future};
 use parking_lot::Mutex;
 use tokio::io::DuplexStream;
 
-use crate::{
-    auth::create_revoked_error,
-    error::{ApiError, Result},
-    socketio::{
-        endpoint::{Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error},
-        message_reader::MessageReader,
-        packet::Payload,
-        socket::{Command, Socket},
-        transport::run_connection,
-    },
+use crate::auth::create_revoked_error;
+use crate::error::{ApiError, Result};
+use crate::socketio::endpoint::{
+    Endpoint, Reply, Session, Task, create_reply, create_unknown_event_error,
 };
+use crate::socketio::message_reader::MessageReader;
+use crate::socketio::packet::Payload;
+use crate::socketio::socket::{Command, Socket};
+use crate::socketio::transport::run_connection;
 
 /// Accepts the token `valid`. Its events are `noop`, `echo`, and `sleep`, which echoes a delay.
 #[derive(Clone, Default)]
