@@ -5,6 +5,8 @@ import { seedCamera } from '@/testing/stores';
 
 import { httpClient, requestCamera, subscribeToRevocation } from './client';
 
+jest.useFakeTimers();
+
 const ROUTE = `GET /cameras/${CAMERA_ID}/status`;
 const requestStatus = () => requestCamera(CAMERA_ID, { url: '/status' });
 const onRevocation = jest.fn();
@@ -19,6 +21,20 @@ beforeEach(() => {
 it('times out after 10 seconds', () => {
   expect(httpClient.defaults.timeout).toBe(10_000);
 });
+
+it.each([
+  [9_999, 'network'],
+  [10_000, 'timeout'],
+])(
+  'rejects a network error after %d ms with code %s',
+  async (elapsedMs, code) => {
+    relay.on(ROUTE, () => {
+      jest.advanceTimersByTime(elapsedMs);
+      return 'network';
+    });
+    await expect(requestStatus()).rejects.toMatchObject({ code });
+  },
+);
 
 it('sends the device token', async () => {
   relay.on(ROUTE, { data: {} });

@@ -7,7 +7,7 @@ import { getDeviceToken } from '@/stores/device-tokens.store';
 import { hasErrorCode, RelayError } from './errors';
 import type { ErrorBody } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const BODILESS_STATUSES = [202, 204];
 
 export const httpClient = axios.create({
@@ -38,9 +38,14 @@ const isErrorBody = (data: unknown): data is ErrorBody =>
   typeof data.code === 'string' &&
   'message' in data;
 
-const convertTransportError = (error: unknown): RelayError => {
-  if (axios.isCancel(error)) return new RelayError('cancelled');
-  const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+/** React Native on Android reports an elapsed timeout as a network error, so `elapsedMs` also counts. */
+const convertTransportError = (
+  error: unknown,
+  elapsedMs: number,
+): RelayError => {
+  const isTimeout =
+    elapsedMs >= REQUEST_TIMEOUT_MS ||
+    (axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
   return new RelayError(isTimeout ? 'timeout' : 'network');
 };
 
@@ -49,6 +54,7 @@ export const sendRequest = async (
   config: AxiosRequestConfig,
   deviceToken?: string,
 ): Promise<AxiosResponse<unknown>> => {
+  const startedAt = Date.now();
   try {
     return await httpClient.request({
       ...config,
@@ -60,7 +66,7 @@ export const sendRequest = async (
       },
     });
   } catch (error) {
-    throw convertTransportError(error);
+    throw convertTransportError(error, Date.now() - startedAt);
   }
 };
 
@@ -85,7 +91,7 @@ export const requestRelay = async <Body>(
     outcomeListeners.emit('answered');
     return body as Body;
   } catch (error) {
-    if (error instanceof RelayError && error.code !== 'cancelled') {
+    if (error instanceof RelayError) {
       const { code } = error;
       outcomeListeners.emit(
         code === 'network' || code === 'timeout' ? code : 'answered',

@@ -4,7 +4,7 @@ import type { ErrorBody } from './types';
  * The relay's codes, and the client's own:
  * - `network`: no response, or one that did not come from the relay
  * - `timeout`: no response within the timeout
- * - `cancelled`: the request was aborted, or its camera was removed
+ * - `cancelled`: the camera was removed or linked again during the request
  */
 export type RelayErrorCode =
   ErrorBody['code'] | 'network' | 'timeout' | 'cancelled';
