@@ -5,6 +5,7 @@ import { loadStateStores } from '@/stores/load-state.store';
 import { getPassages } from '@/stores/passages.store';
 import { statusStore } from '@/stores/status.store';
 import {
+  changeAppState,
   flushPromises,
   restartApp,
   serveCamera,
@@ -76,6 +77,25 @@ it('is offline while the phone has no network', () => {
   const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
   notifyListener({ isConnected: false });
   expect(getIsOffline()).toBe(true);
+});
+
+describe('on a return to the foreground with no report that the network is back', () => {
+  beforeEach(() => {
+    const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
+    notifyListener({ isConnected: false, type: 'none' });
+  });
+  afterEach(flushPromises);
+
+  it('stays offline until the relay answers', () => {
+    changeAppState('active');
+    expect(getIsOffline()).toBe(true);
+  });
+
+  it('is online once the relay answers', async () => {
+    changeAppState('active');
+    await flushPromises();
+    expect(getIsOffline()).toBe(false);
+  });
 });
 
 it('is offline when the socket drops and the relay does not answer', async () => {

@@ -30,11 +30,18 @@ import {
 } from './status';
 import { sendPendingUnlinks } from './unlink';
 
-/** For each moment at which the app may have missed events. */
+/** Runs whenever the app may have missed events. */
 const resumeCameras = () => {
   getLinkedCameraIds().forEach(markStatusUnconfirmed);
   runInBackground(reloadMissingTokens().then(refreshAllCameras));
   runInBackground(sendPendingUnlinks());
+};
+
+/** iOS reports no network change to a suspended app, so the relay's responses replace an earlier "no network". */
+const handleForeground = () => {
+  if (!useConnectionStore.getState().hasNetwork)
+    useConnectionStore.setState({ hasNetwork: true, isRelayReachable: false });
+  resumeCameras();
 };
 
 /** A socket error does not say why. An HTTP request tells an outage from a revoked link. */
@@ -84,7 +91,7 @@ export const startConnection = (): (() => void) => {
   const unsubscribeFunctions = [
     NetInfo.addEventListener(handleNetworkChange),
     useClockStore.subscribe(handleClockChange),
-    subscribeToForeground(resumeCameras),
+    subscribeToForeground(handleForeground),
     subscribeToRevocation((cameraId) =>
       runInBackground(handleRevocation(cameraId)),
     ),
