@@ -24,9 +24,9 @@ const removeBanners = (predicate: (banner: LocalNotification) => boolean) =>
 export const dismissBanner = (id: string) =>
   removeBanners((banner) => banner.id === id);
 
-export const tapBanner = ({ id, body, target }: LocalNotification) => {
+export const tapBanner = ({ id, target }: LocalNotification) => {
   dismissBanner(id);
-  dispatchTap({ id, body }, target);
+  dispatchTap(target);
 };
 
 /** Records each registration in localStorage, where tests and developers can read it. */

@@ -18,7 +18,7 @@ import { seedCamera } from '@/testing/stores';
 
 import { createNativeServices } from '.';
 
-jest.mock('socket.io-client', () => require('@/testing/sockets'));
+jest.mock('socket.io-client', () => jest.requireActual('@/testing/sockets'));
 jest.mock('@sentry/react-native', () => ({}));
 
 let relay;

@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createNotifier, MAX_DISPLAYED_COUNT } from './notifier.service';
@@ -10,10 +10,11 @@ const TARGET = {
 };
 const NOTIFICATION = { id: 'notification-1', data: { target: TARGET } };
 
-const emitEvent = (subscribe, type = EventType.PRESS) =>
-  jest
-    .mocked(subscribe)
-    .mock.lastCall[0]({ type, detail: { notification: NOTIFICATION } });
+const emitEvent = (
+  subscribe,
+  { type = EventType.PRESS, notification = NOTIFICATION } = {},
+) =>
+  jest.mocked(subscribe).mock.lastCall[0]({ type, detail: { notification } });
 
 const collectTaps = async (notifier) => {
   const taps = [];
@@ -21,6 +22,18 @@ const collectTaps = async (notifier) => {
   await new Promise(process.nextTick);
   return taps;
 };
+
+const showNotification = (overrides = {}) =>
+  createNotifier().showNotification({
+    id: 'notification-1',
+    channel: 'visitors',
+    title: 'North field',
+    body: 'A fox.',
+    timestamp: 1,
+    photoUri: null,
+    target: TARGET,
+    ...overrides,
+  });
 
 beforeEach(() =>
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null),
@@ -64,10 +77,22 @@ test('reports once a tap that a cold start delivers twice', async () => {
   expect(await collectTaps(notifier)).toEqual([TARGET]);
 });
 
+test('reports a tap on a later alert with the same ID and text', async () => {
+  await showNotification({ timestamp: 1 });
+  await showNotification({ timestamp: 2 });
+  const taps = await collectTaps(createNotifier());
+
+  for (const [notification] of jest.mocked(notifee.displayNotification).mock
+    .calls)
+    await emitEvent(notifee.onForegroundEvent, { notification });
+
+  expect(taps).toEqual([TARGET, TARGET]);
+});
+
 test('ignores a dismissal', async () => {
   const taps = await collectTaps(createNotifier());
 
-  await emitEvent(notifee.onForegroundEvent, EventType.DISMISSED);
+  await emitEvent(notifee.onForegroundEvent, { type: EventType.DISMISSED });
 
   expect(taps).toEqual([]);
 });
@@ -89,18 +114,7 @@ test("cancels only the given camera's notifications", async () => {
   ]);
 });
 
-const showNotification = (photoUri = null) =>
-  createNotifier().showNotification({
-    id: 'notification-1',
-    channel: 'visitors',
-    title: 'North field',
-    body: 'A fox.',
-    timestamp: 1,
-    photoUri,
-    target: TARGET,
-  });
-
-test('cancels the oldest quiet notification when the Android tray is full', async () => {
+test('cancels the oldest activity notification when the Android tray is full', async () => {
   jest.mocked(notifee.getDisplayedNotifications).mockResolvedValue(
     Array.from({ length: MAX_DISPLAYED_COUNT }, (_, index) => ({
       id: `shown-${index}`,
@@ -120,9 +134,19 @@ test('cancels the oldest quiet notification when the Android tray is full', asyn
 });
 
 test('displays a notification whose photo file is gone', async () => {
-  await showNotification('file:///missing.jpg');
+  await showNotification({ photoUri: 'file:///missing.jpg' });
 
   expect(notifee.displayNotification).toHaveBeenCalledWith(
     expect.objectContaining({ body: 'A fox.' }),
   );
+});
+
+test('displays nothing without the permission', async () => {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  await showNotification();
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
 });

@@ -4,6 +4,7 @@ import notifee, {
   EventType,
   type Notification,
 } from '@notifee/react-native';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { NotificationTarget, Notifier } from '@/services/device.service';
@@ -25,29 +26,34 @@ const cancelDisplayed = (notifications: DisplayedNotification[]) =>
 /** Android silently drops an app's notifications beyond about 50, and fewer on some phones. */
 export const MAX_DISPLAYED_COUNT = 20;
 
-/** Makes room for one more by cancelling the oldest, those of the quiet channel first. */
+/** Leaves fewer than `MAX_DISPLAYED_COUNT`. It cancels the oldest, those of the `activity` channel first. */
 const pruneNotifications = async () => {
   const displayed = (await notifee.getDisplayedNotifications()).filter(
     ({ notification }) => readTarget(notification),
   );
   const getRank = ({ notification }: DisplayedNotification) =>
     Number(notification.android?.channelId === 'activity');
-  const surplus = displayed
+  const excessNotifications = displayed
     .sort(
       (first, second) =>
         getRank(first) - getRank(second) ||
         Number(second.date) - Number(first.date),
     )
     .slice(MAX_DISPLAYED_COUNT - 1);
-  await cancelDisplayed(surplus);
+  await cancelDisplayed(excessNotifications);
 };
 
 /** Call once from the entry file: Notifee needs its background handler before the app renders. */
 export const createNotifier = (): Notifier => {
   const { dispatchTap, subscribeToTaps } = createTapDispatcher();
+  let lastTapKey: string | undefined;
+  // A tap that launches the app can arrive both as an event and as the initial notification.
   const handleTap = (notification?: Notification) => {
     const target = readTarget(notification);
-    if (notification && target) dispatchTap(notification, target);
+    const tapKey = `${notification?.id} ${notification?.data?.displayId}`;
+    if (!target || tapKey === lastTapKey) return;
+    lastTapKey = tapKey;
+    dispatchTap(target);
   };
   const handleEvent = async ({ type, detail }: Event) => {
     if (type === EventType.PRESS) handleTap(detail.notification);
@@ -58,10 +64,13 @@ export const createNotifier = (): Notifier => {
   return {
     ...notificationPermission,
     showNotification: async (notification) => {
+      // iOS would not take the attachment, whose copy would then outlive the passage.
+      if ((await notificationPermission.getPermission()) !== 'granted') return;
       if (Platform.OS === 'android') await pruneNotifications();
       await notifee.displayNotification({
         id: notification.id,
-        data: { target: notification.target },
+        // `displayId` differs between a notification and its replacement, which share an `id`.
+        data: { target: notification.target, displayId: randomUUID() },
         ...(await buildContent(notification)),
       });
     },
@@ -74,7 +83,6 @@ export const createNotifier = (): Notifier => {
       );
     },
     subscribeToTaps: (listener) => {
-      // Set when a tap launched the Android activity.
       void notifee
         .getInitialNotification()
         .then((initial) => handleTap(initial?.notification));
