@@ -43,25 +43,33 @@ test('does not start Sentry without a DSN', () => {
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
-test("sends an error's type and message", async () => {
-  expect(
-    await captureEnvelopeText(new RangeError('index 7 is out of range')),
-  ).toContain('"type":"RangeError","value":"index 7 is out of range"');
+test("sends an error's type and stack", async () => {
+  const createIndexError = () => new RangeError('index 7 is out of range');
+
+  expect(await captureEnvelopeText(createIndexError())).toMatch(
+    /"type":"RangeError".*"function":"createIndexError"/,
+  );
 });
 
-test.each([
+describe.each([
   'ABCD2345WXYZ',
-  'abcd2345wxyz',
-  'ABCD-2345-WXYZ',
+  'abcdefghwxyz',
   'abcd 2345–wxyz',
+  'ab cd ef gh wx yz',
   TOKEN,
-  PHOTO_PATH,
   `https://relay.test${PHOTO_PATH}`,
   'file:///photos/camera-1/passage-1.photo.jpg',
-])('removes %s from a message', async (secret) => {
-  expect(
-    await captureEnvelopeText(new Error(`Failed: ${secret}`)),
-  ).not.toContain(secret);
+])('the text %s', (secret) => {
+  test.each([
+    ['a message', () => new Error(`Failed: ${secret}`)],
+    ["a message's second line", () => new Error(`Failed:\n${secret}`)],
+    ['a cause', () => new Error('Failed', { cause: new Error(secret) })],
+    ['a thrown string', () => secret],
+  ])('is not sent in %s', async (_, createError) => {
+    expect(await captureEnvelopeText(createError())).not.toContain(
+      secret.split('/').at(-1),
+    );
+  });
 });
 
 test("sends nothing of an axios error's request", async () => {
