@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 
 import { withPlugins } from 'expo/config-plugins';
 
+import { dependencies } from '../package.json';
 import withNotifee from './with-notifee';
 
 const config = JSON.parse(
@@ -28,6 +30,16 @@ const applyGradleMod = async (contents) => {
   return modResults.contents;
 };
 
+/** Gradle merges these into the app's manifest. */
+const listLibraryPermissions = () =>
+  Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap(
+      (path) =>
+        readFileSync(path, 'utf8').match(/android\.permission\.\w+/g) ?? [],
+    );
+
 test('declares the foreground service as special use, with its subtype', () => {
   expect(manifest.application[0].service).toEqual([
     {
@@ -48,13 +60,20 @@ test('declares the foreground service as special use, with its subtype', () => {
 });
 
 test('requests only the Android permissions that the app uses', () => {
-  const permissions = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  const permissions = new Set([
+    ...manifest['uses-permission'].map(({ $ }) => $['android:name']),
+    ...listLibraryPermissions(),
+  ]);
+  config.android.blockedPermissions.forEach((name) => permissions.delete(name));
 
-  expect(permissions.sort()).toEqual([
+  expect(
+    [...permissions]
+      .map((name) => name.replace('android.permission.', ''))
+      .sort(),
+  ).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_SPECIAL_USE',
     'INTERNET',
