@@ -107,7 +107,7 @@ describe('the edges of a recording', () => {
     ['the hour limit', '09:30:00', getTime('10:30:00')],
     ['a gap', '12:00:00', getTime('23:00:00')],
     ['midnight', '23:00:00', getTime('00:00:00', '09')],
-  ])('carries on across %s', async (_, clock, expectedPosition) => {
+  ])('continues across %s', async (_, clock, expectedPosition) => {
     await startPlayback(clock);
     await runCommand('handleEnd');
     controller.handleProgress(0.25);
@@ -115,6 +115,26 @@ describe('the edges of a recording', () => {
       phase: 'playing',
       position: expectedPosition,
     });
+  });
+
+  it('stays playing while the next recording loads within the buffering delay', async () => {
+    await startPlayback('12:00:00');
+    await runCommand('handleEnd');
+    await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS - 1);
+    expect(getState().phase).toBe('playing');
+  });
+
+  it('counts the buffering delay from the end of the previous recording', async () => {
+    await startPlayback('12:00:00');
+    const reply = deferReply();
+    relay.on(REPLAY_ROUTE, reply.handler);
+    await runCommand('handleEnd');
+
+    await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS / 2);
+    reply.resolve({ data: { streamUrl: '/next', start: RECORDINGS[1][0] } });
+    await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS / 2);
+
+    expect(getState().phase).toBe('buffering');
   });
 
   it('ends after the last recording', async () => {

@@ -19,7 +19,8 @@ export const MAX_PAUSE_MS = 4 * 60_000;
 export class ReplayController {
   readonly store = createReplayStore();
 
-  private timers: ReturnType<typeof setTimeout>[] = [];
+  private bufferingTimer?: ReturnType<typeof setTimeout>;
+  private streamTimer?: ReturnType<typeof setTimeout>;
   /** Identifies the request whose response is still expected. */
   private requestId = 0;
   /** Requests go one at a time: the relay ends the previous stream in the order in which they reach it. */
@@ -33,10 +34,7 @@ export class ReplayController {
   /** A time in a gap plays the next recording. */
   playFrom = (position: number): void => {
     this.closeStream('loading', position);
-    const requestId = this.requestId;
-    this.lastRequest = this.lastRequest.then(() =>
-      this.openStream(position, requestId),
-    );
+    this.requestStream(position);
   };
 
   /** Stops, and moves the position without fetching anything. */
@@ -48,7 +46,8 @@ export class ReplayController {
     if (!stream || Date.now() - this.pausedAt > MAX_PAUSE_MS)
       return this.playFrom(position);
     this.store.setState({ phase: 'playing' });
-    this.watchProgress();
+    this.restartBufferingTimer();
+    this.restartStreamTimer();
   };
 
   pause = (): void => {
@@ -71,19 +70,23 @@ export class ReplayController {
     const { phase, position: previousPosition, stream } = this.store.getState();
     if (!stream || !isReplayActive(phase)) return;
     this.hasStreamPlayed = true;
-    this.watchProgress();
+    this.restartBufferingTimer();
+    this.restartStreamTimer();
     const position =
       Date.parse(stream.start) + Math.floor(offsetSeconds) * 1000;
     if (phase !== 'playing' || position !== previousPosition)
       this.store.setState({ phase: 'playing', position });
   };
 
-  /** Carries on across the stream's hour limit, a gap and midnight. */
+  /** Continues across the stream's hour limit, a gap and midnight. The change of stream counts as buffering only when it is slow. */
   handleEnd = (): void => {
     const { phase, stream } = this.store.getState();
     if (!stream) return;
-    if (isReplayActive(phase)) this.playFrom(Date.parse(stream.end));
-    else this.cue(Date.parse(stream.end));
+    const position = Date.parse(stream.end);
+    if (!isReplayActive(phase)) return this.cue(position);
+    this.closeStream(phase, position);
+    this.restartBufferingTimer();
+    this.requestStream(position);
   };
 
   handlePlayerError = (): void => {
@@ -94,13 +97,20 @@ export class ReplayController {
     else this.closeStream('failed', position);
   };
 
+  private requestStream(position: number): void {
+    const requestId = this.requestId;
+    this.lastRequest = this.lastRequest.then(() =>
+      this.openStream(position, requestId),
+    );
+  }
+
   private async openStream(position: number, requestId: number): Promise<void> {
     if (requestId !== this.requestId) return;
     try {
       const stream = await createReplayStream(this.cameraId, position);
       if (requestId !== this.requestId) return;
       this.store.setState({ stream, position: Date.parse(stream.start) });
-      this.watchProgress();
+      this.restartStreamTimer();
     } catch (error) {
       reportUnexpectedError(error);
       if (requestId !== this.requestId) return;
@@ -124,18 +134,21 @@ export class ReplayController {
     });
   }
 
-  private watchProgress(): void {
-    this.clearTimers();
-    this.timers = [
-      setTimeout(() => {
-        if (this.store.getState().phase === 'playing')
-          this.store.setState({ phase: 'buffering' });
-      }, BUFFERING_DELAY_MS),
-      setTimeout(this.handlePlayerError, STREAM_TIMEOUT_MS),
-    ];
+  private restartBufferingTimer(): void {
+    clearTimeout(this.bufferingTimer);
+    this.bufferingTimer = setTimeout(() => {
+      if (this.store.getState().phase === 'playing')
+        this.store.setState({ phase: 'buffering' });
+    }, BUFFERING_DELAY_MS);
+  }
+
+  private restartStreamTimer(): void {
+    clearTimeout(this.streamTimer);
+    this.streamTimer = setTimeout(this.handlePlayerError, STREAM_TIMEOUT_MS);
   }
 
   private clearTimers(): void {
-    this.timers.forEach((timer) => clearTimeout(timer));
+    clearTimeout(this.bufferingTimer);
+    clearTimeout(this.streamTimer);
   }
 }
