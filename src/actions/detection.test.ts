@@ -28,37 +28,38 @@ jest.useFakeTimers();
 
 const GET_ROUTE = `GET /cameras/${CAMERA_ID}/detection`;
 const PUT_ROUTE = `PUT /cameras/${CAMERA_ID}/detection`;
-const IN_FORCE = { enabled: true, level: 'medium' };
+const CONFIRMED_VALUES = { enabled: true, level: 'medium' };
 
-const buildPending = (values, revision = 1) =>
+const buildPendingSettings = (values, revision = 1) =>
   buildDetection({
     ...values,
     revision,
     pending: true,
-    confirmedSettings: IN_FORCE,
+    confirmedSettings: CONFIRMED_VALUES,
   });
 
 /** Calls `action` without waiting for a deferred reply. */
-const run = (action) =>
+const runAction = (action) =>
   act(async () => {
     action();
     await flushPromises();
   });
-const change = (values) => run(() => changeDetection(CAMERA_ID, values));
-const receive = (settings) =>
-  run(() => receiveDetectionEvent(CAMERA_ID, settings));
+const requestChange = (values) =>
+  runAction(() => changeDetection(CAMERA_ID, values));
+const receiveSettings = (settings) =>
+  runAction(() => receiveDetectionEvent(CAMERA_ID, settings));
 
 let relay;
 let renders;
-const getShown = () => renders.at(-1);
+const getLastRender = () => renders.at(-1);
 const acceptChanges = () =>
   relay.on(PUT_ROUTE, ({ data }) => ({
-    data: buildPending(data, 10 + relay.requests.length),
+    data: buildPendingSettings(data, 10 + relay.requests.length),
   }));
 const deferChange = () => {
   const reply = deferReply();
   relay.on(PUT_ROUTE, reply.handler);
-  return (value) => run(() => reply.resolve(value));
+  return (value) => runAction(() => reply.resolve(value));
 };
 
 beforeEach(() => {
@@ -74,31 +75,31 @@ beforeEach(() => {
   );
 });
 
-it('shows a change as pending beside the value in force, before the relay answers', async () => {
-  const answer = deferChange();
-  await change({ level: 'high' });
+it('shows a change as pending beside the confirmed value, before the relay answers', async () => {
+  const resolveRequest = deferChange();
+  await requestChange({ level: 'high' });
 
-  expect(getShown()).toMatchObject({
+  expect(getLastRender()).toMatchObject({
     level: 'high',
     pending: true,
-    confirmedSettings: IN_FORCE,
+    confirmedSettings: CONFIRMED_VALUES,
   });
-  await answer('network');
+  await resolveRequest('network');
 });
 
 it('stays pending until the camera confirms', async () => {
   acceptChanges();
-  await change({ enabled: false });
-  expect(getShown().pending).toBe(true);
+  await requestChange({ enabled: false });
+  expect(getLastRender().pending).toBe(true);
 
-  await receive(buildDetection({ enabled: false, revision: 20 }));
-  expect(getShown()).toMatchObject({ enabled: false, pending: false });
+  await receiveSettings(buildDetection({ enabled: false, revision: 20 }));
+  expect(getLastRender()).toMatchObject({ enabled: false, pending: false });
 });
 
 it('is still pending after a restart with no network', async () => {
   await act(() => storeCameras(buildCamera()));
   acceptChanges();
-  await change({ level: 'high' });
+  await requestChange({ level: 'high' });
   await act(restartApp);
   expect(detectionStore.getValue(CAMERA_ID)).toMatchObject({
     level: 'high',
@@ -108,56 +109,56 @@ it('is still pending after a restart with no network', async () => {
 
 it('offers Retry for a change that a restart interrupted', async () => {
   await act(() => storeCameras(buildCamera()));
-  const answer = deferChange();
-  await change({ enabled: false });
+  const resolveRequest = deferChange();
+  await requestChange({ enabled: false });
   serveCamera(relay);
   await act(restartApp);
 
-  expect(getShown()).toMatchObject({
+  expect(getLastRender()).toMatchObject({
     enabled: true,
     failure: expect.stringContaining('was closed'),
     isOutcomeUnknown: false,
   });
-  await answer('network');
+  await resolveRequest('network');
 });
 
 it('leaves no failure behind when the link is revoked', async () => {
   relay.on(PUT_ROUTE, buildErrorReply(401, 'link_revoked'));
-  await change({ enabled: false });
-  expect(getShown()).toMatchObject({ pending: false, failure: undefined });
+  await requestChange({ enabled: false });
+  expect(getLastRender()).toMatchObject({ pending: false, failure: undefined });
 });
 
 it('sends nothing for the value already shown', async () => {
-  await change({ level: 'medium' });
+  await requestChange({ level: 'medium' });
   expect(relay.requests).toEqual([]);
 });
 
-it('keeps a confirmation that overtakes the response', async () => {
-  const answer = deferChange();
-  await change({ level: 'high' });
-  await receive(buildDetection({ level: 'high', revision: 2 }));
-  await answer({ data: buildPending({ level: 'high' }, 1) });
-  expect(getShown()).toMatchObject({ level: 'high', pending: false });
+it('keeps a confirmation that arrives before the response', async () => {
+  const resolveRequest = deferChange();
+  await requestChange({ level: 'high' });
+  await receiveSettings(buildDetection({ level: 'high', revision: 2 }));
+  await resolveRequest({ data: buildPendingSettings({ level: 'high' }, 1) });
+  expect(getLastRender()).toMatchObject({ level: 'high', pending: false });
 });
 
 it('ignores an event of an earlier revision', async () => {
-  await receive(buildPending({ level: 'high' }, 3));
-  await receive(buildDetection({ level: 'low', revision: 2 }));
-  expect(getShown()).toMatchObject({ level: 'high', pending: true });
+  await receiveSettings(buildPendingSettings({ level: 'high' }, 3));
+  await receiveSettings(buildDetection({ level: 'low', revision: 2 }));
+  expect(getLastRender()).toMatchObject({ level: 'high', pending: true });
 });
 
 describe('fast repeated changes', () => {
-  let answerFirst;
+  let resolveFirstRequest;
   beforeEach(async () => {
-    answerFirst = deferChange();
-    await change({ level: 'low' });
-    await change({ enabled: false });
-    await change({ level: 'high' });
+    resolveFirstRequest = deferChange();
+    await requestChange({ level: 'low' });
+    await requestChange({ enabled: false });
+    await requestChange({ level: 'high' });
     acceptChanges();
   });
 
   it('sends the first and then the last', async () => {
-    await answerFirst({ data: buildPending({ level: 'low' }) });
+    await resolveFirstRequest({ data: buildPendingSettings({ level: 'low' }) });
     expect(relay.requests.map(({ data }) => data)).toMatchObject([
       { enabled: true, level: 'low' },
       { enabled: false, level: 'high' },
@@ -165,7 +166,7 @@ describe('fast repeated changes', () => {
   });
 
   it('numbers the requests in order, so that the relay can ignore a late one', async () => {
-    await answerFirst('timeout');
+    await resolveFirstRequest('timeout');
     const [first, last] = relay.requests.map(
       ({ data }) => data.requestSequence,
     );
@@ -174,11 +175,11 @@ describe('fast repeated changes', () => {
 
   it('never shows the confirmation of an earlier change', async () => {
     const lastChangeIndex = renders.length - 1;
-    await receive(buildDetection({ level: 'low', revision: 2 }));
-    await answerFirst({ data: buildPending({ level: 'low' }) });
+    await receiveSettings(buildDetection({ level: 'low', revision: 2 }));
+    await resolveFirstRequest({ data: buildPendingSettings({ level: 'low' }) });
 
-    for (const shown of renders.slice(lastChangeIndex)) {
-      expect(shown).toMatchObject({
+    for (const render of renders.slice(lastChangeIndex)) {
+      expect(render).toMatchObject({
         enabled: false,
         level: 'high',
         pending: true,
@@ -187,18 +188,22 @@ describe('fast repeated changes', () => {
   });
 
   it('does not report the failure of an earlier change', async () => {
-    await answerFirst('timeout');
+    await resolveFirstRequest('timeout');
     expect(renders.filter(({ failure }) => failure)).toEqual([]);
   });
 });
 
 it("keeps another phone's change to the other value", async () => {
-  const answerFirst = deferChange();
-  await change({ level: 'low' });
-  await change({ level: 'high' });
-  await receive(buildPending({ enabled: false, level: 'low' }, 2));
+  const resolveFirstRequest = deferChange();
+  await requestChange({ level: 'low' });
+  await requestChange({ level: 'high' });
+  await receiveSettings(
+    buildPendingSettings({ enabled: false, level: 'low' }, 2),
+  );
   acceptChanges();
-  await answerFirst({ data: buildPending({ level: 'low' }, 1) });
+  await resolveFirstRequest({
+    data: buildPendingSettings({ level: 'low' }, 1),
+  });
   expect(relay.requests.at(-1).data).toMatchObject({
     enabled: false,
     level: 'high',
@@ -208,11 +213,11 @@ it("keeps another phone's change to the other value", async () => {
 describe('a refusal', () => {
   beforeEach(async () => {
     relay.on(PUT_ROUTE, buildErrorReply(503, 'service_unavailable'));
-    await change({ enabled: false });
+    await requestChange({ enabled: false });
   });
 
   it('rolls back with the reason', () => {
-    expect(getShown()).toMatchObject({
+    expect(getLastRender()).toMatchObject({
       enabled: true,
       pending: false,
       failure: expect.stringContaining('unavailable'),
@@ -221,8 +226,8 @@ describe('a refusal', () => {
 
   it('can be retried', async () => {
     acceptChanges();
-    await run(() => retryDetectionChange(CAMERA_ID));
-    expect(getShown()).toMatchObject({
+    await runAction(() => retryDetectionChange(CAMERA_ID));
+    expect(getLastRender()).toMatchObject({
       enabled: false,
       pending: true,
       failure: undefined,
@@ -230,13 +235,13 @@ describe('a refusal', () => {
   });
 
   it('can be dismissed', async () => {
-    await run(() => dismissDetectionFailure(CAMERA_ID));
-    expect(getShown().failure).toBeUndefined();
+    await runAction(() => dismissDetectionFailure(CAMERA_ID));
+    expect(getLastRender().failure).toBeUndefined();
   });
 
   it('is not sent again with the next change', async () => {
     acceptChanges();
-    await change({ level: 'high' });
+    await requestChange({ level: 'high' });
     expect(relay.requests.at(-1).data).toMatchObject({
       enabled: true,
       level: 'high',
@@ -248,9 +253,9 @@ describe('a timeout', () => {
   beforeEach(() => relay.on(PUT_ROUTE, 'timeout'));
 
   it('stays pending when the relay holds the change', async () => {
-    relay.on(GET_ROUTE, { data: buildPending({ level: 'high' }) });
-    await change({ level: 'high' });
-    expect(getShown()).toMatchObject({
+    relay.on(GET_ROUTE, { data: buildPendingSettings({ level: 'high' }) });
+    await requestChange({ level: 'high' });
+    expect(getLastRender()).toMatchObject({
       level: 'high',
       pending: true,
       failure: undefined,
@@ -262,8 +267,8 @@ describe('a timeout', () => {
     ['cannot be asked', 'timeout', true],
   ])('rolls back when the relay %s', async (_, reply, isOutcomeUnknown) => {
     relay.on(GET_ROUTE, reply);
-    await change({ level: 'high' });
-    expect(getShown()).toMatchObject({
+    await requestChange({ level: 'high' });
+    expect(getLastRender()).toMatchObject({
       level: 'medium',
       failure: 'The connection is too slow',
       isOutcomeUnknown,
@@ -271,8 +276,11 @@ describe('a timeout', () => {
   });
 
   it('withdraws the failure when the request reaches the relay late', async () => {
-    await change({ level: 'high' });
-    await receive(buildPending({ level: 'high' }));
-    expect(getShown()).toMatchObject({ level: 'high', failure: undefined });
+    await requestChange({ level: 'high' });
+    await receiveSettings(buildPendingSettings({ level: 'high' }));
+    expect(getLastRender()).toMatchObject({
+      level: 'high',
+      failure: undefined,
+    });
   });
 });

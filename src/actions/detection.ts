@@ -85,7 +85,7 @@ const resolveFailure = async (
 
 let lastRequestSequence = 0;
 
-/** Rises across restarts too. By it the relay ignores a request that timed out and arrives after a later one. */
+/** Increases monotonically, across restarts too, so that the relay can ignore a timed-out request that arrives after a later one. */
 const createRequestSequence = (): number => {
   lastRequestSequence = Math.max(lastRequestSequence + 1, getNow());
   return lastRequestSequence;

@@ -36,7 +36,7 @@ export const getLinkErrorMessage = (error: unknown): string =>
     ? `This phone already has ${MAX_CAMERA_COUNT} cameras. Remove one to add another.`
     : getErrorMessage(error);
 
-/** A camera that is linked again keeps its position and settings. */
+/** A camera that is linked again keeps its `sortIndex` and settings. */
 const storeCamera = async (
   link: Pick<Camera, 'id' | 'name' | 'model'>,
 ): Promise<Camera> => {

@@ -8,12 +8,12 @@ import { runInBackground } from './background';
 
 /** Time without a new frame after which the picture no longer counts as live. */
 export const STALL_TIMEOUT_MS = 750;
-/** The same for the new player after a pause, which has to load the stream first. */
+/** `STALL_TIMEOUT_MS` for the new player after a pause, which has to load the stream first. */
 export const RESUME_TIMEOUT_MS = 3000;
 /** Time that a session gets to deliver a frame before it is replaced. */
 export const FRAME_TIMEOUT_MS = 8000;
 export const RECONNECT_DELAY_MS = 2000;
-/** Time without a frame after which reconnecting gives way to the `failed` phase. */
+/** Time without a frame after which `reconnecting` changes to `failed`. */
 export const RECONNECT_TIMEOUT_MS = 30_000;
 
 const UNSTARTED_PHASES: LivePhase[] = ['idle', 'connecting'];
@@ -51,7 +51,7 @@ export class LiveController {
     else if (phase === 'suspended') this.connect('reconnecting');
   };
 
-  /** Keeps the session, and resolves once the player has come to rest. */
+  /** Keeps the session, and resolves once the player reports that it is paused. */
   pause(): Promise<void> {
     return new Promise((resolve) => {
       if (!this.store.getState().session) return resolve();
@@ -91,7 +91,7 @@ export class LiveController {
     this.setTimer('failure', RECONNECT_TIMEOUT_MS, this.handleTimeout);
   }
 
-  /** After the JavaScript thread was paused, this timer can be overdue together with the expiry, which then wins. */
+  /** After the JavaScript thread was paused, this timer can be overdue together with the expiry, which takes precedence. */
   private handleTimeout = (): void =>
     this.reset(this.hasExpired() ? 'expired' : 'failed');
 

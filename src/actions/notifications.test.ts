@@ -9,7 +9,7 @@ import { resetStores, seedCamera } from '@/testing/stores';
 
 import { startNotifications, THUMBNAIL_TIMEOUT_MS } from './notifications';
 
-jest.mock('socket.io-client', () => require('@/testing/sockets'));
+jest.mock('socket.io-client', () => jest.requireActual('@/testing/sockets'));
 
 let relay;
 let stopNotifications;

@@ -57,7 +57,7 @@ const loadOlderDays = async (cameraId: string, days: string[]) => {
   mergeIntoStore(cameraId, passages);
 };
 
-/** Resolves once the newest days are in the store. The older days load behind them. */
+/** Resolves once the newest days are in the store. The older days load asynchronously. */
 export const loadPassageCache = async (cameraId: string): Promise<void> => {
   const days = await listCachedDays(cameraId).catch((error: unknown) => {
     reportUnexpectedError(error);

@@ -77,7 +77,7 @@ const uploadArbitrary = fc.record({
 const stepArbitrary = fc.oneof(
   fc.record({ uploads: fc.array(uploadArbitrary, { maxLength: 12 }) }),
   fc.record({
-    pageIncidents: fc.array(
+    pageEvents: fc.array(
       fc.oneof(uploadArbitrary, fc.constantFrom('fail', 'none')),
       { maxLength: 4 },
     ),
@@ -90,16 +90,14 @@ const stepArbitrary = fc.oneof(
 
 const runStep = async (
   model,
-  { uploads, pageIncidents, restart, corruptedIndex },
+  { uploads, pageEvents, restart, corruptedIndex },
 ) => {
   uploads?.forEach((upload) => uploadPassage(model, upload));
-  if (pageIncidents) {
-    const incidents = [...pageIncidents];
+  if (pageEvents) {
+    const events = [...pageEvents];
     model.onPageRequest = () => {
-      const incident = incidents.shift();
-      return typeof incident === 'object'
-        ? uploadPassage(model, incident)
-        : incident;
+      const event = events.shift();
+      return typeof event === 'object' ? uploadPassage(model, event) : event;
     };
     await syncPassages(CAMERA_ID);
     model.onPageRequest = () => {};
@@ -141,11 +139,11 @@ it('misses and doubles none of 4,200 passages while uploads land during paging',
   for (let index = 0; index < 4200; index += 1)
     uploadPassage(model, { ageHours: index / 13 });
 
-  const pageIncidents = Array.from({ length: 21 }, (_, index) => ({
+  const pageEvents = Array.from({ length: 21 }, (_, index) => ({
     ageHours: index * 15,
     hasEvent: index % 2 === 0,
   }));
-  await runStep(model, { pageIncidents });
+  await runStep(model, { pageEvents });
 
   await expectCompleteCache(model);
   expect(getPassages(CAMERA_ID)).toHaveLength(4221);

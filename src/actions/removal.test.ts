@@ -81,20 +81,35 @@ describe('removal', () => {
     expect(await listFiles()).toEqual([]);
   });
 
-  it('ends the socket and the notifications', async () => {
+  it('closes the socket', async () => {
     await removeCamera(CAMERA_ID);
-    const { notifier, pushGateway } = getDeviceServices();
     expect(getFakeSocket(CAMERA_ID).active).toBe(false);
-    expect(pushGateway.unregister).toHaveBeenCalledWith(CAMERA_ID);
-    expect(notifier.cancelNotifications).toHaveBeenCalledWith(CAMERA_ID);
   });
 
-  it('leaves the other camera whole, and selects it', async () => {
+  it('unregisters only this camera from the push gateway', async () => {
+    await removeCamera(CAMERA_ID);
+    expect(getDeviceServices().pushGateway.unregister.mock.calls).toEqual([
+      [CAMERA_ID],
+    ]);
+  });
+
+  it('cancels the displayed notifications', async () => {
+    await removeCamera(CAMERA_ID);
+    expect(
+      getDeviceServices().notifier.cancelNotifications,
+    ).toHaveBeenCalledWith(CAMERA_ID);
+  });
+
+  it("keeps the other camera's entries", async () => {
     const riverKeys = await listKeys('river');
+    await removeCamera(CAMERA_ID);
+    expect(await listKeys('river')).toEqual(riverKeys);
+  });
+
+  it('selects the remaining camera', async () => {
     selectCamera(CAMERA_ID);
     await removeCamera(CAMERA_ID);
     expect(findSelectedCamera(useCamerasStore.getState())).toEqual(river);
-    expect(await listKeys('river')).toEqual(riverKeys);
   });
 
   it('drops a response that arrives afterwards', async () => {
@@ -188,7 +203,7 @@ describe('revocation', () => {
     expect(relay.requests).toHaveLength(requestCount);
   });
 
-  it('keeps its position and location when it is linked again', async () => {
+  it('keeps its order and location when it is linked again', async () => {
     await linkAgain();
     expect(getCameras()).toMatchObject([
       { id: CAMERA_ID, isRevoked: false, location: { lat: 48.8 } },

@@ -34,7 +34,7 @@ const runDeletions = async (deletions: Promise<void>[]) => {
   );
 };
 
-/** The token, and everything through which the phone could still show the field. */
+/** Deletes the token, the push registration, the displayed notifications and the photo files. */
 const deleteAccess = (cameraId: string) => {
   const { notifier, photoFiles, pushGateway } = getDeviceServices();
   return runDeletions([

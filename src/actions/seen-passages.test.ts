@@ -52,7 +52,7 @@ test('stores nothing for a removed camera', () => {
   expect(seenPassagesStore.getValue(CAMERA_ID)).toBeUndefined();
 });
 
-test('a passage that arrives behind a seen one is unseen', () => {
+test('a passage that arrives after a newer, seen one is unseen', () => {
   seedCamera();
   markListSeen([newer]);
 

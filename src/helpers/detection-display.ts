@@ -23,7 +23,7 @@ interface DetectionRequest extends DetectionValues {
   confirmedSettings: DetectionValues;
 }
 
-/** For each control whose change waits: the value still in force, and what the change waits for. */
+/** For each control whose change waits: the confirmed value, and what the change waits for. */
 export interface PendingNotes {
   enabled?: string;
   level?: string;

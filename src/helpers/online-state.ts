@@ -1,4 +1,4 @@
-export const OFFLINE_THRESHOLD_MS = 10 * 60_000;
+const OFFLINE_THRESHOLD_MS = 10 * 60_000;
 
 interface OnlineState {
   online: boolean;

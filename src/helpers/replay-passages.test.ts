@@ -20,10 +20,10 @@ test.each([
 });
 
 test('steps back over a passage that starts in the same second', () => {
-  const twin = { at: '2027-01-10T10:00:00.100Z' };
+  const sameSecondPassage = { at: '2027-01-10T10:00:00.100Z' };
 
   const { previous } = findAdjacentPassages(
-    [middle, twin, early],
+    [middle, sameSecondPassage, early],
     Date.parse('2027-01-10T09:59:50Z'),
   );
 

@@ -109,7 +109,7 @@ export const getEarlierStep = (
   return Math.max(segment.start, segment.end - stepMs);
 };
 
-/** The item closest to `time` within `maxDistanceMs`. Of equally close items, the last wins. */
+/** The item closest to `time` within `maxDistanceMs`. Of equally close items, the last is returned. */
 export const findNearestItem = <Item extends { at: string }>(
   items: readonly Item[],
   time: number,

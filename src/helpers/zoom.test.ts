@@ -1,7 +1,7 @@
 import { fitPhoto, MAX_SCALE, NO_ZOOM, panZoom, scaleZoom } from './zoom';
 
 const VIEWPORT = { width: 320, height: 180 };
-const CENTRE = { x: 0, y: 0 };
+const CENTER = { x: 0, y: 0 };
 
 it('fits the whole photo in a wider viewport', () => {
   expect(fitPhoto({ width: 800, height: 180 })).toEqual(VIEWPORT);
@@ -16,11 +16,11 @@ it('keeps the point under the fingers still', () => {
 });
 
 it('limits the scale', () => {
-  expect(scaleZoom(NO_ZOOM, 100, CENTRE, VIEWPORT).scale).toBe(MAX_SCALE);
+  expect(scaleZoom(NO_ZOOM, 100, CENTER, VIEWPORT).scale).toBe(MAX_SCALE);
 });
 
 it('recentres a photo that is zoomed all the way out', () => {
-  expect(scaleZoom({ scale: 2, x: 160, y: 90 }, 0.1, CENTRE, VIEWPORT)).toEqual(
+  expect(scaleZoom({ scale: 2, x: 160, y: 90 }, 0.1, CENTER, VIEWPORT)).toEqual(
     NO_ZOOM,
   );
 });

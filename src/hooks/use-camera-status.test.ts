@@ -41,7 +41,7 @@ beforeEach(async () => {
   await restartApp();
 });
 
-it('stays online through 9 minutes of silence', async () => {
+it('stays online for 9 minutes without a report', async () => {
   const result = renderStatus();
   await advanceTime(9 * MINUTE_MS);
   expect(result.current.online).toBe(true);
@@ -89,7 +89,7 @@ it('does not take a slow response for a wrong clock', async () => {
   expect(useClockStore.getState().offsetMs).toBe(0);
 });
 
-describe('after an hour without news', () => {
+describe('after an hour without a status', () => {
   beforeEach(() => {
     jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
     relay.on(STATUS_ROUTE, 'timeout');

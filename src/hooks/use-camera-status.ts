@@ -34,9 +34,9 @@ export const useCameraStatus = (
   cameraId: string,
 ): CameraStatus | null | undefined => {
   const { status, isExpired, isOutdated } = useContactState(cameraId);
-  const isSilent = isExpired && !isOutdated;
+  const shouldMarkOffline = isExpired && !isOutdated;
   return useMemo(
-    () => (status && isSilent ? markOffline(status) : status),
-    [status, isSilent],
+    () => (status && shouldMarkOffline ? markOffline(status) : status),
+    [status, shouldMarkOffline],
   );
 };

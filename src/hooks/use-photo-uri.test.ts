@@ -104,7 +104,7 @@ describe('when the image cannot show its file', () => {
     expect(result.current.uri).toBe(FILE_URI);
   });
 
-  it('gives up the second time', async () => {
+  it('fails after a second error', async () => {
     await failImage();
     expect(result.current).toMatchObject({ uri: undefined, hasFailed: true });
   });

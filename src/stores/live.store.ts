@@ -17,7 +17,7 @@ export type LivePhase =
 export interface LiveState {
   phase: LivePhase;
   session?: LiveSession;
-  /** Rises after each pause: a new player starts at the live edge on every platform, which a seek does not. */
+  /** Incremented after each pause: a new player starts at the live edge on every platform, which a seek does not. */
   playerIndex: number;
   /** Epoch milliseconds on the relay's clock. Set by the first session; a reconnect does not extend it. */
   expiresAt?: number;

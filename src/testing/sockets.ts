@@ -45,7 +45,7 @@ export class FakeSocket {
   }
 }
 
-/** Usage: `jest.mock('socket.io-client', () => require('@/testing/sockets'))`. */
+/** Usage: `jest.mock('socket.io-client', () => jest.requireActual('@/testing/sockets'))`. */
 export const io = jest.fn(
   (_url: string, options: Options) => new FakeSocket(options),
 );

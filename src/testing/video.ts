@@ -12,7 +12,7 @@ export const getVideoPlayer = (): MockVideoPlayer =>
 export const queryVideoView = () =>
   screen.queryByTestId('video', { includeHiddenElements: true });
 
-export const setPlayerStatus = (status: 'readyToPlay' | 'error'): void => {
+const setPlayerStatus = (status: 'readyToPlay' | 'error'): void => {
   const player = getVideoPlayer();
   player.status = status;
   act(() => player.emit('statusChange', { status }));
