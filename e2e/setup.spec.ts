@@ -59,7 +59,7 @@ test('walks the four steps with a camera fresh from the box', async ({
 
   await test.step('mounting', async () => {
     await expect(
-      page.getByRole('button', { name: 'It’s mounted' }),
+      page.getByRole('button', { name: 'Tick both points to go on' }),
     ).toBeDisabled();
     await confirmMounting(page);
   });

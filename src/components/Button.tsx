@@ -29,6 +29,7 @@ const SIZES = {
     text: 'body',
     iconSize: 22,
   },
+  // Floats on a picture or a list.
   pill: {
     className: 'min-h-12 rounded-full pl-3.5 pr-5',
     text: 'body',
@@ -89,6 +90,7 @@ export const Button = ({
       )}
       <Text
         variant={text}
+        limitScale={size === 'pill'}
         weight="semibold"
         color={appearance.color}
         className="shrink text-center"

@@ -1,21 +1,20 @@
+import { getErrorMessage } from '@/api/errors';
+
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   title: string;
-  message?: string;
+  error: unknown;
   onRetry: () => void;
 }
 
-export const ErrorState = ({
-  title,
-  message = 'Check your connection, then try again.',
-  onRetry,
-}: ErrorStateProps) => (
+/** Fills a screen whose content failed to load. */
+export const ErrorState = ({ title, error, onRetry }: ErrorStateProps) => (
   <EmptyState
     icon="cloud-alert-outline"
     iconColor="warning"
     title={title}
-    message={message}
+    message={getErrorMessage(error)}
     action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
   />
 );

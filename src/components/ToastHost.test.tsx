@@ -4,6 +4,8 @@ import { showToast } from '@/stores/toast.store';
 
 import { ToastHost } from './ToastHost';
 
+jest.mock('expo-router', () => ({ usePathname: () => '/' }));
+
 beforeEach(() => {
   jest.useFakeTimers();
   render(<ToastHost />);

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and a screen's bottom button. */
 const BOTTOM_OFFSET = 80;
+/** Live has neither, and its talk button must stay in view. */
+const LIVE_BOTTOM_OFFSET = 16;
 
 const TONES = {
   success: { icon: 'check-circle', color: 'accent' },
@@ -43,6 +46,9 @@ const ToastView = ({ message, tone = 'warning', icon }: Toast) => {
 export const ToastHost = () => {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const offset = usePathname().startsWith('/live/')
+    ? LIVE_BOTTOM_OFFSET
+    : BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
@@ -54,7 +60,7 @@ export const ToastHost = () => {
   return (
     <View
       className="absolute inset-x-4 flex-row justify-center pointer-events-none"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ bottom: insets.bottom + offset }}
     >
       <ToastView key={toast.message} {...toast} />
     </View>

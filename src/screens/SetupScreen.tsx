@@ -57,7 +57,7 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
           }
         />
       )}
-      <StepProgress stepNumber={stepNumber} className="mx-4 mb-5" />
+      <StepProgress stepNumber={stepNumber} className="mx-4 mb-4" />
     </>
   );
 

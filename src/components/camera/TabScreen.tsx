@@ -40,6 +40,7 @@ export const TabScreen = ({ title, scrollable, children }: TabScreenProps) => {
           <Text
             role="heading"
             variant={isNarrow ? 'subtitle' : 'title'}
+            limitScale
             className="shrink-0"
           >
             {title}

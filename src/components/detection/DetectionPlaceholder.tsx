@@ -23,6 +23,8 @@ export const DetectionPlaceholder = ({
       />
     );
   return (
-    <Skeleton className={`rounded-card ${showLevel ? 'h-56' : 'h-[72px]'}`} />
+    <Skeleton
+      className={`rounded-card ${showLevel ? 'h-[198px]' : 'h-[72px]'}`}
+    />
   );
 };

@@ -10,6 +10,7 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { formatAge } from '@/helpers/time';
 import { useCameraStatus } from '@/hooks/use-camera-status';
+import { useHasSyncedPassages } from '@/hooks/use-has-synced-passages';
 import { useNow } from '@/hooks/use-now';
 import { useOnlineDisplay } from '@/hooks/use-online-display';
 import { usePassages } from '@/hooks/use-passages';
@@ -29,6 +30,7 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
   const onlineDisplay = useOnlineDisplay(camera);
   const restriction = useStreamRestriction(camera.id);
   const [lastPassage] = usePassages(camera.id);
+  const hasSyncedPassages = useHasSyncedPassages(camera.id);
   const now = useNow();
   const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
@@ -59,12 +61,11 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
         <Scrim className="bottom-0 h-2/5 opacity-80" />
         <StatusBadge {...onlineDisplay} className="self-start" />
         <View
-          className={`gap-2 ${isLargeText ? 'flex-col-reverse' : 'flex-row items-end justify-between'}`}
+          className={`gap-2 ${isLargeText ? 'items-start' : 'flex-row items-end justify-between'}`}
         >
-          <Text variant="caption" className="shrink px-0.5">
-            {lastPassage
-              ? `Last photo ${formatAge(lastPassage.at, now)}`
-              : 'No photo yet'}
+          <Text variant="caption" limitScale className="shrink px-0.5">
+            {lastPassage && `Last photo ${formatAge(lastPassage.at, now)}`}
+            {!lastPassage && hasSyncedPassages && 'No photo yet'}
           </Text>
           <Button
             label="Watch live"

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
 import type { LinkedPhone } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
@@ -43,7 +42,13 @@ export const PhoneList = ({ camera }: PhoneListProps) => {
     );
   }
   if (!phones && error)
-    return <ErrorState title={getErrorMessage(error)} onRetry={retry} />;
+    return (
+      <ErrorState
+        title="Linked phones could not be loaded"
+        error={error}
+        onRetry={retry}
+      />
+    );
   if (!phones) {
     return (
       <Section title={camera.name}>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { refreshCamera } from '@/actions/refresh';
-import { getErrorMessage } from '@/api/errors';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
@@ -46,8 +45,8 @@ export const CameraHealth = ({ camera }: CameraHealthProps) => {
     if (isLoading || !error) return <CameraHealthSkeleton />;
     return (
       <ErrorState
-        title={getErrorMessage(error)}
-        message="The camera’s status could not be loaded."
+        title="The status could not be loaded"
+        error={error}
         onRetry={() => refreshCamera(camera.id)}
       />
     );

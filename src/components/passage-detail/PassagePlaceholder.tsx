@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
@@ -43,8 +42,8 @@ export const PassagePlaceholder = ({
     case 'failed':
       return (
         <ErrorState
-          title={getErrorMessage(lookup.error)}
-          message="The passage could not be loaded."
+          title="The passage could not be loaded"
+          error={lookup.error}
           onRetry={lookup.retry}
         />
       );

@@ -1,5 +1,4 @@
 import { refreshCamera } from '@/actions/refresh';
-import { getErrorMessage } from '@/api/errors';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorCard } from '@/components/ErrorCard';
@@ -46,13 +45,7 @@ export const NoPassages = ({ cameraId, compact = false }: NoPassagesProps) => {
     );
   }
   if (error)
-    return (
-      <ErrorState
-        title={ERROR_TITLE}
-        message={getErrorMessage(error)}
-        onRetry={retryLoad}
-      />
-    );
+    return <ErrorState title={ERROR_TITLE} error={error} onRetry={retryLoad} />;
   return (
     <EmptyState
       illustration="emptyPassages"

@@ -42,8 +42,8 @@ export const PlayerLayout = ({
       ) : (
         header
       )}
-      <View className={isFullScreen ? 'flex-1' : 'aspect-video w-full'}>
-        {picture}
+      <View className={isFullScreen ? 'flex-1 justify-center bg-black' : ''}>
+        <View className="aspect-video max-h-full w-full">{picture}</View>
       </View>
       {isFullScreen ? (
         <View className={`${RAIL_CLASSES} justify-center`}>{rightRail}</View>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
 import type { CardState } from '@/api/types';
 import { RestrictionState } from '@/components/camera/RestrictionState';
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
@@ -76,7 +75,7 @@ const PlaceholderContent = ({
     return (
       <ErrorState
         title="Recordings could not be loaded"
-        message={getErrorMessage(error)}
+        error={error}
         onRetry={retry}
       />
     );

@@ -36,18 +36,11 @@ export const MountStep = ({ camera, onContinue }: SetupStepProps) => {
     <SetupStep
       title="Mount the camera"
       footer={
-        <>
-          {!isConfirmed && (
-            <Text variant="small" color="muted" className="text-center">
-              Tick both points to go on.
-            </Text>
-          )}
-          <Button
-            label="It’s mounted"
-            disabled={!isConfirmed}
-            onPress={onContinue}
-          />
-        </>
+        <Button
+          label={isConfirmed ? 'It’s mounted' : 'Tick both points to go on'}
+          disabled={!isConfirmed}
+          onPress={onContinue}
+        />
       }
     >
       <Illustration name="mount">

@@ -57,7 +57,7 @@ export const DayPicker = ({ days, selectedDay, onSelect }: DayPickerProps) => {
               aria-label={formatDay(day, now)}
               aria-checked={isSelected}
               onPress={() => onSelect(day)}
-              className={`min-h-[58px] items-center justify-center rounded-button ${isSelected ? 'bg-foreground' : 'bg-surface'}`}
+              className={`min-h-[58px] items-center justify-center rounded-button py-1 ${isSelected ? 'bg-foreground' : 'bg-surface'}`}
               style={{ width: TILE_WIDTH }}
             >
               <Text
