@@ -80,6 +80,7 @@ diesel::table! {
         last_used_at -> Timestamptz,
         window_opened_at -> Nullable<Timestamptz>,
         window_category -> Nullable<PassageCategory>,
+        summary_released_at -> Nullable<Timestamptz>,
         request_sequence -> Nullable<Int8>,
         request_sequence_at -> Nullable<Timestamptz>,
     }

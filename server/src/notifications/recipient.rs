@@ -4,6 +4,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use diesel::prelude::*;
 use uuid::Uuid;
 
+use super::NotificationKind;
 use super::row::NotificationRow;
 use crate::error::Result;
 use crate::passages::{PassageCategory, RETENTION_PERIOD};
@@ -17,6 +18,7 @@ pub struct Recipient {
     pub camera_name: String,
     window_opened_at: Option<DateTime<Utc>>,
     window_category: Option<PassageCategory>,
+    pub summary_released_at: Option<DateTime<Utc>>,
     enabled_categories: Vec<Option<PassageCategory>>,
     snoozed_until: Option<DateTime<Utc>>,
     /// The requested value: "off" suppresses notifications before the camera confirms it.
@@ -39,6 +41,7 @@ pub fn load_recipients(connection: &mut PgConnection, camera_id: Uuid) -> Result
             links::camera_name,
             links::window_opened_at,
             links::window_category,
+            links::summary_released_at,
             push_registrations::enabled_categories,
             push_registrations::snoozed_until,
             detection_states::enabled,
@@ -80,15 +83,26 @@ impl Recipient {
         (now < window.ends_at).then_some(window)
     }
 
-    pub fn open_window(
+    /// A passage notification opens a throttle window. A summary and an alert open none.
+    pub fn record_release(
         &mut self,
         connection: &mut PgConnection,
-        category: Option<PassageCategory>,
+        row: &NotificationRow,
         now: DateTime<Utc>,
     ) -> Result<()> {
-        (self.window_opened_at, self.window_category) = (Some(now), category);
+        match row.kind {
+            NotificationKind::Passage => {
+                (self.window_opened_at, self.window_category) = (Some(now), row.category)
+            }
+            NotificationKind::Summary => self.summary_released_at = Some(now),
+            _ => return Ok(()),
+        }
         diesel::update(links::table.find(self.link_id))
-            .set((links::window_opened_at.eq(now), links::window_category.eq(category)))
+            .set((
+                links::window_opened_at.eq(self.window_opened_at),
+                links::window_category.eq(self.window_category),
+                links::summary_released_at.eq(self.summary_released_at),
+            ))
             .execute(connection)?;
         Ok(())
     }

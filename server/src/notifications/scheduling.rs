@@ -12,11 +12,14 @@ use crate::schema::notifications;
 
 /// A passage that arrives later than this after its capture belongs to a backlog.
 const BACKLOG_THRESHOLD: TimeDelta = TimeDelta::minutes(5);
-/// A backlog has ended when no late passage has arrived for this long. On a weak signal, one photo
-/// with its retries can take minutes.
-const BACKLOG_DEBOUNCE: TimeDelta = TimeDelta::minutes(3);
-/// Bounds the delay of a summary whose backlog never pauses.
-const MAX_SUMMARY_DELAY: TimeDelta = TimeDelta::hours(1);
+/// A backlog has ended when no late passage has arrived for this long.
+const BACKLOG_DEBOUNCE: TimeDelta = TimeDelta::seconds(15);
+/// Replaces `BACKLOG_DEBOUNCE` for `SLOW_BACKLOG_PERIOD` after a summary. On a weak signal one photo
+/// takes longer to upload than the short debounce, and each would otherwise get its own summary.
+const SLOW_BACKLOG_DEBOUNCE: TimeDelta = TimeDelta::minutes(3);
+const SLOW_BACKLOG_PERIOD: TimeDelta = TimeDelta::hours(1);
+/// A backlog that never pauses must not hold back a visitor for longer than this.
+const MAX_SUMMARY_DELAY: TimeDelta = TimeDelta::minutes(10);
 
 pub fn schedule_for_passage(
     connection: &mut PgConnection,
@@ -33,7 +36,7 @@ pub fn schedule_for_passage(
             continue;
         }
         if now - passage.at > BACKLOG_THRESHOLD {
-            add_to_summary(connection, row, now)?;
+            add_to_summary(connection, &recipient, row, now)?;
         } else if let Some(window) = recipient.get_open_window(now) {
             defer_if_highest(connection, row, &window)?;
         } else {
@@ -65,9 +68,7 @@ fn release_row(
     mut row: NotificationRow,
     now: DateTime<Utc>,
 ) -> Result<Delivery> {
-    if row.kind == NotificationKind::Passage {
-        recipient.open_window(connection, row.category, now)?;
-    }
+    recipient.record_release(connection, &row, now)?;
     row.released_at = Some(now);
     row.insert(connection)?;
     Ok(row.into_delivery(recipient))
@@ -89,14 +90,19 @@ fn defer_if_highest(
 
 fn add_to_summary(
     connection: &mut PgConnection,
+    recipient: &Recipient,
     row: NotificationRow,
     now: DateTime<Utc>,
 ) -> Result<()> {
+    let is_slow = recipient
+        .summary_released_at
+        .is_some_and(|released_at| now - released_at < SLOW_BACKLOG_PERIOD);
+    let debounce = if is_slow { SLOW_BACKLOG_DEBOUNCE } else { BACKLOG_DEBOUNCE };
     let summary = match take_scheduled_row(connection, &row, NotificationKind::Summary)? {
         Some(summary) => summary.merge(row),
         None => row,
     };
-    let deliver_at = (now + BACKLOG_DEBOUNCE).min(summary.created_at + MAX_SUMMARY_DELAY);
+    let deliver_at = (now + debounce).min(summary.created_at + MAX_SUMMARY_DELAY);
     NotificationRow { kind: NotificationKind::Summary, deliver_at, ..summary }.insert(connection)
 }
 

@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 
-use super::notification_backlog::DEBOUNCE_SECONDS;
 use super::subscriber::Subscriber;
 
 async fn enable_only(categories: Value) -> Subscriber {
@@ -55,7 +54,7 @@ async fn a_summary_counts_only_the_enabled_categories() {
         subscriber.upload_late(category, TimeDelta::days(1)).await;
     }
 
-    subscriber.advance_seconds(DEBOUNCE_SECONDS).await;
+    subscriber.advance_seconds(15).await;
 
     assert_eq!(subscriber.receive_field("body").await, ["A horse is grazing. (+1 more passage)"]);
 }

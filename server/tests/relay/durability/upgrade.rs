@@ -22,15 +22,12 @@ const TABLE_NAMES: [&str; 13] = [
     "status_reports",
     "viewing_periods",
 ];
-/// A PostgreSQL array of the columns that later migrations remove on purpose.
-const DROPPED_COLUMNS: &str = "{summary_released_at}";
 
 /// The one row of each table, as JSON.
 fn dump_rows(database: &TestDatabase) -> [String; 13] {
     let mut connection = database.connect();
     TABLE_NAMES.map(|name| {
-        let row =
-            format!("(SELECT (to_jsonb({name}) - '{DROPPED_COLUMNS}'::text[])::text FROM {name})");
+        let row = format!("(SELECT to_jsonb({name})::text FROM {name})");
         diesel::select(sql::<Text>(&row)).get_result(&mut connection).unwrap()
     })
 }

@@ -1,1 +1,0 @@
-ALTER TABLE links ADD COLUMN summary_released_at timestamptz;

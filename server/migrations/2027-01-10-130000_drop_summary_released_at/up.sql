@@ -1,1 +1,0 @@
-ALTER TABLE links DROP COLUMN summary_released_at;
