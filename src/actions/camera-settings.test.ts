@@ -28,14 +28,14 @@ beforeEach(() => {
 });
 
 describe('renameCamera', () => {
-  it('renames on the relay and on the phone', async () => {
+  test('renames on the relay and on the phone', async () => {
     relay.on(RENAME_ROUTE, { status: 204 });
     await renameCamera(CAMERA_ID, 'Gate');
     expect(relay.requests[0].data).toEqual({ name: 'Gate' });
     expect(getCamera(CAMERA_ID).name).toBe('Gate');
   });
 
-  it('keeps the name after a refusal', async () => {
+  test('keeps the name after a refusal', async () => {
     relay.on(RENAME_ROUTE, buildErrorReply(400, 'invalid_request'));
     await expect(renameCamera(CAMERA_ID, 'Gate')).rejects.toMatchObject({
       code: 'invalid_request',
@@ -45,13 +45,13 @@ describe('renameCamera', () => {
 });
 
 describe('setNotificationsEnabled', () => {
-  it('unregisters when turned off', async () => {
+  test('unregisters when turned off', async () => {
     await setNotificationsEnabled(CAMERA_ID, false);
     expect(getCamera(CAMERA_ID).notifyEnabled).toBe(false);
     expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE]);
   });
 
-  it('rolls back and registers again after a timeout', async () => {
+  test('rolls back and registers again after a timeout', async () => {
     relay.on(DELETE_PUSH_ROUTE, 'timeout');
     await expect(
       setNotificationsEnabled(CAMERA_ID, false),
@@ -62,7 +62,7 @@ describe('setNotificationsEnabled', () => {
     expect(getRoutes()).toEqual([DELETE_PUSH_ROUTE, PUT_PUSH_ROUTE]);
   });
 
-  it('ends on what the relay accepted when two quick changes both fail', async () => {
+  test('ends on what the relay accepted when two quick changes both fail', async () => {
     relay.on(DELETE_PUSH_ROUTE, 'timeout');
     relay.on(PUT_PUSH_ROUTE, 'timeout');
     await Promise.allSettled([
@@ -73,7 +73,7 @@ describe('setNotificationsEnabled', () => {
     expect(getCamera(CAMERA_ID).notifyEnabled).toBe(true);
   });
 
-  it('sends a later change only after the earlier one is answered', async () => {
+  test('sends a later change only after the earlier one is answered', async () => {
     const reply = deferReply();
     relay.on(DELETE_PUSH_ROUTE, reply.handler);
     setNotificationsEnabled(CAMERA_ID, false);
@@ -92,7 +92,7 @@ describe('categories and snooze', () => {
   const SNOOZE_END = '2027-01-11T07:00:00.000Z';
   const getRegistration = () => relay.getRequests(PUT_PUSH_ROUTE).at(-1).data;
 
-  it('registers the categories that remain on', async () => {
+  test('registers the categories that remain on', async () => {
     await Promise.all([
       setCategoryEnabled(CAMERA_ID, 'animal', false),
       setCategoryEnabled(CAMERA_ID, 'vehicle', false),
@@ -100,7 +100,7 @@ describe('categories and snooze', () => {
     expect(getRegistration().enabledCategories).toEqual(['person']);
   });
 
-  it('turns a category on again', async () => {
+  test('turns a category on again', async () => {
     await setCategoryEnabled(CAMERA_ID, 'animal', false);
     await setCategoryEnabled(CAMERA_ID, 'animal', true);
     expect(getRegistration().enabledCategories).toEqual([
@@ -110,7 +110,7 @@ describe('categories and snooze', () => {
     ]);
   });
 
-  it('keeps both when notifications are turned off and on', async () => {
+  test('keeps both when notifications are turned off and on', async () => {
     await setCategoryEnabled(CAMERA_ID, 'animal', false);
     await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
     await setNotificationsEnabled(CAMERA_ID, false);
@@ -121,13 +121,13 @@ describe('categories and snooze', () => {
     });
   });
 
-  it('ends a snooze', async () => {
+  test('ends a snooze', async () => {
     await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
     await endSnooze(CAMERA_ID);
     expect(getRegistration().snoozedUntil).toBeUndefined();
   });
 
-  it('still shows the snooze when the relay could not end it', async () => {
+  test('still shows the snooze when the relay could not end it', async () => {
     await startSnooze(CAMERA_ID, Date.parse(SNOOZE_END));
     relay.on(PUT_PUSH_ROUTE, 'timeout');
     await expect(endSnooze(CAMERA_ID)).rejects.toMatchObject({

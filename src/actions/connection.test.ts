@@ -40,12 +40,12 @@ beforeEach(async () => {
   await flushPromises();
 });
 
-it('stores a status event', () => {
+test('stores a status event', () => {
   socket.receiveEvent('status', buildStatus({ card: 'missing' }));
   expect(statusStore.getValue(CAMERA_ID).card).toBe('missing');
 });
 
-it('keeps a status event over an older response that arrives after it', async () => {
+test('keeps a status event over an older response that arrives after it', async () => {
   const reply = deferReply();
   const olderStatus = buildStatus({ card: 'ok' });
   relay.on(STATUS_ROUTE, reply.handler);
@@ -59,13 +59,13 @@ it('keeps a status event over an older response that arrives after it', async ()
   expect(statusStore.getValue(CAMERA_ID).card).toBe('missing');
 });
 
-it('stores a passage event', () => {
+test('stores a passage event', () => {
   const passage = buildPassage();
   socket.receiveEvent('passage', passage);
   expect(getPassages(CAMERA_ID)).toEqual([passage]);
 });
 
-it('fetches the passages missed before a reconnect', async () => {
+test('fetches the passages missed before a reconnect', async () => {
   const passage = buildPassage();
   serveCamera(relay, CAMERA_ID, [passage]);
   socket.acceptConnection();
@@ -73,7 +73,7 @@ it('fetches the passages missed before a reconnect', async () => {
   expect(getPassages(CAMERA_ID)).toEqual([passage]);
 });
 
-it('is offline while the phone has no network', () => {
+test('is offline while the phone has no network', () => {
   const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
   notifyListener({ isConnected: false });
   expect(getIsOffline()).toBe(true);
@@ -86,26 +86,26 @@ describe('on a return to the foreground with no report that the network is back'
   });
   afterEach(flushPromises);
 
-  it('stays offline until the relay answers', () => {
+  test('stays offline until the relay answers', () => {
     changeAppState('active');
     expect(getIsOffline()).toBe(true);
   });
 
-  it('is online once the relay answers', async () => {
+  test('is online once the relay answers', async () => {
     changeAppState('active');
     await flushPromises();
     expect(getIsOffline()).toBe(false);
   });
 });
 
-it('is offline when the socket drops and the relay does not answer', async () => {
+test('is offline when the socket drops and the relay does not answer', async () => {
   mockRelay();
   socket.disconnect();
   await flushPromises();
   expect(getIsOffline()).toBe(true);
 });
 
-it('comes back online by itself when the relay answers again', async () => {
+test('comes back online by itself when the relay answers again', async () => {
   relay = mockRelay();
   await refreshCamera(CAMERA_ID);
   serveCamera(relay);
@@ -113,7 +113,7 @@ it('comes back online by itself when the relay answers again', async () => {
   expect(getIsOffline()).toBe(false);
 });
 
-it('replaces the socket when the phone moves from Wi-Fi to 4G', async () => {
+test('replaces the socket when the phone moves from Wi-Fi to 4G', async () => {
   const [notifyListener] = NetInfo.addEventListener.mock.lastCall;
   notifyListener({ isConnected: true, type: 'wifi' });
   notifyListener({ isConnected: true, type: 'cellular' });
@@ -124,21 +124,21 @@ it('replaces the socket when the phone moves from Wi-Fi to 4G', async () => {
   ]);
 });
 
-it('is offline when a request times out with no socket connected', async () => {
+test('is offline when a request times out with no socket connected', async () => {
   relay.on(STATUS_ROUTE, 'timeout');
   socket.disconnect();
   await flushPromises();
   expect(getIsOffline()).toBe(true);
 });
 
-it('treats a timeout beside a connected socket as an error to retry, not as offline', async () => {
+test('treats a timeout beside a connected socket as an error to retry, not as offline', async () => {
   relay.on(STATUS_ROUTE, 'timeout');
   await refreshCamera(CAMERA_ID);
   expect(loadStateStores.status.getValue(CAMERA_ID).error.code).toBe('timeout');
   expect(getIsOffline()).toBe(false);
 });
 
-it('repeats a push registration that timed out', async () => {
+test('repeats a push registration that timed out', async () => {
   const route = `PUT /cameras/${CAMERA_ID}/push`;
   relay.on(route, 'timeout');
   await refreshCamera(CAMERA_ID);
@@ -149,7 +149,7 @@ it('repeats a push registration that timed out', async () => {
   expect(relay.getRequests(route)).toHaveLength(requestCount + 1);
 });
 
-it('sends one request per interval during an outage', async () => {
+test('sends one request per interval during an outage', async () => {
   mockRelay();
   await refreshCamera(CAMERA_ID);
   relay = mockRelay();
@@ -157,13 +157,13 @@ it('sends one request per interval during an outage', async () => {
   expect(relay.requests).toHaveLength(4);
 });
 
-it('reopens a socket that the relay closed', async () => {
+test('reopens a socket that the relay closed', async () => {
   socket.disconnect();
   await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
   expect(getFakeSocket(CAMERA_ID).active).toBe(true);
 });
 
-it('sends no request while connected and idle', async () => {
+test('sends no request while connected and idle', async () => {
   const requestCount = relay.requests.length;
   await jest.advanceTimersByTimeAsync(10 * RETRY_INTERVAL_MS);
   expect(relay.requests).toHaveLength(requestCount);

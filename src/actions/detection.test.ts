@@ -75,7 +75,7 @@ beforeEach(() => {
   );
 });
 
-it('shows a change as pending beside the confirmed value, before the relay answers', async () => {
+test('shows a change as pending beside the confirmed value, before the relay answers', async () => {
   const resolveRequest = deferChange();
   await requestChange({ level: 'high' });
 
@@ -87,7 +87,7 @@ it('shows a change as pending beside the confirmed value, before the relay answe
   await resolveRequest('network');
 });
 
-it('stays pending until the camera confirms', async () => {
+test('stays pending until the camera confirms', async () => {
   acceptChanges();
   await requestChange({ enabled: false });
   expect(getLastRender().pending).toBe(true);
@@ -96,7 +96,7 @@ it('stays pending until the camera confirms', async () => {
   expect(getLastRender()).toMatchObject({ enabled: false, pending: false });
 });
 
-it('is still pending after a restart with no network', async () => {
+test('is still pending after a restart with no network', async () => {
   await act(() => storeCameras(buildCamera()));
   acceptChanges();
   await requestChange({ level: 'high' });
@@ -107,7 +107,7 @@ it('is still pending after a restart with no network', async () => {
   });
 });
 
-it('offers Retry for a change that a restart interrupted', async () => {
+test('offers Retry for a change that a restart interrupted', async () => {
   await act(() => storeCameras(buildCamera()));
   const resolveRequest = deferChange();
   await requestChange({ enabled: false });
@@ -122,18 +122,18 @@ it('offers Retry for a change that a restart interrupted', async () => {
   await resolveRequest('network');
 });
 
-it('leaves no failure behind when the link is revoked', async () => {
+test('leaves no failure behind when the link is revoked', async () => {
   relay.on(PUT_ROUTE, buildErrorReply(401, 'link_revoked'));
   await requestChange({ enabled: false });
   expect(getLastRender()).toMatchObject({ pending: false, failure: undefined });
 });
 
-it('sends nothing for the value already shown', async () => {
+test('sends nothing for the value already shown', async () => {
   await requestChange({ level: 'medium' });
   expect(relay.requests).toEqual([]);
 });
 
-it('keeps a confirmation that arrives before the response', async () => {
+test('keeps a confirmation that arrives before the response', async () => {
   const resolveRequest = deferChange();
   await requestChange({ level: 'high' });
   await receiveSettings(buildDetection({ level: 'high', revision: 2 }));
@@ -141,7 +141,7 @@ it('keeps a confirmation that arrives before the response', async () => {
   expect(getLastRender()).toMatchObject({ level: 'high', pending: false });
 });
 
-it('ignores an event of an earlier revision', async () => {
+test('ignores an event of an earlier revision', async () => {
   await receiveSettings(buildPendingSettings({ level: 'high' }, 3));
   await receiveSettings(buildDetection({ level: 'low', revision: 2 }));
   expect(getLastRender()).toMatchObject({ level: 'high', pending: true });
@@ -157,7 +157,7 @@ describe('fast repeated changes', () => {
     acceptChanges();
   });
 
-  it('sends the first and then the last', async () => {
+  test('sends the first and then the last', async () => {
     await resolveFirstRequest({ data: buildPendingSettings({ level: 'low' }) });
     expect(relay.requests.map(({ data }) => data)).toMatchObject([
       { enabled: true, level: 'low' },
@@ -165,7 +165,7 @@ describe('fast repeated changes', () => {
     ]);
   });
 
-  it('numbers the requests in order, so that the relay can ignore a late one', async () => {
+  test('numbers the requests in order, so that the relay can ignore a late one', async () => {
     await resolveFirstRequest('timeout');
     const [first, last] = relay.requests.map(
       ({ data }) => data.requestSequence,
@@ -173,7 +173,7 @@ describe('fast repeated changes', () => {
     expect(last).toBeGreaterThan(first);
   });
 
-  it('never shows the confirmation of an earlier change', async () => {
+  test('never shows the confirmation of an earlier change', async () => {
     const lastChangeIndex = renders.length - 1;
     await receiveSettings(buildDetection({ level: 'low', revision: 2 }));
     await resolveFirstRequest({ data: buildPendingSettings({ level: 'low' }) });
@@ -187,13 +187,13 @@ describe('fast repeated changes', () => {
     }
   });
 
-  it('does not report the failure of an earlier change', async () => {
+  test('does not report the failure of an earlier change', async () => {
     await resolveFirstRequest('timeout');
     expect(renders.filter(({ failure }) => failure)).toEqual([]);
   });
 });
 
-it("keeps another phone's change to the other value", async () => {
+test("keeps another phone's change to the other value", async () => {
   const resolveFirstRequest = deferChange();
   await requestChange({ level: 'low' });
   await requestChange({ level: 'high' });
@@ -216,7 +216,7 @@ describe('a refusal', () => {
     await requestChange({ enabled: false });
   });
 
-  it('rolls back with the reason', () => {
+  test('rolls back with the reason', () => {
     expect(getLastRender()).toMatchObject({
       enabled: true,
       pending: false,
@@ -224,7 +224,7 @@ describe('a refusal', () => {
     });
   });
 
-  it('can be retried', async () => {
+  test('can be retried', async () => {
     acceptChanges();
     await runAction(() => retryDetectionChange(CAMERA_ID));
     expect(getLastRender()).toMatchObject({
@@ -234,12 +234,12 @@ describe('a refusal', () => {
     });
   });
 
-  it('can be dismissed', async () => {
+  test('can be dismissed', async () => {
     await runAction(() => dismissDetectionFailure(CAMERA_ID));
     expect(getLastRender().failure).toBeUndefined();
   });
 
-  it('is not sent again with the next change', async () => {
+  test('is not sent again with the next change', async () => {
     acceptChanges();
     await requestChange({ level: 'high' });
     expect(relay.requests.at(-1).data).toMatchObject({
@@ -252,7 +252,7 @@ describe('a refusal', () => {
 describe('a timeout', () => {
   beforeEach(() => relay.on(PUT_ROUTE, 'timeout'));
 
-  it('stays pending when the relay holds the change', async () => {
+  test('stays pending when the relay holds the change', async () => {
     relay.on(GET_ROUTE, { data: buildPendingSettings({ level: 'high' }) });
     await requestChange({ level: 'high' });
     expect(getLastRender()).toMatchObject({
@@ -262,7 +262,7 @@ describe('a timeout', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['does not hold the change', { data: buildDetection() }, false],
     ['cannot be asked', 'timeout', true],
   ])('rolls back when the relay %s', async (_, reply, isOutcomeUnknown) => {
@@ -275,7 +275,7 @@ describe('a timeout', () => {
     });
   });
 
-  it('withdraws the failure when the request reaches the relay late', async () => {
+  test('withdraws the failure when the request reaches the relay late', async () => {
     await requestChange({ level: 'high' });
     await receiveSettings(buildPendingSettings({ level: 'high' }));
     expect(getLastRender()).toMatchObject({

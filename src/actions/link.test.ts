@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 afterEach(flushPromises);
 
-it('keeps the camera through a restart', async () => {
+test('keeps the camera through a restart', async () => {
   await linkCamera(VALUES);
   await restartApp();
   expect(getCameras()).toMatchObject([
@@ -39,7 +39,7 @@ it('keeps the camera through a restart', async () => {
   ]);
 });
 
-it('keeps the device token in secret storage only', async () => {
+test('keeps the device token in secret storage only', async () => {
   await linkCamera(VALUES);
   await flushPromises();
 
@@ -48,7 +48,7 @@ it('keeps the device token in secret storage only', async () => {
   expect(await readDeviceToken(CAMERA_ID)).toBe('secret-token');
 });
 
-it('adds the camera last and selects it', async () => {
+test('adds the camera last and selects it', async () => {
   seedCamera({ camera: buildCamera({ id: 'river', sortIndex: 4 }) });
   await linkCamera(VALUES);
   expect(findSelectedCamera(useCamerasStore.getState())).toMatchObject({
@@ -57,32 +57,32 @@ it('adds the camera last and selects it', async () => {
   });
 });
 
-it('starts the setup of a new camera', async () => {
+test('starts the setup of a new camera', async () => {
   await linkCamera(VALUES);
   expect(setupStore.getValue(CAMERA_ID).step).toBe('signal');
 });
 
-it('starts no setup for a camera that is linked again', async () => {
+test('starts no setup for a camera that is linked again', async () => {
   seedCamera({ camera: buildCamera({ isRevoked: true }) });
   await linkCamera(VALUES);
   expect(setupStore.getValue(CAMERA_ID)).toBeUndefined();
 });
 
-it('connects with the new token', async () => {
+test('connects with the new token', async () => {
   await linkCamera(VALUES);
   expect(getFakeSocket(CAMERA_ID).options.auth).toEqual({
     token: 'secret-token',
   });
 });
 
-it('lists only the cameras with a working token', async () => {
+test('lists only the cameras with a working token', async () => {
   seedCamera({ camera: buildCamera({ id: 'river' }) });
   seedCamera({ camera: buildCamera({ id: 'gate', isRevoked: true }) });
   await linkCamera(VALUES);
   expect(relay.getRequests(ROUTE)[0].data.linkedCameraIds).toEqual(['river']);
 });
 
-it('repeats the installation ID after a timeout, so the retry uses no second slot', async () => {
+test('repeats the installation ID after a timeout, so the retry uses no second slot', async () => {
   relay.on(ROUTE, 'timeout');
   await linkCamera(VALUES).catch(() => {});
   await linkCamera(VALUES).catch(() => {});
@@ -94,7 +94,7 @@ it('repeats the installation ID after a timeout, so the retry uses no second slo
   expect(second).toBe(first);
 });
 
-it.each([
+test.each([
   ['Unknown code', buildErrorReply(404, 'unknown_code')],
   [
     'Code already used on 5 phones',
@@ -115,7 +115,7 @@ it.each([
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('refuses an eleventh camera without a request', async () => {
+test('refuses an eleventh camera without a request', async () => {
   for (let index = 0; index < 10; index += 1)
     seedCamera({ camera: buildCamera({ id: `field-${index}` }) });
 
@@ -131,13 +131,13 @@ describe('with ten revoked cameras', () => {
       seedCamera({ camera: buildCamera({ id, sortIndex, isRevoked: true }) }),
     );
 
-  it('links one of them again', async () => {
+  test('links one of them again', async () => {
     seedRevokedCameras(CAMERA_ID);
     await linkCamera(VALUES);
     expect(getCameras()[0]).toMatchObject({ id: CAMERA_ID, isRevoked: false });
   });
 
-  it('refuses a further camera and frees its slot', async () => {
+  test('refuses a further camera and frees its slot', async () => {
     seedRevokedCameras('river');
     expect(await linkCamera(VALUES).catch(getLinkErrorMessage)).toContain(
       'already has 10 cameras',

@@ -49,7 +49,7 @@ afterEach(() => {
 });
 
 describe('connecting', () => {
-  it('is not playing before the position advances', async () => {
+  test('is not playing before the position advances', async () => {
     controller.start();
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -59,7 +59,7 @@ describe('connecting', () => {
     });
   });
 
-  it('fails with the error of a refused request', async () => {
+  test('fails with the error of a refused request', async () => {
     relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
 
     controller.start();
@@ -71,7 +71,7 @@ describe('connecting', () => {
     });
   });
 
-  it('ends a session that is granted after the viewer left', async () => {
+  test('ends a session that is granted after the viewer left', async () => {
     const reply = deferReply();
     relay.on(LIVE_ROUTE, reply.handler);
     controller.start();
@@ -85,7 +85,7 @@ describe('connecting', () => {
   });
 });
 
-it('waits for Retry after a failure, also on a return to the foreground', async () => {
+test('waits for Retry after a failure, also on a return to the foreground', async () => {
   relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
   controller.start();
   await jest.advanceTimersByTimeAsync(0);
@@ -96,7 +96,7 @@ it('waits for Retry after a failure, also on a return to the foreground', async 
   expect(getState().phase).toBe('failed');
 });
 
-it('gives the new player time to load after a pause', async () => {
+test('gives the new player time to load after a pause', async () => {
   await startPlaying();
   void controller.pause();
 
@@ -109,13 +109,13 @@ it('gives the new player time to load after a pause', async () => {
 describe('a broken stream', () => {
   beforeEach(startPlaying);
 
-  it('stops counting as playing once frames stop', async () => {
+  test('stops counting as playing once frames stop', async () => {
     await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 
     expect(getState().phase).toBe('reconnecting');
   });
 
-  it('keeps its session when frames return', async () => {
+  test('keeps its session when frames return', async () => {
     await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
     await playFor(FRAME_TIMEOUT_MS);
 
@@ -125,14 +125,14 @@ describe('a broken stream', () => {
     });
   });
 
-  it('replaces a session that delivers no frame', async () => {
+  test('replaces a session that delivers no frame', async () => {
     await jest.advanceTimersByTimeAsync(FRAME_TIMEOUT_MS);
 
     expect(getState().session.id).toBe('session-2');
     expect(relay.getRequests(getDeleteRoute('session-1'))).toHaveLength(1);
   });
 
-  it('repeats a refused request while reconnecting', async () => {
+  test('repeats a refused request while reconnecting', async () => {
     relay.on(LIVE_ROUTE, buildErrorReply(504, 'camera_unreachable'));
     controller.handlePlayerError();
     await jest.advanceTimersByTimeAsync(RECONNECT_DELAY_MS);
@@ -144,7 +144,7 @@ describe('a broken stream', () => {
     expect(getState().phase).toBe('playing');
   });
 
-  it('fails, and sends no further request, after the reconnect timeout', async () => {
+  test('fails, and sends no further request, after the reconnect timeout', async () => {
     await jest.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS);
 
     expect(getState()).toMatchObject({ phase: 'failed', session: undefined });
@@ -155,20 +155,20 @@ describe('a broken stream', () => {
 describe('expiry', () => {
   beforeEach(startPlaying);
 
-  it('ends the session after five minutes', async () => {
+  test('ends the session after five minutes', async () => {
     await playFor(SESSION_DURATION_MS);
 
     expect(getState()).toMatchObject({ phase: 'expired', session: undefined });
   });
 
-  it('is not extended by a reconnect', async () => {
+  test('is not extended by a reconnect', async () => {
     await jest.advanceTimersByTimeAsync(FRAME_TIMEOUT_MS);
     await playFor(SESSION_DURATION_MS - FRAME_TIMEOUT_MS);
 
     expect(getState().phase).toBe('expired');
   });
 
-  it('is not extended by a loss of connection', async () => {
+  test('is not extended by a loss of connection', async () => {
     await playFor(SESSION_DURATION_MS / 2);
 
     controller.suspend();
@@ -178,7 +178,7 @@ describe('expiry', () => {
     expect(getState().phase).toBe('expired');
   });
 
-  it('opens no session when it passed while suspended', async () => {
+  test('opens no session when it passed while suspended', async () => {
     controller.suspend();
     await jest.advanceTimersByTimeAsync(SESSION_DURATION_MS);
 
@@ -189,7 +189,7 @@ describe('expiry', () => {
     expect(relay.getRequests(LIVE_ROUTE)).toHaveLength(1);
   });
 
-  it('is not undone by a return to the foreground', async () => {
+  test('is not undone by a return to the foreground', async () => {
     await playFor(SESSION_DURATION_MS);
 
     controller.suspend();

@@ -35,13 +35,13 @@ describe('a cache of 4,200 passages', () => {
     await loadPassageCache(CAMERA_ID);
   });
 
-  it('loads only the newest day before the first screen', async () => {
+  test('loads only the newest day before the first screen', async () => {
     expect(getPassages(CAMERA_ID)).toHaveLength(300);
     await jest.runAllTimersAsync();
     expect(getPassages(CAMERA_ID)).toHaveLength(4200);
   });
 
-  it('loses no row when a passage arrives for a day that is still loading', async () => {
+  test('loses no row when a passage arrives for a day that is still loading', async () => {
     const storing = storePassages(CAMERA_ID, [
       buildPassage({ at: passages.at(-1).at }),
     ]);
@@ -74,11 +74,11 @@ describe.each([
     await restartApp();
   });
 
-  it('leaves the other days readable', () => {
+  test('leaves the other days readable', () => {
     expect(getPassages(CAMERA_ID)).toEqual([intact]);
   });
 
-  it('is refetched, even after a further restart', async () => {
+  test('is refetched, even after a further restart', async () => {
     const relay = mockRelay();
     serveCamera(relay, CAMERA_ID, [intact, corrupted]);
     await restartApp();

@@ -49,7 +49,7 @@ beforeEach(async () => {
   mockRelay();
 });
 
-it('deletes expired entries and files at start, with no network', async () => {
+test('deletes expired entries and files at start, with no network', async () => {
   jest.setSystemTime(START_TIME + 6 * DAY_MS);
   await restartApp();
 
@@ -57,7 +57,7 @@ it('deletes expired entries and files at start, with no network', async () => {
   expect(await listFileNames()).toEqual(['recent.thumb.jpg']);
 });
 
-it('keeps the rest of a day that has partly expired', async () => {
+test('keeps the rest of a day that has partly expired', async () => {
   await jest.advanceTimersByTimeAsync(EXPIRY_INTERVAL_MS);
 
   expect(await readCachedDay(CAMERA_ID, '2026-12-27')).toEqual([evening]);
@@ -67,14 +67,14 @@ it('keeps the rest of a day that has partly expired', async () => {
   ]);
 });
 
-it('deletes on return to the foreground', async () => {
+test('deletes on return to the foreground', async () => {
   jest.setSystemTime(START_TIME + DAY_MS);
   changeAppState('active');
   await flushPromises();
   expect(getPassages(CAMERA_ID)).toEqual([recent]);
 });
 
-it('deletes a file that belongs to no passage', async () => {
+test('deletes a file that belongs to no passage', async () => {
   await getDeviceServices().photoFiles.writeFile(
     CAMERA_ID,
     'orphan.thumb.jpg',
@@ -84,13 +84,13 @@ it('deletes a file that belongs to no passage', async () => {
   expect(await listFileNames()).not.toContain('orphan.thumb.jpg');
 });
 
-it('keeps the files of a corrupt entry', async () => {
+test('keeps the files of a corrupt entry', async () => {
   await writeValue(getCameraKey(CAMERA_ID, 'passages/2027-01-07'), 'corrupt');
   await restartApp();
   expect(await listFileNames()).toContain('recent.thumb.jpg');
 });
 
-it('keeps the sync incremental after an ordinary expiry', async () => {
+test('keeps the sync incremental after an ordinary expiry', async () => {
   jest.setSystemTime(START_TIME + DAY_MS);
   await restartApp();
   const relay = mockRelay();
@@ -98,7 +98,7 @@ it('keeps the sync incremental after an ordinary expiry', async () => {
   expect(relay.getRequests(PASSAGES_ROUTE)[0].params.since).toBe(3);
 });
 
-it("refetches what was deleted while the phone's clock was a year ahead", async () => {
+test("refetches what was deleted while the phone's clock was a year ahead", async () => {
   jest.setSystemTime(START_TIME + 365 * DAY_MS);
   await restartApp();
   expect(getPassages(CAMERA_ID)).toEqual([]);

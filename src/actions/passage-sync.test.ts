@@ -120,7 +120,7 @@ const expectCompleteCache = async (model) => {
   expect(passages).toEqual([...passages].sort(compareNewestFirst));
 };
 
-it("converges on the relay's passages through late uploads, lost events, failed pages, restarts and corruption", () =>
+test("converges on the relay's passages through late uploads, lost events, failed pages, restarts and corruption", () =>
   fc.assert(
     fc.asyncProperty(
       fc.integer({ min: 1, max: 8 }),
@@ -134,7 +134,7 @@ it("converges on the relay's passages through late uploads, lost events, failed 
     { seed: 14, numRuns: 60 },
   ));
 
-it('misses and doubles none of 4,200 passages while uploads land during paging', async () => {
+test('misses and doubles none of 4,200 passages while uploads land during paging', async () => {
   const model = await startSyncModel(200);
   for (let index = 0; index < 4200; index += 1)
     uploadPassage(model, { ageHours: index / 13 });

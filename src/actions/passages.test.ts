@@ -37,13 +37,13 @@ beforeEach(() => {
 });
 
 describe('syncPassages', () => {
-  it('follows the cursor to the last page', async () => {
+  test('follows the cursor to the last page', async () => {
     servePages();
     await syncPassages(CAMERA_ID);
     expect(getPassages(CAMERA_ID)).toEqual([newer, older]);
   });
 
-  it('shows the first page while the next one loads', async () => {
+  test('shows the first page while the next one loads', async () => {
     const reply = deferReply();
     servePages(reply.handler);
     const sync = syncPassages(CAMERA_ID);
@@ -54,7 +54,7 @@ describe('syncPassages', () => {
     await sync;
   });
 
-  it('continues from the previous sync', async () => {
+  test('continues from the previous sync', async () => {
     servePages();
     await syncPassages(CAMERA_ID);
     await syncPassages(CAMERA_ID);
@@ -66,13 +66,13 @@ describe('syncPassages', () => {
     ]);
   });
 
-  it('does not advance when a page fails', async () => {
+  test('does not advance when a page fails', async () => {
     servePages(() => 'timeout');
     await syncPassages(CAMERA_ID);
     expect(passageSyncStore.getValue(CAMERA_ID)).toBeUndefined();
   });
 
-  it('does not advance when the rows cannot be written', async () => {
+  test('does not advance when the rows cannot be written', async () => {
     servePages();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
     await syncPassages(CAMERA_ID);
@@ -81,7 +81,7 @@ describe('syncPassages', () => {
 });
 
 describe('storePassages', () => {
-  it("rewrites only the passage's day", async () => {
+  test("rewrites only the passage's day", async () => {
     await storePassages(CAMERA_ID, [older]);
     AsyncStorage.setItem.mockClear();
 
@@ -95,7 +95,7 @@ describe('storePassages', () => {
     ]);
   });
 
-  it('keeps the identity of a passage received twice', async () => {
+  test('keeps the identity of a passage received twice', async () => {
     await storePassages(CAMERA_ID, [older]);
     await storePassages(CAMERA_ID, [{ ...older }, newer]);
     expect(getPassages(CAMERA_ID)[1]).toBe(older);
@@ -103,34 +103,34 @@ describe('storePassages', () => {
 });
 
 describe('loadPassage', () => {
-  it('uses the cache without a request', async () => {
+  test('uses the cache without a request', async () => {
     await storePassages(CAMERA_ID, [newer]);
     expect(await loadPassage(CAMERA_ID, newer.id)).toBe(newer);
     expect(relay.requests).toEqual([]);
   });
 
-  it('fetches and lists a passage that is not cached', async () => {
+  test('fetches and lists a passage that is not cached', async () => {
     relay.on(`${ROUTE}/${newer.id}`, { data: newer });
     await loadPassage(CAMERA_ID, newer.id);
     expect(getPassages(CAMERA_ID)).toEqual([newer]);
   });
 
-  it('resolves with null for a passage that the relay no longer has', async () => {
+  test('resolves with null for a passage that the relay no longer has', async () => {
     relay.on(`${ROUTE}/${older.id}`, buildErrorReply(404, 'not_found'));
     expect(await loadPassage(CAMERA_ID, older.id)).toBeNull();
   });
 
-  it('resolves with null for a camera that is not on this phone', async () => {
+  test('resolves with null for a camera that is not on this phone', async () => {
     expect(await loadPassage('removed', newer.id)).toBeNull();
   });
 
-  it('resolves with null for a cached passage that has expired', async () => {
+  test('resolves with null for a cached passage that has expired', async () => {
     const expired = buildPassage({ at: getPastTime(15 * DAY_MS) });
     await storePassages(CAMERA_ID, [expired]);
     expect(await loadPassage(CAMERA_ID, expired.id)).toBeNull();
   });
 
-  it('rejects with no network', async () => {
+  test('rejects with no network', async () => {
     await expect(loadPassage(CAMERA_ID, newer.id)).rejects.toMatchObject({
       code: 'network',
     });

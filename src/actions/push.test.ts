@@ -15,7 +15,7 @@ beforeEach(() => {
   serveCamera(relay);
 });
 
-it('registers with the gateway and the relay when notifications are on', async () => {
+test('registers with the gateway and the relay when notifications are on', async () => {
   seedCamera();
   await syncPushRegistration(CAMERA_ID);
 
@@ -33,7 +33,7 @@ it('registers with the gateway and the relay when notifications are on', async (
   ]);
 });
 
-it('unregisters from both when notifications are off', async () => {
+test('unregisters from both when notifications are off', async () => {
   seedCamera({ camera: buildCamera({ notifyEnabled: false }) });
   await syncPushRegistration(CAMERA_ID);
 

@@ -74,45 +74,45 @@ beforeEach(async () => {
 });
 
 describe('removal', () => {
-  it('deletes the token, cache and photos', async () => {
+  test('deletes the token, cache and photos', async () => {
     await removeCamera(CAMERA_ID);
     expect(await readDeviceToken(CAMERA_ID)).toBeNull();
     expect(await listKeys(CAMERA_ID)).toEqual([]);
     expect(await listFiles()).toEqual([]);
   });
 
-  it('closes the socket', async () => {
+  test('closes the socket', async () => {
     await removeCamera(CAMERA_ID);
     expect(getFakeSocket(CAMERA_ID).active).toBe(false);
   });
 
-  it('unregisters only this camera from the push gateway', async () => {
+  test('unregisters only this camera from the push gateway', async () => {
     await removeCamera(CAMERA_ID);
     expect(getDeviceServices().pushGateway.unregister.mock.calls).toEqual([
       [CAMERA_ID],
     ]);
   });
 
-  it('cancels the displayed notifications', async () => {
+  test('cancels the displayed notifications', async () => {
     await removeCamera(CAMERA_ID);
     expect(
       getDeviceServices().notifier.cancelNotifications,
     ).toHaveBeenCalledWith(CAMERA_ID);
   });
 
-  it("keeps the other camera's entries", async () => {
+  test("keeps the other camera's entries", async () => {
     const riverKeys = await listKeys('river');
     await removeCamera(CAMERA_ID);
     expect(await listKeys('river')).toEqual(riverKeys);
   });
 
-  it('selects the remaining camera', async () => {
+  test('selects the remaining camera', async () => {
     selectCamera(CAMERA_ID);
     await removeCamera(CAMERA_ID);
     expect(findSelectedCamera(useCamerasStore.getState())).toEqual(river);
   });
 
-  it('drops a response that arrives afterwards', async () => {
+  test('drops a response that arrives afterwards', async () => {
     const reply = deferReply();
     relay.on(STATUS_ROUTE, reply.handler);
     const refresh = refreshCamera(CAMERA_ID);
@@ -124,7 +124,7 @@ describe('removal', () => {
     expect(await listKeys(CAMERA_ID)).toEqual([]);
   });
 
-  it('is finished at the next start if the app was killed during it', async () => {
+  test('is finished at the next start if the app was killed during it', async () => {
     await addPendingUnlink({
       cameraId: CAMERA_ID,
       deviceToken: `token-${CAMERA_ID}`,
@@ -143,11 +143,11 @@ describe('removal with no network', () => {
     await restartApp();
   });
 
-  it('stays removed after a restart', () => {
+  test('stays removed after a restart', () => {
     expect(getCameras()).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['accepts it', { status: 204 }],
     ['has already revoked the link', buildErrorReply(401, 'link_revoked')],
   ])('repeats the unlink until the relay %s', async (_, reply) => {
@@ -160,13 +160,13 @@ describe('removal with no network', () => {
     expect(await listPendingUnlinks()).toMatchObject([{ cameraId: 'river' }]);
   });
 
-  it("does not take a proxy's page for the relay's answer", async () => {
+  test("does not take a proxy's page for the relay's answer", async () => {
     relay.on(UNLINK_ROUTE, { data: '<html></html>' });
     await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
     expect(await listPendingUnlinks()).toHaveLength(2);
   });
 
-  it('does not affect a new link to the same camera', async () => {
+  test('does not affect a new link to the same camera', async () => {
     await linkAgain();
     relay.on(UNLINK_ROUTE, buildErrorReply(401, 'link_revoked'));
     await restartApp();
@@ -183,7 +183,7 @@ describe('revocation', () => {
     await flushPromises();
   });
 
-  it('marks the camera, also after a restart', async () => {
+  test('marks the camera, also after a restart', async () => {
     await restartApp();
     expect(getCameras().map(({ isRevoked }) => isRevoked)).toEqual([
       true,
@@ -191,19 +191,19 @@ describe('revocation', () => {
     ]);
   });
 
-  it('deletes its passages and photos', async () => {
+  test('deletes its passages and photos', async () => {
     expect(getPassages(CAMERA_ID)).toEqual([]);
     expect(await listCachedDays(CAMERA_ID)).toEqual([]);
     expect(await listFiles()).toEqual([]);
   });
 
-  it('sends no further request for it', async () => {
+  test('sends no further request for it', async () => {
     const requestCount = relay.requests.length;
     await jest.advanceTimersByTimeAsync(4 * RETRY_INTERVAL_MS);
     expect(relay.requests).toHaveLength(requestCount);
   });
 
-  it('keeps its order and location when it is linked again', async () => {
+  test('keeps its order and location when it is linked again', async () => {
     await linkAgain();
     expect(getCameras()).toMatchObject([
       { id: CAMERA_ID, isRevoked: false, location: { lat: 48.8 } },
@@ -211,7 +211,7 @@ describe('revocation', () => {
     ]);
   });
 
-  it('fetches all 14 days when it is linked again', async () => {
+  test('fetches all 14 days when it is linked again', async () => {
     await linkAgain();
     expect(
       relay.getRequests(`GET /cameras/${CAMERA_ID}/passages`).at(-1).params
@@ -220,7 +220,7 @@ describe('revocation', () => {
   });
 });
 
-it('marks a camera whose token is missing after a restore', async () => {
+test('marks a camera whose token is missing after a restore', async () => {
   await getDeviceServices().secrets.deleteSecret(
     `v1.device-token.${CAMERA_ID}`,
   );

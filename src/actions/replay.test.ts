@@ -40,24 +40,24 @@ beforeEach(() => {
 });
 afterEach(() => controller.suspend());
 
-it('fetches nothing for a cued position', async () => {
+test('fetches nothing for a cued position', async () => {
   await runCommand('cue', getTime('09:30:00'));
   expect(relay.requests).toEqual([]);
 });
 
-it('plays from a cued position', async () => {
+test('plays from a cued position', async () => {
   controller.cue(getTime('09:30:00'));
   await runCommand('play');
   expect(relay.requests[0].data).toEqual({ at: '2027-01-08T09:30:00.000Z' });
 });
 
-it('is loading until the picture advances', async () => {
+test('is loading until the picture advances', async () => {
   await runCommand('playFrom', getTime('09:30:00'));
   await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS);
   expect(getState().phase).toBe('loading');
 });
 
-it('gives the wall-clock time of the picture', async () => {
+test('gives the wall-clock time of the picture', async () => {
   await startPlayback('09:30:00');
   controller.handleProgress(12.75);
   expect(getState()).toMatchObject({
@@ -66,7 +66,7 @@ it('gives the wall-clock time of the picture', async () => {
   });
 });
 
-it('ignores the response to an earlier seek', async () => {
+test('ignores the response to an earlier seek', async () => {
   const reply = deferReply();
   relay.on(REPLAY_ROUTE, reply.handler);
   await runCommand('playFrom', getTime('09:00:00'));
@@ -81,7 +81,7 @@ it('ignores the response to an earlier seek', async () => {
   expect(getState().stream.start).toBe('2027-01-08T10:00:00.000Z');
 });
 
-it('sends one request at a time, since each ends the stream of the one before', async () => {
+test('sends one request at a time, since each ends the stream of the one before', async () => {
   const reply = deferReply();
   relay.on(REPLAY_ROUTE, reply.handler);
   for (const clock of ['09:00:00', '10:00:00', '11:00:00'])
@@ -98,12 +98,12 @@ it('sends one request at a time, since each ends the stream of the one before', 
 });
 
 describe('the edges of a recording', () => {
-  it('plays the next recording for a seek to second 50 of one that ends at second 37', async () => {
+  test('plays the next recording for a seek to second 50 of one that ends at second 37', async () => {
     await startPlayback('12:00:50');
     expect(getState().position).toBe(getTime('23:00:00'));
   });
 
-  it.each([
+  test.each([
     ['the hour limit', '09:30:00', getTime('10:30:00')],
     ['a gap', '12:00:00', getTime('23:00:00')],
     ['midnight', '23:00:00', getTime('00:00:00', '09')],
@@ -117,14 +117,14 @@ describe('the edges of a recording', () => {
     });
   });
 
-  it('stays playing while the next recording loads within the buffering delay', async () => {
+  test('stays playing while the next recording loads within the buffering delay', async () => {
     await startPlayback('12:00:00');
     await runCommand('handleEnd');
     await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS - 1);
     expect(getState().phase).toBe('playing');
   });
 
-  it('counts the buffering delay from the end of the previous recording', async () => {
+  test('counts the buffering delay from the end of the previous recording', async () => {
     await startPlayback('12:00:00');
     const reply = deferReply();
     relay.on(REPLAY_ROUTE, reply.handler);
@@ -137,7 +137,7 @@ describe('the edges of a recording', () => {
     expect(getState().phase).toBe('buffering');
   });
 
-  it('ends after the last recording', async () => {
+  test('ends after the last recording', async () => {
     await startPlayback('00:29:00', '09');
     await runCommand('handleEnd');
     expect(getState()).toMatchObject({
@@ -148,7 +148,7 @@ describe('the edges of a recording', () => {
 });
 
 describe('pause', () => {
-  it('resumes the same stream', async () => {
+  test('resumes the same stream', async () => {
     await startPlayback('09:30:00');
     controller.pause();
     await jest.advanceTimersByTimeAsync(MAX_PAUSE_MS);
@@ -156,7 +156,7 @@ describe('pause', () => {
     expect(relay.requests).toHaveLength(1);
   });
 
-  it('resumes with a new stream once the relay may have ended the old one', async () => {
+  test('resumes with a new stream once the relay may have ended the old one', async () => {
     await startPlayback('09:30:00');
     controller.handleProgress(20);
     controller.pause();
@@ -165,13 +165,13 @@ describe('pause', () => {
     expect(relay.requests[1].data.at).toBe('2027-01-08T09:30:20.000Z');
   });
 
-  it('cancels a stream that is still being requested', async () => {
+  test('cancels a stream that is still being requested', async () => {
     controller.playFrom(getTime('09:30:00'));
     await runCommand('pause');
     expect(getState()).toMatchObject({ phase: 'paused', stream: undefined });
   });
 
-  it('fetches nothing when the paused stream breaks', async () => {
+  test('fetches nothing when the paused stream breaks', async () => {
     await startPlayback('09:30:00');
     controller.pause();
     await runCommand('handlePlayerError');
@@ -180,27 +180,27 @@ describe('pause', () => {
 });
 
 describe('a broken stream', () => {
-  it('shows as buffering when frames stop', async () => {
+  test('shows as buffering when frames stop', async () => {
     await startPlayback('09:30:00');
     await jest.advanceTimersByTimeAsync(BUFFERING_DELAY_MS);
     expect(getState().phase).toBe('buffering');
   });
 
-  it('is replaced at the same position', async () => {
+  test('is replaced at the same position', async () => {
     await startPlayback('09:30:00');
     controller.handleProgress(20);
     await runCommand('handlePlayerError');
     expect(relay.requests[1].data.at).toBe('2027-01-08T09:30:20.000Z');
   });
 
-  it('fails when its replacement does not play either', async () => {
+  test('fails when its replacement does not play either', async () => {
     await startPlayback('09:30:00');
     await jest.advanceTimersByTimeAsync(10 * STREAM_TIMEOUT_MS);
     expect(getState().phase).toBe('failed');
     expect(relay.requests).toHaveLength(2);
   });
 
-  it("fails with the relay's reason", async () => {
+  test("fails with the relay's reason", async () => {
     relay.on(REPLAY_ROUTE, buildErrorReply(504, 'camera_unreachable'));
     await runCommand('playFrom', getTime('09:30:00'));
     expect(getState()).toMatchObject({

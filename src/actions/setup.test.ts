@@ -22,12 +22,12 @@ beforeEach(async () => {
   await storeCameras(buildCamera());
 });
 
-it('starts at the signal step', () => {
+test('starts at the signal step', () => {
   startSetup(CAMERA_ID);
   expect(getSetup().step).toBe('signal');
 });
 
-it.each([
+test.each([
   ['signal', 'mount'],
   ['mount', 'picture'],
   ['picture', 'walk'],
@@ -38,7 +38,7 @@ it.each([
   expect(getSetup().step).toBe(expectedStep);
 });
 
-it.each([
+test.each([
   ['walk', 'picture'],
   ['picture', 'mount'],
   ['mount', 'signal'],
@@ -49,7 +49,7 @@ it.each([
   expect(getSetup().step).toBe(expectedStep);
 });
 
-it.each(['panel', 'height'])(
+test.each(['panel', 'height'])(
   'stays on mounting while %s is unconfirmed',
   (item) => {
     seedSetup('mount');
@@ -59,20 +59,20 @@ it.each(['panel', 'height'])(
   },
 );
 
-it('keeps the checklist on the way back', () => {
+test('keeps the checklist on the way back', () => {
   seedSetup('picture');
   goToPreviousStep(CAMERA_ID, 'picture');
   expect(getSetup().checklist).toEqual({ panel: true, height: true });
 });
 
-it('ignores an event for a step that is no longer current', () => {
+test('ignores an event for a step that is no longer current', () => {
   seedSetup('mount');
   goToNextStep(CAMERA_ID, 'mount');
   goToNextStep(CAMERA_ID, 'mount');
   expect(getSetup().step).toBe('picture');
 });
 
-it('dates a step from when it is entered', () => {
+test('dates a step from when it is entered', () => {
   seedSetup('picture');
   jest.advanceTimersByTime(60_000);
   goToNextStep(CAMERA_ID, 'picture');
@@ -82,20 +82,20 @@ it('dates a step from when it is entered', () => {
   });
 });
 
-it('resumes unchanged after a restart', async () => {
+test('resumes unchanged after a restart', async () => {
   const setup = seedSetup('walk');
   await restartApp();
   expect(getSetup()).toEqual(setup);
 });
 
-it('stays finished after a restart', async () => {
+test('stays finished after a restart', async () => {
   seedSetup('walk');
   finishSetup(CAMERA_ID);
   await restartApp();
   expect(getSetup()).toBeNull();
 });
 
-it('clears the checklist when it is run again', () => {
+test('clears the checklist when it is run again', () => {
   seedSetup('walk');
   startSetup(CAMERA_ID);
   expect(getSetup()).toMatchObject({

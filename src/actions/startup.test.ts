@@ -28,13 +28,13 @@ beforeEach(() => {
   relay = mockRelay();
 });
 
-it('is ready with no camera on a fresh install', async () => {
+test('is ready with no camera on a fresh install', async () => {
   await restartApp();
   expect(useStartupStore.getState().isReady).toBe(true);
   expect(getCameras()).toEqual([]);
 });
 
-it('is ready before the relay answers', async () => {
+test('is ready before the relay answers', async () => {
   const reply = deferReply();
   relay.on(`GET /cameras/${CAMERA_ID}/status`, reply.handler);
   await storeCameras(buildCamera());
@@ -45,7 +45,7 @@ it('is ready before the relay answers', async () => {
   reply.resolve('network');
 });
 
-it('restores status, detection and passages with no network', async () => {
+test('restores status, detection and passages with no network', async () => {
   const passage = buildPassage();
   serveCamera(relay, CAMERA_ID, [passage]);
   await storeCameras(buildCamera());
@@ -62,14 +62,14 @@ it('restores status, detection and passages with no network', async () => {
   expect(getPassages(CAMERA_ID)).toEqual([passage]);
 });
 
-it('restores the selected camera', async () => {
+test('restores the selected camera', async () => {
   await storeCameras(buildCamera(), buildCamera({ id: 'river', sortIndex: 1 }));
   selectCamera('river');
   await restartApp();
   expect(useCamerasStore.getState().selectedCameraId).toBe('river');
 });
 
-it('keeps the other cameras when one is invalid', async () => {
+test('keeps the other cameras when one is invalid', async () => {
   const camera = buildCamera();
   await storeCameras(camera);
   await writeValue('camera-list', [{ id: 7 }, camera]);
@@ -77,21 +77,21 @@ it('keeps the other cameras when one is invalid', async () => {
   expect(getCameras()).toEqual([camera]);
 });
 
-it('ignores a status entry that is not JSON', async () => {
+test('ignores a status entry that is not JSON', async () => {
   await storeCameras(buildCamera());
   await AsyncStorage.setItem(`sunpost/v1/cameras/${CAMERA_ID}/status`, '{"onl');
   await restartApp();
   expect(statusStore.getValue(CAMERA_ID)).toBeUndefined();
 });
 
-it('starts when a cache entry cannot be read', async () => {
+test('starts when a cache entry cannot be read', async () => {
   await storeCameras(buildCamera());
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('row too big'));
   await restartApp();
   expect(getCameras()).toHaveLength(1);
 });
 
-it('recovers a token that was unreadable at start', async () => {
+test('recovers a token that was unreadable at start', async () => {
   await storeCameras(buildCamera());
   const { secrets } = getDeviceServices();
   const getSecret = secrets.getSecret.getMockImplementation();
@@ -116,11 +116,11 @@ describe('when the camera list cannot be read', () => {
     getItem.mockImplementation(implementation);
   });
 
-  it('stores the error', () => {
+  test('stores the error', () => {
     expect(useStartupStore.getState().error).toBe(storageError);
   });
 
-  it('starts on a second attempt', async () => {
+  test('starts on a second attempt', async () => {
     await runStartup();
     expect(useStartupStore.getState()).toEqual({ isReady: true, error: null });
   });

@@ -38,13 +38,13 @@ beforeEach(() => {
   serveThumbnails(passages, JPEG_REPLY);
 });
 
-it('downloads each thumbnail once, newest first', async () => {
+test('downloads each thumbnail once, newest first', async () => {
   await prefetchThumbnails(CAMERA_ID);
   await prefetchThumbnails(CAMERA_ID);
   expect(getRequestedRoutes()).toEqual(passages.map(getRoute));
 });
 
-it('bounds the concurrent requests of all cameras together', async () => {
+test('bounds the concurrent requests of all cameras together', async () => {
   const riverPassages = buildPassages('river');
   seedCamera({ camera: buildCamera({ id: 'river' }), passages: riverPassages });
   serveThumbnails([...passages, ...riverPassages], replySlowly);
@@ -57,7 +57,7 @@ it('bounds the concurrent requests of all cameras together', async () => {
   await jest.runAllTimersAsync();
 });
 
-it('puts a new passage ahead of the remaining ones', async () => {
+test('puts a new passage ahead of the remaining ones', async () => {
   const newPassage = buildPassage({ at: getPastTime(0) });
   serveThumbnails([newPassage, ...passages], replySlowly);
   prefetchThumbnails(CAMERA_ID);
@@ -71,7 +71,7 @@ it('puts a new passage ahead of the remaining ones', async () => {
   );
 });
 
-it('continues past a failed thumbnail and retries it the next time', async () => {
+test('continues past a failed thumbnail and retries it the next time', async () => {
   relay.on(getRoute(passages[0]), 'timeout');
   await prefetchThumbnails(CAMERA_ID);
   await prefetchThumbnails(CAMERA_ID);
@@ -80,20 +80,20 @@ it('continues past a failed thumbnail and retries it the next time', async () =>
   );
 });
 
-it('does not ask again for a thumbnail that the relay lacks', async () => {
+test('does not ask again for a thumbnail that the relay lacks', async () => {
   relay.on(getRoute(passages[0]), buildErrorReply(404, 'not_found'));
   await prefetchThumbnails(CAMERA_ID);
   await prefetchThumbnails(CAMERA_ID);
   expect(relay.getRequests(getRoute(passages[0]))).toHaveLength(1);
 });
 
-it('stops when a whole batch fails', async () => {
+test('stops when a whole batch fails', async () => {
   serveThumbnails(passages, 'network');
   await prefetchThumbnails(CAMERA_ID);
   expect(relay.requests).toHaveLength(PREFETCH_BATCH_SIZE);
 });
 
-it('requests nothing while offline', async () => {
+test('requests nothing while offline', async () => {
   useConnectionStore.setState({ hasNetwork: false });
   await prefetchThumbnails(CAMERA_ID);
   expect(relay.requests).toEqual([]);

@@ -18,11 +18,11 @@ beforeEach(() => {
   seedCamera();
 });
 
-it('times out after 10 seconds', () => {
+test('times out after 10 seconds', () => {
   expect(httpClient.defaults.timeout).toBe(10_000);
 });
 
-it.each([
+test.each([
   [9_999, 'network'],
   [10_000, 'timeout'],
 ])(
@@ -36,18 +36,18 @@ it.each([
   },
 );
 
-it('sends the device token', async () => {
+test('sends the device token', async () => {
   relay.on(ROUTE, { data: {} });
   await requestStatus();
   expect(relay.requests[0].authorization).toBe(`Bearer token-${CAMERA_ID}`);
 });
 
-it('resolves with null for a 204', async () => {
+test('resolves with null for a 204', async () => {
   relay.on(ROUTE, { status: 204 });
   await expect(requestStatus()).resolves.toBeNull();
 });
 
-it.each([
+test.each([
   ['a refusal', buildErrorReply(409, 'camera_offline'), 'camera_offline'],
   ['a timeout', 'timeout', 'timeout'],
   ['a lost network', 'network', 'network'],
@@ -65,13 +65,13 @@ it.each([
   expect(onRevocation).not.toHaveBeenCalled();
 });
 
-it('reports a revocation for link_revoked', async () => {
+test('reports a revocation for link_revoked', async () => {
   relay.on(ROUTE, buildErrorReply(401, 'link_revoked'));
   await expect(requestStatus()).rejects.toMatchObject({ code: 'link_revoked' });
   expect(onRevocation).toHaveBeenCalledWith(CAMERA_ID);
 });
 
-it('ignores link_revoked for a token that has since been replaced', async () => {
+test('ignores link_revoked for a token that has since been replaced', async () => {
   const reply = deferReply();
   relay.on(ROUTE, reply.handler);
   const request = requestStatus();

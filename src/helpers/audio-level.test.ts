@@ -1,6 +1,6 @@
 import { getAudioLevel } from './audio-level';
 
-it.each([
+test.each([
   ['no samples', [], 0],
   ['silence', [0, 0], 0],
   ['speech at -30 dB', [1036, -1036], 0.5],

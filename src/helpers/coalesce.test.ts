@@ -1,6 +1,6 @@
 import { coalesceByKey } from './coalesce';
 
-it('shares one further run among the calls made during a run', async () => {
+test('shares one further run among the calls made during a run', async () => {
   const task = jest.fn().mockResolvedValue(undefined);
   const runTask = coalesceByKey(task);
 
@@ -9,7 +9,7 @@ it('shares one further run among the calls made during a run', async () => {
   expect(task).toHaveBeenCalledTimes(2);
 });
 
-it('does not make one key wait for another', () => {
+test('does not make one key wait for another', () => {
   const task = jest.fn(() => new Promise(() => {}));
   const runTask = coalesceByKey(task);
 
@@ -19,7 +19,7 @@ it('does not make one key wait for another', () => {
   expect(task.mock.calls).toEqual([['a'], ['b']]);
 });
 
-it('starts the further run after a failed one', async () => {
+test('starts the further run after a failed one', async () => {
   const runTask = coalesceByKey(
     jest.fn().mockRejectedValueOnce(new Error('failed')).mockResolvedValue(),
   );

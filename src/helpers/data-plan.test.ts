@@ -1,6 +1,6 @@
 import { dataPlanFormSchema, getMonthForecast, getPlanUse } from './data-plan';
 
-it.each([
+test.each([
   ['0,5', 0.5],
   ['0.5', 0.5],
   [' 2 ', 2],
@@ -13,7 +13,7 @@ it.each([
   expect(dataPlanFormSchema.parse({ planGB: text })).toEqual({ planGB });
 });
 
-it.each([
+test.each([
   '',
   'two',
   '-1',
@@ -29,7 +29,7 @@ it.each([
   expect(dataPlanFormSchema.safeParse({ planGB: text }).success).toBe(false);
 });
 
-it.each([
+test.each([
   [4095, 'normal'],
   [4096, 'high'],
   [5119, 'high'],
@@ -42,7 +42,7 @@ describe('getMonthForecast', () => {
   const getTime = (date, hour = 0) => new Date(2027, 0, date, hour).getTime();
   const LAST_YEAR = '2026-06-01T00:00:00Z';
 
-  it.each([
+  test.each([
     ['this month’s rate', getTime(4), 210, 2170],
     ['the rate of the last 30 days early in the month', getTime(1), 0, 1550],
     ['the rest of the last day', getTime(31, 12), 610, 620],
@@ -52,7 +52,7 @@ describe('getMonthForecast', () => {
     ).toBe(forecastMB);
   });
 
-  it('counts a new camera’s days from its link', () => {
+  test('counts a new camera’s days from its link', () => {
     const linkedAt = new Date(getTime(20)).toISOString();
 
     expect(

@@ -10,7 +10,7 @@ const COUNTERS = {
 const NO_VIEWING = { thisPhone: {}, otherPhones: {} };
 
 describe('getDataUsage', () => {
-  it('adds viewing at 1.5 MB a minute', () => {
+  test('adds viewing at 1.5 MB a minute', () => {
     expect(
       getDataUsage(
         COUNTERS,
@@ -29,7 +29,7 @@ describe('getDataUsage', () => {
     });
   });
 
-  it('counts last month’s viewing only in the last 30 days', () => {
+  test('counts last month’s viewing only in the last 30 days', () => {
     expect(
       getDataUsage(
         COUNTERS,
@@ -39,7 +39,7 @@ describe('getDataUsage', () => {
     ).toMatchObject({ monthMB: 520, last30DaysMB: 1635 });
   });
 
-  it('ignores a report that is older than the last 30 days', () => {
+  test('ignores a report that is older than the last 30 days', () => {
     const reportedAt = new Date(2026, 11, 1).toISOString();
 
     expect(
@@ -47,7 +47,7 @@ describe('getDataUsage', () => {
     ).toBe(0);
   });
 
-  it('does not show last month’s report as this month’s use', () => {
+  test('does not show last month’s report as this month’s use', () => {
     const reportedAt = '2026-12-31T23:59:00Z';
 
     expect(
@@ -57,14 +57,14 @@ describe('getDataUsage', () => {
 });
 
 describe('addViewing', () => {
-  it('adds to today', () => {
+  test('adds to today', () => {
     expect(addViewing({ '2027-01-09': 7, '2027-01-10': 10 }, 5, NOW)).toEqual({
       '2027-01-09': 7,
       '2027-01-10': 15,
     });
   });
 
-  it('drops days that no estimate covers', () => {
+  test('drops days that no estimate covers', () => {
     expect(addViewing({ '2026-12-01': 7 }, 5, NOW)).toEqual({
       '2027-01-10': 5,
     });

@@ -3,7 +3,7 @@ import { cameraNameSchema, linkFormSchema } from './link-form';
 const parseCode = (code) => linkFormSchema.safeParse({ code, name: 'Gate' });
 
 describe('activation code', () => {
-  it.each([
+  test.each([
     [
       'lower case, an en dash, a no-break space and a newline',
       'k7m2\u00a09xq4–tb8r\n',
@@ -15,7 +15,7 @@ describe('activation code', () => {
     expect(parseCode(code).data.code).toBe('K7M29XQ4TB8R');
   });
 
-  it.each([
+  test.each([
     [' - ', 'Enter the activation code'],
     ['K7M2-9XQ4-TB8', 'The code has 12 characters'],
     ['K7M2-9XQ4-TB8RR', 'The code has 12 characters'],
@@ -26,17 +26,17 @@ describe('activation code', () => {
 });
 
 describe('camera name', () => {
-  it('accepts 30 code points with decomposed accents and an emoji', () => {
+  test('accepts 30 code points with decomposed accents and an emoji', () => {
     expect(cameraNameSchema.parse(` ${'e\u0301'.repeat(29)}🐴 `)).toBe(
       `${'é'.repeat(29)}🐴`,
     );
   });
 
-  it('keeps markup as text', () => {
+  test('keeps markup as text', () => {
     expect(cameraNameSchema.parse('<b>Gate</b> & co')).toBe('<b>Gate</b> & co');
   });
 
-  it.each([
+  test.each([
     ['   ', 'Enter a name'],
     ['a'.repeat(31), 'Use 30 characters at most'],
     ['North\nfield', 'Keep the name on one line'],

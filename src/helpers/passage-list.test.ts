@@ -19,7 +19,7 @@ const itemsArbitrary = fc.array(fc.nat(30).map(buildItem));
 const assertProperty = (...parameters) =>
   fc.assert(fc.property(...parameters), { seed: 14 });
 
-it('merges to the same list in either order of arrival', () => {
+test('merges to the same list in either order of arrival', () => {
   assertProperty(itemsArbitrary, itemsArbitrary, (first, second) => {
     expect(mergePassages(mergePassages([], first), second)).toEqual(
       mergePassages(mergePassages([], second), first),
@@ -27,7 +27,7 @@ it('merges to the same list in either order of arrival', () => {
   });
 });
 
-it('lists each ID once, newest first', () => {
+test('lists each ID once, newest first', () => {
   assertProperty(itemsArbitrary, (items) => {
     const times = mergePassages([], items).map(({ at }) => Date.parse(at));
     expect(times).toHaveLength(new Set(items.map(({ id }) => id)).size);
@@ -35,12 +35,12 @@ it('lists each ID once, newest first', () => {
   });
 });
 
-it('returns the same list when nothing is new', () => {
+test('returns the same list when nothing is new', () => {
   const current = mergePassages([], [buildItem(1), buildItem(2)]);
   expect(mergePassages(current, [buildItem(2)])).toBe(current);
 });
 
-it('keeps a passage of exactly 14 days and drops one a millisecond older', () => {
+test('keeps a passage of exactly 14 days and drops one a millisecond older', () => {
   const items = [
     { id: 'kept', at: '2026-12-27T12:00:00Z' },
     { id: 'dropped', at: '2026-12-27T11:59:59.999Z' },

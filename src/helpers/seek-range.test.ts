@@ -2,7 +2,7 @@ import { setTimeZone } from '@/testing/time-zone';
 
 import { getHourStart, getSeekTime } from './seek-range';
 
-it.each([
+test.each([
   ['Europe/Paris', '2026-10-25T00:30:00Z', '2026-10-25T00:00:00Z'],
   ['Europe/Paris', '2026-10-25T01:30:00Z', '2026-10-25T01:00:00Z'],
   ['Australia/Adelaide', '2027-01-10T07:35:50.500Z', '2027-01-10T07:30:00Z'],
@@ -11,7 +11,7 @@ it.each([
   expect(getHourStart(Date.parse(time))).toBe(Date.parse(expectedStart));
 });
 
-it.each([
+test.each([
   [-0.2, 0],
   [0.5, 1_800_000],
   [1.2, 3_599_000],

@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 
 import { useClockStore } from '@/stores/clock.store';
 import { useConnectionStore } from '@/stores/connection.store';
@@ -14,6 +14,7 @@ import {
   CAMERA_ID,
   DAY_MS,
 } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { getFakeSocket } from '@/testing/sockets';
 
@@ -25,8 +26,6 @@ jest.useFakeTimers();
 const MINUTE_MS = 60_000;
 const STATUS_ROUTE = `GET /cameras/${CAMERA_ID}/status`;
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const renderStatus = () =>
   renderHook(() => ({
     ...useCameraStatus(CAMERA_ID),
@@ -41,13 +40,13 @@ beforeEach(async () => {
   await restartApp();
 });
 
-it('stays online for 9 minutes without a report', async () => {
+test('stays online for 9 minutes without a report', async () => {
   const result = renderStatus();
   await advanceTime(9 * MINUTE_MS);
   expect(result.current.online).toBe(true);
 });
 
-it('turns offline since 10 minutes after the last contact', async () => {
+test('turns offline since 10 minutes after the last contact', async () => {
   const result = renderStatus();
   await advanceTime(11 * MINUTE_MS);
 
@@ -56,7 +55,7 @@ it('turns offline since 10 minutes after the last contact', async () => {
   expect(Date.parse(stateSince) - Date.parse(lastSeen)).toBe(10 * MINUTE_MS);
 });
 
-it.each([
+test.each([
   ['ahead', -DAY_MS],
   ['behind', DAY_MS],
 ])(
@@ -76,7 +75,7 @@ it.each([
   },
 );
 
-it('does not take a slow response for a wrong clock', async () => {
+test('does not take a slow response for a wrong clock', async () => {
   relay.on(
     STATUS_ROUTE,
     () =>
@@ -95,7 +94,7 @@ describe('after an hour without a status', () => {
     relay.on(STATUS_ROUTE, 'timeout');
   });
 
-  it.each([
+  test.each([
     ['a restart', restartApp],
     ['a return to the foreground', () => changeAppState('active')],
     ['a lost socket', () => getFakeSocket(CAMERA_ID).refuseConnection()],

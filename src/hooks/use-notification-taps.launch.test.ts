@@ -7,6 +7,7 @@ import { getDeviceServices } from '@/services/device.service';
 import { createTapDispatcher } from '@/services/tap-dispatcher';
 import { restartApp, serveCamera, storeCameras } from '@/testing/app';
 import { buildCamera, buildPassage, CAMERA_ID } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 
 import * as rootLayout from '../../app/_layout';
@@ -54,11 +55,11 @@ describe.each([
     async (target) => {
       await restartApp();
       renderAfterTap(target);
-      await act(() => jest.advanceTimersByTimeAsync(0));
+      await advanceTime();
     },
   ],
 ])('a tap that causes %s', (_, launchWithTap) => {
-  it.each([
+  test.each([
     [`/passage/${CAMERA_ID}/${passage.id}`, PASSAGE_TARGET],
     ['/my-camera', { screen: 'my-camera' }],
     ['/linked-phones', { screen: 'linked-phones' }],
@@ -68,7 +69,7 @@ describe.each([
     expect(screen).toHavePathname(pathname);
   });
 
-  it('leaves Home under Passage Detail', async () => {
+  test('leaves Home under Passage Detail', async () => {
     await launchWithTap(PASSAGE_TARGET);
 
     await act(async () => router.back());

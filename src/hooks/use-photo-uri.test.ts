@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { getDeviceServices } from '@/services/device.service';
 import { buildPassage, CAMERA_ID } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { buildErrorReply, JPEG_REPLY, mockRelay } from '@/testing/relay';
 import { seedCamera } from '@/testing/stores';
 
@@ -13,8 +14,6 @@ const passage = buildPassage({ id: 'horse' });
 const ROUTE = `GET ${passage.thumbUrl}`;
 const FILE_URI = `file:///photos/${CAMERA_ID}/horse.thumb.jpg`;
 
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const renderThumbnail = () =>
   renderHook((item) => usePhotoUri(item, 'thumb'), { initialProps: passage });
 
@@ -24,7 +23,7 @@ beforeEach(() => {
   seedCamera();
 });
 
-it('downloads a photo once for two views', async () => {
+test('downloads a photo once for two views', async () => {
   relay.on(ROUTE, JPEG_REPLY);
   const views = [renderThumbnail(), renderThumbnail()];
   await advanceTime(0);
@@ -36,7 +35,7 @@ it('downloads a photo once for two views', async () => {
   expect(relay.requests).toHaveLength(1);
 });
 
-it('shows a stored file with no network', async () => {
+test('shows a stored file with no network', async () => {
   await getDeviceServices().photoFiles.writeFile(
     CAMERA_ID,
     'horse.thumb.jpg',
@@ -47,7 +46,7 @@ it('shows a stored file with no network', async () => {
   expect(result.current).toMatchObject({ uri: FILE_URI, hasFailed: false });
 });
 
-it("does not store a proxy's page as the photo", async () => {
+test("does not store a proxy's page as the photo", async () => {
   relay.on(ROUTE, { data: new ArrayBuffer(4), contentType: 'text/html' });
   const { result } = renderThumbnail();
   await advanceTime(0);
@@ -56,14 +55,14 @@ it("does not store a proxy's page as the photo", async () => {
   expect(getDeviceServices().photoFiles.writeFile).not.toHaveBeenCalled();
 });
 
-it('does not retry a photo that the relay lacks', async () => {
+test('does not retry a photo that the relay lacks', async () => {
   relay.on(ROUTE, buildErrorReply(404, 'not_found'));
   renderThumbnail();
   await advanceTime(60_000);
   expect(relay.requests).toHaveLength(1);
 });
 
-it('fills in a thumbnail that failed for 10 seconds', async () => {
+test('fills in a thumbnail that failed for 10 seconds', async () => {
   const { result } = renderThumbnail();
   await advanceTime(10_000);
   relay.on(ROUTE, JPEG_REPLY);
@@ -71,7 +70,7 @@ it('fills in a thumbnail that failed for 10 seconds', async () => {
   expect(result.current).toMatchObject({ uri: FILE_URI, hasFailed: false });
 });
 
-it("never shows the previous passage's photo in a recycled row", async () => {
+test("never shows the previous passage's photo in a recycled row", async () => {
   relay.on(ROUTE, JPEG_REPLY);
   const { result, rerender } = renderThumbnail();
   await advanceTime(0);
@@ -99,12 +98,12 @@ describe('when the image cannot show its file', () => {
     await advanceTime(0);
   });
 
-  it('downloads it again', () => {
+  test('downloads it again', () => {
     expect(relay.requests).toHaveLength(2);
     expect(result.current.uri).toBe(FILE_URI);
   });
 
-  it('fails after a second error', async () => {
+  test('fails after a second error', async () => {
     await failImage();
     expect(result.current).toMatchObject({ uri: undefined, hasFailed: true });
   });

@@ -5,6 +5,7 @@ import { receiveStatusEvent } from '@/actions/status';
 import { MAX_READING_AGE_MS, SIGNAL_TIMEOUT_MS } from '@/helpers/setup-phases';
 import { useConnectionStore } from '@/stores/connection.store';
 import { buildStatus, CAMERA_ID, getPastTime } from '@/testing/builders';
+import { advanceTime } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { useIsFocused } from '@/testing/router';
 import { seedCamera } from '@/testing/stores';
@@ -19,8 +20,6 @@ const PROBE_ROUTE = `POST /cameras/${CAMERA_ID}/signal-probe`;
 let relay;
 let view;
 const getPhase = () => view.result.current;
-const advanceTime = (durationMs) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 const setHasNetwork = (hasNetwork) =>
   act(async () => useConnectionStore.setState({ hasNetwork }));
 
@@ -44,17 +43,17 @@ beforeEach(async () => {
   await advanceTime(0);
 });
 
-it('waits for just under 3 minutes', async () => {
+test('waits for just under 3 minutes', async () => {
   await advanceTime(SIGNAL_TIMEOUT_MS - 1000);
   expect(getPhase()).toEqual({ name: 'waiting', remainingMs: 1000 });
 });
 
-it('finds the camera unreachable after 3 minutes', async () => {
+test('finds the camera unreachable after 3 minutes', async () => {
   await advanceTime(SIGNAL_TIMEOUT_MS);
   expect(getPhase().name).toBe('unreachable');
 });
 
-it.each(['none', 'weak', 'fair', 'good'])(
+test.each(['none', 'weak', 'fair', 'good'])(
   'shows a report of %s with its age',
   async (signal) => {
     await receiveReport({ signal });
@@ -66,7 +65,7 @@ it.each(['none', 'weak', 'fair', 'good'])(
   },
 );
 
-it('waits again once the reading is stale', async () => {
+test('waits again once the reading is stale', async () => {
   await receiveReport({ signal: 'good' });
   await advanceTime(MAX_READING_AGE_MS + 1000);
   expect(getPhase()).toMatchObject({
@@ -75,7 +74,7 @@ it('waits again once the reading is stale', async () => {
   });
 });
 
-it('does not take an old report for a reading because the camera uploaded since', async () => {
+test('does not take an old report for a reading because the camera uploaded since', async () => {
   await receiveReport({
     reportedAt: getPastTime(50_000),
     lastSeen: getPastTime(0),
@@ -83,20 +82,20 @@ it('does not take an old report for a reading because the camera uploaded since'
   expect(getPhase().name).toBe('waiting');
 });
 
-it('counts the 3 minutes from the last report', async () => {
+test('counts the 3 minutes from the last report', async () => {
   await advanceTime(120_000);
   await receiveReport();
   await advanceTime(120_000);
   expect(getPhase()).toMatchObject({ name: 'waiting', remainingMs: 60_000 });
 });
 
-it('recovers when a report arrives late', async () => {
+test('recovers when a report arrives late', async () => {
   await advanceTime(SIGNAL_TIMEOUT_MS);
   await receiveReport();
   expect(getPhase().name).toBe('measured');
 });
 
-it('waits 3 further minutes after Retry', async () => {
+test('waits 3 further minutes after Retry', async () => {
   await advanceTime(SIGNAL_TIMEOUT_MS);
   await act(async () => retrySignalProbe(CAMERA_ID));
   expect(getPhase()).toEqual({
@@ -105,19 +104,19 @@ it('waits 3 further minutes after Retry', async () => {
   });
 });
 
-it('shows the first report on a phone whose clock is an hour ahead', async () => {
+test('shows the first report on a phone whose clock is an hour ahead', async () => {
   const relayTime = getPastTime(3_600_000);
   await receiveReport({ relayTime, reportedAt: relayTime });
   expect(getPhase()).toMatchObject({ name: 'measured', reading: { ageMs: 0 } });
 });
 
-it('tells an offline phone from a silent camera', async () => {
+test('tells an offline phone from a silent camera', async () => {
   await setHasNetwork(false);
   await advanceTime(SIGNAL_TIMEOUT_MS);
   expect(getPhase().name).toBe('phone-offline');
 });
 
-it('pauses the 3 minutes while the phone is offline', async () => {
+test('pauses the 3 minutes while the phone is offline', async () => {
   await advanceTime(120_000);
   await setHasNetwork(false);
   await advanceTime(SIGNAL_TIMEOUT_MS);
@@ -125,7 +124,7 @@ it('pauses the 3 minutes while the phone is offline', async () => {
   expect(getPhase()).toEqual({ name: 'waiting', remainingMs: 60_000 });
 });
 
-it('starts the 3 minutes over when the step is entered again', async () => {
+test('starts the 3 minutes over when the step is entered again', async () => {
   await advanceTime(120_000);
   view.unmount();
   view = renderHook(() => useSignalPhase(CAMERA_ID));
@@ -136,12 +135,12 @@ it('starts the 3 minutes over when the step is entered again', async () => {
   });
 });
 
-it('renews the probe while the step is open', async () => {
+test('renews the probe while the step is open', async () => {
   await advanceTime(2 * PROBE_INTERVAL_MS);
   expect(relay.getRequests(PROBE_ROUTE)).toHaveLength(3);
 });
 
-it('stops probing when the screen is hidden', async () => {
+test('stops probing when the screen is hidden', async () => {
   useIsFocused.mockReturnValue(false);
   view.rerender();
   await advanceTime(2 * PROBE_INTERVAL_MS);

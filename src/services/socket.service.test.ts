@@ -41,13 +41,13 @@ afterEach(() => {
   jest.mocked(Math.random).mockRestore();
 });
 
-it('doubles the reconnection delay from 1 s up to 30 s', async () => {
+test('doubles the reconnection delay from 1 s up to 30 s', async () => {
   expect(await measureDelays(0)).toEqual([
     1000, 2000, 4000, 8000, 16_000, 30_000, 30_000,
   ]);
 });
 
-it.each([
+test.each([
   [0.875, 563],
   [0.99, 1495],
 ])(
@@ -58,7 +58,7 @@ it.each([
   },
 );
 
-it('stops reconnecting once closed', async () => {
+test('stops reconnecting once closed', async () => {
   await measureDelays(0);
   mockAttemptTimes = [];
 
