@@ -91,7 +91,7 @@ const startServers = (
       },
       {
         name: 'expo',
-        command: `expo start dev --web --dev-client --port ${expoPort} ${isLan ? '--lan' : '--localhost'}`,
+        command: `expo start dev --web --dev-client --scheme sunpost --port ${expoPort} ${isLan ? '--lan' : '--localhost'}`,
         env: {
           BROWSER: 'none',
           EXPO_PUBLIC_RELAY_URL: `http://${host}:${relayPort}`,
