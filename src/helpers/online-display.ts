@@ -15,6 +15,7 @@ interface OnlineDisplayInput {
   isRevoked: boolean;
   /** The status comes from the cache, and the relay has not confirmed it. */
   isOutdated: boolean;
+  hasLoadFailed: boolean;
   now: number;
 }
 
@@ -22,12 +23,13 @@ export const getOnlineDisplay = ({
   status,
   isRevoked,
   isOutdated,
+  hasLoadFailed,
   now,
 }: OnlineDisplayInput): OnlineDisplay => {
   if (isRevoked) return { label: 'No longer linked', dotColor: 'warning' };
   if (status === undefined)
     return {
-      label: 'Checking…',
+      label: hasLoadFailed ? 'Status unknown' : 'Checking…',
       dotColor: 'muted',
     };
   if (status === null)

@@ -2,7 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { startSetup } from '@/actions/setup';
+import { RelayError } from '@/api/errors';
 import { useConnectionStore } from '@/stores/connection.store';
+import { loadStateStores } from '@/stores/load-state.store';
+import { statusStore } from '@/stores/status.store';
 import {
   buildCamera,
   buildDetection,
@@ -56,6 +59,18 @@ test('shows a camera that has never reported', async () => {
   await renderScreen(<HomeScreen />);
 
   expect(screen.getByText('Waiting for first contact')).toBeOnTheScreen();
+});
+
+test('stops saying "Checking…" once the status has failed to load', async () => {
+  seedCamera();
+  statusStore.clearValue(CAMERA_ID);
+  loadStateStores.status.setValue(CAMERA_ID, {
+    isLoading: false,
+    error: new RelayError('timeout'),
+  });
+  await renderScreen(<HomeScreen />);
+
+  expect(screen.getByText('Status unknown')).toBeOnTheScreen();
 });
 
 test('lists the three newest passages', async () => {
