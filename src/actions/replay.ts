@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@/api/errors';
 import { createReplayStream } from '@/api/replay';
+import type { ReplayStream } from '@/api/types';
 import {
   createReplayStore,
   isReplayActive,
@@ -84,7 +85,7 @@ export class ReplayController {
     if (!stream) return;
     const position = Date.parse(stream.end);
     if (!isReplayActive(phase)) return this.cue(position);
-    this.closeStream(phase, position);
+    this.closeStream(phase, position, stream);
     this.restartBufferingTimer();
     this.requestStream(position);
   };
@@ -122,7 +123,11 @@ export class ReplayController {
     }
   }
 
-  private closeStream(phase: ReplayPhase, position: number | undefined): void {
+  private closeStream(
+    phase: ReplayPhase,
+    position: number | undefined,
+    previousStream?: ReplayStream,
+  ): void {
     this.clearTimers();
     this.requestId += 1;
     this.hasStreamPlayed = false;
@@ -130,6 +135,7 @@ export class ReplayController {
       phase,
       position,
       stream: undefined,
+      previousStream,
       error: undefined,
     });
   }

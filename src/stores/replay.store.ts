@@ -10,6 +10,8 @@ export interface ReplayState {
   /** The wall-clock time of the picture, in epoch milliseconds. During playback it advances in whole seconds. */
   position?: number;
   stream?: ReplayStream;
+  /** The stream that played to its end before `stream`. Its last frame is shown until `stream` has one. */
+  previousStream?: ReplayStream;
   /** The cause of the `failed` phase; undefined when the stream itself stalled. */
   error?: unknown;
 }

@@ -11,8 +11,6 @@ interface LiveVideoProps {
   playback: LivePlayback;
 }
 
-const ignoreEvent = () => {};
-
 /**
  * The video of one session. Until a player has its first frame, it is covered by
  * the last photo or, after a pause, by the paused player that it replaces.
@@ -23,6 +21,12 @@ export const LiveVideo = ({
   const [lastPassage] = usePassages(cameraId);
   const [renderedIndex, setRenderedIndex] = useState<number>();
   const indexes = [...new Set([playerIndex, renderedIndex ?? playerIndex])];
+  const eventHandlers = {
+    onFirstFrame: () => setRenderedIndex(playerIndex),
+    onProgress: controller.handleProgress,
+    onError: controller.handlePlayerError,
+    onPaused: controller.handlePaused,
+  };
 
   return (
     <>
@@ -36,12 +40,7 @@ export const LiveVideo = ({
               uri={resolveRelayUrl(session.streamUrl)}
               isMuted={isMuted}
               isPaused={!isCurrent || phase === 'paused'}
-              onFirstFrame={
-                isCurrent ? () => setRenderedIndex(index) : ignoreEvent
-              }
-              onProgress={isCurrent ? controller.handleProgress : ignoreEvent}
-              onError={isCurrent ? controller.handlePlayerError : ignoreEvent}
-              onPaused={isCurrent ? controller.handlePaused : ignoreEvent}
+              {...(isCurrent && eventHandlers)}
             />
           );
         })}

@@ -11,17 +11,21 @@ interface StreamVideoProps {
   uri: string;
   isMuted: boolean;
   isPaused?: boolean;
-  onFirstFrame: () => void;
+  onFirstFrame?: () => void;
   /** Called only when the position has advanced. */
-  onProgress: (positionSeconds: number) => void;
-  onError: () => void;
+  onProgress?: (positionSeconds: number) => void;
+  onError?: () => void;
   /** Called once the player has come to rest after `isPaused` was set. */
   onPaused?: () => void;
+  /** Called when the system has paused the player, for a call or for unplugged headphones. */
+  onInterrupted?: () => void;
   onEnd?: () => void;
 }
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;
 const MAX_PLAYBACK_STEP_SECONDS = 2;
+/** A player also stops when it buffers or ends, and reports that reason within this time. */
+export const INTERRUPTION_DELAY_MS = 1000;
 /** Whatever is buffered has crossed the camera's metered link, watched or not. */
 const BUFFER_OPTIONS = {
   preferredForwardBufferDuration: 6,
@@ -42,6 +46,7 @@ export const StreamVideo = ({
   onProgress,
   onError,
   onPaused,
+  onInterrupted,
   onEnd,
 }: StreamVideoProps) => {
   const player = useVideoPlayer({ uri, contentType: 'hls' }, (newPlayer) => {
@@ -64,11 +69,19 @@ export const StreamVideo = ({
     if (isPaused && !isPlaying) onPaused?.();
   }, [isPaused, isPlaying, onPaused]);
 
+  useEffect(() => {
+    if (isPaused || isPlaying || !isReady) return;
+    const timer = setTimeout(() => {
+      if (!player.playing && player.status === 'readyToPlay') onInterrupted?.();
+    }, INTERRUPTION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [player, isPaused, isPlaying, isReady, onInterrupted]);
+
   useEventListener(player, 'playToEnd', () => onEnd?.());
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'readyToPlay') setIsReady(true);
-    if (status === 'error') onError();
+    if (status === 'error') onError?.();
   });
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
@@ -78,7 +91,7 @@ export const StreamVideo = ({
     // The position jumps on a seek, and on Android each time that the live window slides.
     const isJump = stepSeconds < 0 || stepSeconds > MAX_PLAYBACK_STEP_SECONDS;
     addPlayedSeconds(isJump ? PROGRESS_INTERVAL_SECONDS : stepSeconds);
-    onProgress(currentTime);
+    onProgress?.(currentTime);
   });
 
   return (

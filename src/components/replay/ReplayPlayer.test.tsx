@@ -6,6 +6,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { INTERRUPTION_DELAY_MS } from '@/components/player/StreamVideo';
 import { useFullScreen } from '@/hooks/use-full-screen';
 import { useReplayPlayback } from '@/hooks/use-replay-playback';
 import { useConnectionStore } from '@/stores/connection.store';
@@ -100,6 +101,21 @@ describe('while playing', () => {
     expect(getVideoPlayer().playing).toBe(true);
   });
 
+  test('stays paused after the system pauses the player', async () => {
+    act(() => getVideoPlayer().pause());
+    await advanceTime(INTERRUPTION_DELAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('does not pause for a player that stops to buffer', async () => {
+    getVideoPlayer().status = 'loading';
+    act(() => getVideoPlayer().pause());
+    await advanceTime(INTERRUPTION_DELAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   test('mutes', async () => {
     await pressButton('Mute');
     expect(getVideoPlayer().muted).toBe(true);
@@ -124,6 +140,32 @@ describe('while playing', () => {
     });
     await advanceTime();
     expect(getRequestedTimes().at(-1)).toBe(getLocalTime('09:29:30'));
+  });
+
+  describe('at the end of a recording that another follows', () => {
+    const getPlayers = () =>
+      screen
+        .getAllByTestId('video', { includeHiddenElements: true })
+        .map(({ props }) => props.player);
+    let endedPlayer;
+
+    beforeEach(async () => {
+      serveReplay(relay, [
+        [getLocalTime('11:00:00'), getLocalTime('12:00:00')],
+      ]);
+      endedPlayer = getVideoPlayer();
+      act(() => endedPlayer.emit('playToEnd'));
+      await advanceTime();
+    });
+
+    test('keeps the last frame on top while the next one loads', () => {
+      expect(getPlayers().indexOf(endedPlayer)).toBe(1);
+    });
+
+    test('releases the ended player once the next one has a frame', () => {
+      startPlayback();
+      expect(getPlayers()).not.toContain(endedPlayer);
+    });
   });
 
   test('says when the recording has ended', async () => {

@@ -52,23 +52,32 @@ export const ReplayPlayer = ({ playback, fullScreen }: ReplayPlayerProps) => {
   const { cameraId, controller, stream, phase, position, isMuted } = playback;
   const [renderedUrl, setRenderedUrl] = useState<string>();
   const hasFrame = stream !== undefined && stream.streamUrl === renderedUrl;
+  const coveringStream = hasFrame ? undefined : playback.previousStream;
+  const streams = [stream, coveringStream].filter((item) => item !== undefined);
+  const eventHandlers = {
+    onFirstFrame: () => setRenderedUrl(stream?.streamUrl),
+    onProgress: controller.handleProgress,
+    onInterrupted: controller.pause,
+    onEnd: controller.handleEnd,
+    onError: controller.handlePlayerError,
+  };
 
   return (
     <View className="flex-1 overflow-hidden bg-black">
-      {stream && (
-        <StreamVideo
-          key={stream.streamUrl}
-          cameraId={cameraId}
-          uri={resolveRelayUrl(stream.streamUrl)}
-          isMuted={isMuted}
-          isPaused={phase === 'paused'}
-          onFirstFrame={() => setRenderedUrl(stream.streamUrl)}
-          onProgress={controller.handleProgress}
-          onEnd={controller.handleEnd}
-          onError={controller.handlePlayerError}
-        />
-      )}
-      {!hasFrame && (
+      {streams.map((item) => {
+        const isCurrent = item === stream;
+        return (
+          <StreamVideo
+            key={item.streamUrl}
+            cameraId={cameraId}
+            uri={resolveRelayUrl(item.streamUrl)}
+            isMuted={isMuted}
+            isPaused={!isCurrent || phase === 'paused'}
+            {...(isCurrent && eventHandlers)}
+          />
+        );
+      })}
+      {!hasFrame && !coveringStream && (
         <ReplayPoster
           cameraId={cameraId}
           position={position}
