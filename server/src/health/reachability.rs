@@ -29,14 +29,14 @@ impl PublicUrlProbe {
     }
 }
 
-/// True while any socket is open, or else the public URL answers. A relay without a public URL has
-/// no push webhook either, so it could deliver no alert while no socket is open.
+/// True while any socket is open, or else the public URL answers. Without a public URL the relay
+/// cannot distinguish its own outage from that of its only camera, and prefers to alert.
 pub async fn is_reachable(state: &AppState) -> bool {
     if state.hub.has_connections() {
         return true;
     }
     let Some(probe) = &state.public_url_probe else {
-        return false;
+        return true;
     };
     let result = probe.send_request().await;
     if let Err(error) = &result {

@@ -100,20 +100,22 @@ impl PhotoStore {
         .await
     }
 
-    /// Succeeds for a file that does not exist.
+    /// Succeeds for a file that does not exist. It bypasses the queue of `writers`, whose timeout
+    /// would be reported as a storage fault.
     pub async fn delete_images(&self, camera_id: Uuid, passage_ids: &[Uuid]) -> Result<()> {
         let list_paths = |&passage_id: &Uuid| {
             [ImageKind::Photo, ImageKind::Thumbnail]
                 .map(|kind| self.get_path(camera_id, passage_id, kind))
         };
         let paths: Vec<_> = passage_ids.iter().flat_map(list_paths).collect();
-        self.run_io(move || {
+        let deletion = tokio::task::spawn_blocking(move || {
             paths.iter().try_for_each(|path| match fs::remove_file(path) {
                 Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
                 result => result,
             })
-        })
-        .await
+        });
+        let result = deletion.await.map_err(ApiError::internal)?;
+        result.map_err(|error| ApiError::unavailable(RESOURCE_NAME, error))
     }
 
     pub(super) async fn list_files(&self, camera_id: Uuid) -> Result<Vec<StoredFile>> {

@@ -65,7 +65,8 @@ async fn an_open_socket_proves_reachability_whatever_the_public_url_answers() {
 
 #[actix_web::test]
 async fn the_socket_of_another_camera_proves_reachability() {
-    let mut subscriber = start_without_sockets(None).await;
+    let proxy = start_proxy(502).await;
+    let mut subscriber = start_without_sockets(Some(&proxy)).await;
     let _socket = subscriber.app.create_camera().await.connect().await;
 
     advance_minutes(&subscriber, 30).await;
@@ -75,15 +76,11 @@ async fn the_socket_of_another_camera_proves_reachability() {
 }
 
 #[actix_web::test]
-async fn without_a_public_url_the_thirty_minutes_count_from_the_first_socket() {
+async fn a_relay_without_a_public_url_alerts_for_its_only_camera() {
     let mut subscriber = start_without_sockets(None).await;
-    advance_minutes(&subscriber, 60).await;
+
+    advance_minutes(&subscriber, 30).await;
 
     subscriber.connect().await;
-    health::check_connections(&subscriber.app.state).await.unwrap();
-    advance_minutes(&subscriber, 29).await;
-    subscriber.assert_nothing_received().await;
-    advance_minutes(&subscriber, 1).await;
-
     assert_eq!(subscriber.receive_field("kind").await, ["camera_offline"]);
 }
