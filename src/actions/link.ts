@@ -22,7 +22,7 @@ import { refreshCamera } from './refresh';
 import { startSetup } from './setup';
 import { sendPendingUnlinks } from './unlink';
 
-export class CameraLimitError extends Error {
+class CameraLimitError extends Error {
   constructor() {
     super(
       `The phone already holds MAX_CAMERA_COUNT (${MAX_CAMERA_COUNT}) cameras`,

@@ -17,6 +17,8 @@ export const RECONNECT_DELAY_MS = 2000;
 export const RECONNECT_TIMEOUT_MS = 30_000;
 
 const UNSTARTED_PHASES: LivePhase[] = ['idle', 'connecting'];
+/** Only the owner starts the stream again. */
+export const STOPPED_PHASES: LivePhase[] = ['interrupted', 'failed', 'expired'];
 const FRAME_TIMERS = ['stall', 'reconnect', 'failure'] as const;
 
 type TimerName = (typeof FRAME_TIMERS)[number] | 'expiry';
@@ -40,7 +42,7 @@ export class LiveController {
   /** Ends the session and keeps its expiry: only `start` grants another five minutes. */
   suspend = (): void => {
     const { phase } = this.store.getState();
-    if (phase === 'expired' || phase === 'failed') return;
+    if (STOPPED_PHASES.includes(phase)) return;
     this.reset(UNSTARTED_PHASES.includes(phase) ? 'idle' : 'suspended');
   };
 
@@ -77,6 +79,9 @@ export class LiveController {
     if (phase !== 'playing') this.store.setState({ phase: 'playing' });
     this.restartFrameTimers(STALL_TIMEOUT_MS);
   };
+
+  /** A pause by the system is no stall: a new session would play aloud during a call. */
+  handleInterruption = (): void => this.reset('interrupted');
 
   handlePlayerError = (): void => {
     const { phase, session } = this.store.getState();

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
@@ -35,7 +36,9 @@ export const Sheet = ({
   children,
 }: SheetProps) => {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // A native modal would stay above a screen that a notification opens.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
   return (
     <Modal
       transparent

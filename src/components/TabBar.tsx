@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useFullScreenStore } from '@/stores/full-screen.store';
 
@@ -14,6 +14,9 @@ const TABS = [
   { routeName: 'my-camera', label: 'My Camera', icon: 'cctv' },
   { routeName: 'settings', label: 'Settings', icon: 'tune-variant' },
 ] as const;
+
+/** iOS derives no trait from `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const isFullScreen = useFullScreenStore((store) => store.isFullScreen);
@@ -41,7 +44,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={selectTab}

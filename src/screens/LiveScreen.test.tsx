@@ -1,6 +1,7 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { STALL_TIMEOUT_MS } from '@/actions/live';
+import { INTERRUPTION_DELAY_MS } from '@/components/player/StreamVideo';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useFullScreenStore } from '@/stores/full-screen.store';
 import { viewingStore } from '@/stores/viewing.store';
@@ -88,6 +89,17 @@ test('adds the time played to the data estimate, whatever jumps the position mak
   await pressButton('Close live view');
 
   expect(viewingStore.getValue(CAMERA_ID)).toEqual({ '2027-01-10': 1.5 });
+});
+
+test('ends the session and offers Resume after the system pauses the player', async () => {
+  await openLive();
+  startPlayback();
+
+  act(() => getVideoPlayer().pause());
+  await advanceTime(INTERRUPTION_DELAY_MS);
+
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(relay.getRequests(getDeleteRoute('session-1'))).toHaveLength(1);
 });
 
 test('mutes the player', async () => {

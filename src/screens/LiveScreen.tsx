@@ -14,7 +14,6 @@ import { TalkRail } from '@/components/talk/TalkRail';
 import { goBack } from '@/hooks/navigation';
 import { useCamera } from '@/hooks/use-camera';
 import { useFullScreen } from '@/hooks/use-full-screen';
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLivePlayback } from '@/hooks/use-live-playback';
 import { useTalk } from '@/hooks/use-talk';
 
@@ -26,7 +25,6 @@ export const LiveScreen = () => {
   const camera = useCamera(cameraId);
   const playback = useLivePlayback(cameraId);
   const talk = useTalk(playback);
-  const isVisible = useIsScreenVisible();
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen(
     layout === 'full-screen' ? goBack : undefined,
   );
@@ -76,7 +74,7 @@ export const LiveScreen = () => {
         </ScrollView>
       </PlayerLayout>
       <ConfirmSheet
-        visible={isVisible && playback.phase === 'expired'}
+        visible={playback.phase === 'expired'}
         icon="timer-outline"
         title="Continue?"
         message="Live view stops after 5 minutes to save the camera’s battery and 4G data."

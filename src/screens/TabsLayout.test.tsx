@@ -4,11 +4,14 @@ import {
   renderRouter,
   screen,
 } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { useFullScreenStore } from '@/stores/full-screen.store';
 import { seedCamera } from '@/testing/stores';
 
 import { TabsLayout } from './TabsLayout';
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const EmptyScreen = () => null;
 
@@ -33,10 +36,10 @@ test('opens and selects the pressed tab', () => {
   seedCamera();
   renderTabs();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'My Camera' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'My Camera' }));
 
   expect(screen).toHavePathname('/my-camera');
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName(
     'My Camera',
   );
 });
@@ -47,5 +50,5 @@ test('hides the tab bar in full screen', () => {
 
   act(() => useFullScreenStore.setState({ isFullScreen: true }));
 
-  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(screen.queryAllByRole(TAB_ROLE)).toEqual([]);
 });

@@ -11,6 +11,7 @@ export type LivePhase =
   | 'resuming'
   | 'reconnecting'
   | 'suspended'
+  | 'interrupted'
   | 'failed'
   | 'expired';
 

@@ -69,7 +69,7 @@ export const LevelControl = ({
                 void selectionAsync();
                 onChange(option);
               }}
-              className={`min-h-11 min-w-[33%] grow flex-row items-center justify-center gap-1 rounded-thumbnail border ${className}`}
+              className={`min-h-11 flex-row items-center justify-center gap-1 rounded-thumbnail border ${isLargeText ? '' : 'flex-1'} ${className}`}
             >
               {option === confirmedLevel && (
                 <Icon name="check" size={16} color={color} />

@@ -23,6 +23,7 @@ export const LiveOverlay = ({
     case 'suspended':
     case 'reconnecting':
       return <PlayerSpinner label="Reconnecting…" />;
+    case 'interrupted':
     case 'expired':
       return (
         <PlayerMessage

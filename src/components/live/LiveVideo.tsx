@@ -25,6 +25,7 @@ export const LiveVideo = ({
     onFirstFrame: () => setRenderedIndex(playerIndex),
     onProgress: controller.handleProgress,
     onError: controller.handlePlayerError,
+    onInterrupted: controller.handleInterruption,
     onPaused: controller.handlePaused,
   };
 

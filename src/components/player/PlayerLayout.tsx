@@ -42,7 +42,11 @@ export const PlayerLayout = ({
       ) : (
         header
       )}
-      <View className={isFullScreen ? 'flex-1 justify-center bg-black' : ''}>
+      <View
+        className={
+          isFullScreen ? 'flex-1 items-center justify-center bg-black' : ''
+        }
+      >
         <View className="aspect-video max-h-full w-full">{picture}</View>
       </View>
       {isFullScreen ? (

@@ -15,9 +15,9 @@ interface StreamVideoProps {
   /** Called only when the position has advanced. */
   onProgress?: (positionSeconds: number) => void;
   onError?: () => void;
-  /** Called once the player has come to rest after `isPaused` was set. */
+  /** Called once the player has stopped after `isPaused` was set. */
   onPaused?: () => void;
-  /** Called when the system has paused the player, for a call or for unplugged headphones. */
+  /** Called when the system has paused the player, as it does for a call. */
   onInterrupted?: () => void;
   onEnd?: () => void;
 }

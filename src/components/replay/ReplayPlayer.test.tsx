@@ -69,7 +69,7 @@ test('offers Retry after a failure', async () => {
 describe('while playing', () => {
   /** The bar is 114 points wide, of which the thumb travels 100. */
   const dragSeekBar = async (finalState) => {
-    fireEvent(screen.getByRole('slider'), 'layout', {
+    fireEvent(screen.getByRole('adjustable'), 'layout', {
       nativeEvent: { layout: { width: 114 } },
     });
     await advanceTime();
@@ -135,7 +135,7 @@ describe('while playing', () => {
   });
 
   test('lets a screen reader step back 30 seconds', async () => {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
     await advanceTime();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 
+import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import {
   getHourStart,
@@ -20,7 +21,6 @@ const THUMB_SIZE = 14;
 /** Horizontal movement, in points, that starts a drag. A vertical one scrolls the screen. */
 const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_STEP_MS = 30_000;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The wall-clock time, and a bar over its hour. Both follow the thumb during a drag. */
 export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
@@ -48,15 +48,6 @@ export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
       .onEnd(({ x }, isReleased) => isReleased && onSeek(getTimeAt(x))),
   );
 
-  const handleAccessibilityAction = ({
-    nativeEvent,
-  }: AccessibilityActionEvent) =>
-    onSeek(
-      position +
-        (nativeEvent.actionName === 'increment' ? 1 : -1) *
-          ACCESSIBILITY_STEP_MS,
-    );
-
   return (
     <View className="flex-1 flex-row items-center gap-2">
       <Text
@@ -69,32 +60,29 @@ export const SeekBar = ({ position, onSeek }: SeekBarProps) => {
       >
         {clock}
       </Text>
-      <GestureDetector gesture={gesture}>
+      <Slider
+        gesture={gesture}
+        aria-label="Seek"
+        aria-valuemax={SEEK_RANGE_SECONDS}
+        aria-valuenow={shownSeconds}
+        aria-valuetext={clock}
+        onStep={(direction) =>
+          onSeek(position + direction * ACCESSIBILITY_STEP_MS)
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        className="h-11 flex-1 flex-row items-center"
+      >
+        <View className="absolute inset-x-0 h-1 rounded-full bg-foreground/35" />
         <View
-          accessible
-          role="slider"
-          aria-label="Seek"
-          aria-valuemin={0}
-          aria-valuemax={SEEK_RANGE_SECONDS}
-          aria-valuenow={shownSeconds}
-          aria-valuetext={clock}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          className="h-11 flex-1 flex-row items-center"
-        >
-          <View className="absolute inset-x-0 h-1 rounded-full bg-foreground/35" />
-          <View
-            className="-mr-1 h-1 rounded-full bg-accent"
-            style={{ flexGrow: shownSeconds }}
-          />
-          <View
-            className="rounded-full bg-foreground"
-            style={{ width: THUMB_SIZE, height: THUMB_SIZE }}
-          />
-          <View style={{ flexGrow: SEEK_RANGE_SECONDS - shownSeconds }} />
-        </View>
-      </GestureDetector>
+          className="-mr-1 h-1 rounded-full bg-accent"
+          style={{ flexGrow: shownSeconds }}
+        />
+        <View
+          className="rounded-full bg-foreground"
+          style={{ width: THUMB_SIZE, height: THUMB_SIZE }}
+        />
+        <View style={{ flexGrow: SEEK_RANGE_SECONDS - shownSeconds }} />
+      </Slider>
     </View>
   );
 };

@@ -104,7 +104,7 @@ test('offers the system settings when location is blocked', async () => {
   expect(getDeviceServices().openSystemSettings).toHaveBeenCalled();
 });
 
-test('gives up on a position after the timeout', async () => {
+test('times out when no position arrives', async () => {
   jest
     .mocked(Location.getCurrentPositionAsync)
     .mockReturnValue(new Promise(() => {}));

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { STOPPED_PHASES } from '@/actions/live';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -28,7 +29,7 @@ export const PictureStep = ({ camera, onContinue }: SetupStepProps) => {
     <SetupStep
       title="Check the picture"
       message="Turn the camera until you see what matters most."
-      keepAwake={!restriction && phase !== 'failed' && phase !== 'expired'}
+      keepAwake={!restriction && !STOPPED_PHASES.includes(phase)}
       footer={
         <Button
           label={hasShownPicture ? 'The picture looks good' : 'Continue anyway'}

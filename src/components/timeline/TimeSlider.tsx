@@ -1,15 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import {
-  type ComposedGesture,
-  GestureDetector,
-} from 'react-native-gesture-handler';
+import { type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { Passage } from '@/api/types';
+import { Slider } from '@/components/Slider';
 import { formatUnambiguousTime } from '@/helpers/time';
 import { getEarlierStep, snapToDay, type TimeRange } from '@/helpers/timeline';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The horizontal travel that starts a drag; a vertical one scrolls the screen instead. */
 export const DRAG_OFFSETS: [number, number] = [-6, 6];
@@ -39,7 +34,7 @@ interface TimeSliderProps
   gesture: ComposedGesture;
 }
 
-/** The touch target of a track, and its screen reader interface. */
+/** A slider over the minutes of a day. */
 export const TimeSlider = ({
   label,
   day,
@@ -51,27 +46,21 @@ export const TimeSlider = ({
   onSelect,
   children,
 }: TimeSliderProps) => (
-  <GestureDetector gesture={gesture} touchAction="pan-y">
-    <View
-      accessible
-      collapsable={false}
-      role="slider"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={Math.round((day.end - day.start) / 60_000)}
-      aria-valuenow={Math.round((time - day.start) / 60_000)}
-      aria-valuetext={formatUnambiguousTime(time)}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        onSelect(
-          actionName === 'increment'
-            ? snapToDay(day, time + stepMs, stepMs)
-            : getEarlierStep(day, segments, time, stepMs),
-        )
-      }
-      style={{ height }}
-    >
-      {children}
-    </View>
-  </GestureDetector>
+  <Slider
+    gesture={gesture}
+    aria-label={label}
+    aria-valuemax={Math.round((day.end - day.start) / 60_000)}
+    aria-valuenow={Math.round((time - day.start) / 60_000)}
+    aria-valuetext={formatUnambiguousTime(time)}
+    onStep={(direction) =>
+      onSelect(
+        direction > 0
+          ? snapToDay(day, time + stepMs, stepMs)
+          : getEarlierStep(day, segments, time, stepMs),
+      )
+    }
+    style={{ height }}
+  >
+    {children}
+  </Slider>
 );
