@@ -131,3 +131,15 @@ test('a new passage shows at the top with a dot, until the tab is left', async (
   await page.goto('/passages');
   await expect(getRow(page, 'A visitor.')).toHaveAccessibleName(/^\d\d:\d\d/);
 });
+
+test('keeps its position while a passage is open', async ({ page, camera }) => {
+  await openThreeDays(page, camera);
+  await getDayBars(page).nth(1).click();
+  const row = getRow(page, 'Day 2, passage 1');
+  await expect(row).toBeInViewport();
+
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(row).toBeInViewport();
+});
