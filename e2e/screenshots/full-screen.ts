@@ -2,13 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from './capture';
 
-/** Enters full screen and turns the viewport, as a phone would; then undoes both. */
+/** Captures full screen upright, and turned as a phone would turn it; then leaves it. */
 export const captureFullScreen = async (
   page: Page,
   name: string,
 ): Promise<void> => {
   const portrait = page.viewportSize()!;
   await page.getByRole('button', { name: 'Full screen' }).click();
+  await captureScreen(page, `${name}-upright`);
   await page.setViewportSize({
     width: portrait.height,
     height: portrait.width,

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const RAIL_CLASSES = 'items-center px-1 py-4';
 /** Stands in for a safe area at an edge that has none. */
 const MIN_EDGE_MARGIN = 4;
 
@@ -25,11 +24,18 @@ export const PlayerLayout = ({
   children,
 }: PlayerLayoutProps) => {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // A display that does not rotate, such as a tablet's, has its rails above and below the picture.
+  const isLandscape = isFullScreen && width > height;
+  const railClassName = isLandscape
+    ? 'items-center px-1 py-4'
+    : 'flex-row items-center px-4 py-1';
+
   return (
     <View
-      className={`flex-1 ${isFullScreen ? 'flex-row bg-surface' : 'bg-background'}`}
+      className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'} ${isFullScreen ? 'bg-surface' : 'bg-background'}`}
       style={
-        isFullScreen
+        isLandscape
           ? {
               paddingLeft: Math.max(insets.left, MIN_EDGE_MARGIN),
               paddingRight: Math.max(insets.right, MIN_EDGE_MARGIN),
@@ -38,7 +44,7 @@ export const PlayerLayout = ({
       }
     >
       {isFullScreen ? (
-        <View className={`${RAIL_CLASSES} justify-between`}>{leftRail}</View>
+        <View className={`${railClassName} justify-between`}>{leftRail}</View>
       ) : (
         header
       )}
@@ -50,7 +56,7 @@ export const PlayerLayout = ({
         <View className="aspect-video max-h-full w-full">{picture}</View>
       </View>
       {isFullScreen ? (
-        <View className={`${RAIL_CLASSES} justify-center`}>{rightRail}</View>
+        <View className={`${railClassName} justify-center`}>{rightRail}</View>
       ) : (
         children
       )}
