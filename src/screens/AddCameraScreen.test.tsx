@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { getCameras } from '@/stores/cameras.store';
 import { buildCamera, CAMERA_ID } from '@/testing/builders';
 import { buildErrorReply, mockRelay, type Reply } from '@/testing/relay';
+import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
 
 import { AddCameraScreen } from './AddCameraScreen';
@@ -127,4 +128,25 @@ test('regroups the code when its field loses focus', async () => {
   fireEvent(field, 'blur');
 
   expect(await screen.findByDisplayValue('K7M9-XQ4')).toBeOnTheScreen();
+});
+
+test('keeps a typed code after the screen is left', async () => {
+  await renderScreen(<AddCameraScreen />);
+  fireEvent.changeText(screen.getByLabelText('Activation code'), 'K7M');
+  screen.unmount();
+
+  await renderScreen(<AddCameraScreen />);
+
+  expect(screen.getByLabelText('Activation code')).toHaveDisplayValue('K7M');
+});
+
+test('opens empty after a camera was linked', async () => {
+  submitForm(LINK_REPLY);
+  await waitFor(() => expect(router.navigate).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Add camera', busy: false });
+  screen.unmount();
+
+  await renderScreen(<AddCameraScreen />);
+
+  expect(screen.getByLabelText('Activation code')).toHaveDisplayValue('');
 });

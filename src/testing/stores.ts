@@ -10,6 +10,7 @@ import { useClockStore } from '@/stores/clock.store';
 import { useConnectionStore } from '@/stores/connection.store';
 import { detectionStore } from '@/stores/detection.store';
 import { deviceTokensStore } from '@/stores/device-tokens.store';
+import { clearLinkDraft } from '@/stores/link-draft.store';
 import { loadStateStores } from '@/stores/load-state.store';
 import { passagesStore } from '@/stores/passages.store';
 import { useStartupStore } from '@/stores/startup.store';
@@ -53,6 +54,7 @@ export const resetStores = (): void => {
   [CAMERA_ID, ...getCameras().map(({ id }) => id)].forEach(clearCameraStores);
   useStartupStore.setState(useStartupStore.getInitialState());
   useCamerasStore.setState(useCamerasStore.getInitialState());
+  clearLinkDraft();
   useClockStore.setState(useClockStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
 };

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { reportUnexpectedError } from '@/actions/background';
@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { getFieldError } from '@/components/TextField';
 import { linkFormSchema, type LinkFormValues } from '@/helpers/link-form';
 import type { Camera } from '@/stores/cameras.store';
+import { clearLinkDraft, useLinkDraftStore } from '@/stores/link-draft.store';
 
 import { ActivationCodeField } from './ActivationCodeField';
 import { CameraNameField } from './CameraNameField';
@@ -29,9 +30,10 @@ export const AddCameraForm = ({
   nameSuggestions,
   onLinked,
 }: AddCameraFormProps) => {
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const draft = useLinkDraftStore.getState();
+  const { control, handleSubmit, setFocus, subscribe, formState } = useForm({
     resolver: zodResolver(linkFormSchema),
-    defaultValues: { code: '', name: initialName },
+    defaultValues: { code: draft.code, name: initialName || draft.name },
   });
   const {
     field: { ref: codeRef, ...codeField },
@@ -45,10 +47,21 @@ export const AddCameraForm = ({
   // `formState.isSubmitting` changes a render too late to stop a double tap.
   const isSubmitting = useRef(false);
 
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useLinkDraftStore.setState(values),
+      }),
+    [subscribe],
+  );
+
   const requestLink = async (values: LinkFormValues) => {
     setFailure(undefined);
     try {
-      onLinked(await linkCamera(values));
+      const camera = await linkCamera(values);
+      clearLinkDraft();
+      onLinked(camera);
     } catch (error) {
       reportUnexpectedError(error);
       setFailure(getLinkFailure(error));
