@@ -95,3 +95,20 @@ test('offers to link again once the link is revoked', async ({
   await expect(page.getByRole('button', { name: 'Watch live' })).toBeEnabled();
   await expect(getPassageRows(page)).toHaveCount(1);
 });
+
+test('a double tap on the confirmation presses nothing of the next camera', async ({
+  page,
+  createCamera,
+}) => {
+  await linkCamera(page, await createCamera(), 'River');
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Remove camera' }).click();
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Remove camera' })
+    .dblclick({ delay: 60 });
+
+  await expect(page.getByLabel('Name: North field')).toBeVisible();
+  await expect(page).toHaveURL('/settings');
+});

@@ -4,11 +4,17 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '@/helpers/theme';
+import { useHasJustChanged } from '@/hooks/use-has-just-changed';
+import { useDoubleTapStore } from '@/stores/double-tap.store';
 import { useFullScreenStore } from '@/stores/full-screen.store';
+
+export const DOUBLE_TAP_MS = 400;
 
 /** A centred portrait column, or the whole landscape display in full screen. */
 export const AppFrame = ({ children }: PropsWithChildren) => {
   const isFullScreen = useFullScreenStore((state) => state.isFullScreen);
+  const { replacementCount } = useDoubleTapStore();
+  const isIgnoringTaps = useHasJustChanged(replacementCount, DOUBLE_TAP_MS);
 
   useEffect(() => {
     // A display that cannot rotate rejects; the layouts work in either orientation.
@@ -26,6 +32,13 @@ export const AppFrame = ({ children }: PropsWithChildren) => {
       >
         {children}
       </View>
+      {isIgnoringTaps && (
+        <View
+          testID="tap-blocker"
+          className="absolute inset-0"
+          collapsable={false}
+        />
+      )}
     </View>
   );
 };

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/helpers/icons';
 import { type ColorName, MAX_CONTENT_WIDTH } from '@/helpers/theme';
+import { ignoreSecondTap } from '@/stores/double-tap.store';
 
 import { IconDisc } from './IconDisc';
 import { SlideIn } from './SlideIn';
@@ -38,7 +39,9 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
   // A native modal would stay above a screen that a notification opens.
   const isFocused = useIsFocused();
-  if (!visible || !isFocused) return null;
+  const isShown = visible && isFocused;
+  useEffect(() => (isShown ? ignoreSecondTap : undefined), [isShown]);
+  if (!isShown) return null;
   return (
     <Modal
       transparent

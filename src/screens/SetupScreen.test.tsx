@@ -2,10 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
+import { AppFrame, DOUBLE_TAP_MS } from '@/components/AppFrame';
 import { createSetupState, type SetupStep } from '@/helpers/setup-machine';
 import { setupStore } from '@/stores/setup.store';
-import { buildCamera, buildPassage, CAMERA_ID } from '@/testing/builders';
-import { pressButton } from '@/testing/interactions';
+import {
+  buildCamera,
+  buildPassage,
+  buildStatus,
+  CAMERA_ID,
+} from '@/testing/builders';
+import { advanceTime, pressButton } from '@/testing/interactions';
 import { mockRelay } from '@/testing/relay';
 import { renderScreen } from '@/testing/render';
 import { seedCamera } from '@/testing/stores';
@@ -13,12 +19,15 @@ import { seedCamera } from '@/testing/stores';
 import { SetupScreen } from './SetupScreen';
 
 jest.mock('expo-router', () => jest.requireActual('@/testing/router'));
+jest.useFakeTimers();
 
 const renderStep = async (
   step: SetupStep,
   seed?: Parameters<typeof seedCamera>[0],
 ) => {
-  mockRelay().on(`POST /cameras/${CAMERA_ID}/signal-probe`, { status: 202 });
+  const relay = mockRelay();
+  relay.on(`POST /cameras/${CAMERA_ID}/signal-probe`, { status: 202 });
+  relay.on(`GET /cameras/${CAMERA_ID}/status`, { data: buildStatus() });
   seedCamera(seed);
   const startedAt = Date.now() - 120_000;
   setupStore.setValue(CAMERA_ID, {
@@ -26,7 +35,11 @@ const renderStep = async (
     step,
   });
   jest.mocked(useLocalSearchParams).mockReturnValue({ cameraId: CAMERA_ID });
-  await renderScreen(<SetupScreen />);
+  await renderScreen(
+    <AppFrame>
+      <SetupScreen />
+    </AppFrame>,
+  );
 };
 
 test('advances the progress bar with the step', async () => {
@@ -84,12 +97,11 @@ test('returns to Home for a revoked camera', async () => {
 });
 
 test('ignores the second half of a double tap', async () => {
-  jest.useFakeTimers();
   await renderStep('mount');
 
   await pressButton('Previous step');
-  await pressButton('Close setup');
+  expect(screen.getByTestId('tap-blocker')).toBeOnTheScreen();
 
-  expect(router.back).not.toHaveBeenCalled();
-  jest.useRealTimers();
+  await advanceTime(DOUBLE_TAP_MS);
+  expect(screen.queryByTestId('tap-blocker')).not.toBeOnTheScreen();
 });

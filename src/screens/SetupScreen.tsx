@@ -1,6 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ComponentType, useCallback } from 'react';
-import { View } from 'react-native';
+import { type ComponentType, useCallback, useEffect } from 'react';
 
 import { finishSetup, goToNextStep, goToPreviousStep } from '@/actions/setup';
 import { Header } from '@/components/Header';
@@ -18,12 +17,9 @@ import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCamera } from '@/hooks/use-camera';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 import { useSetup } from '@/hooks/use-setup';
 import type { Camera } from '@/stores/cameras.store';
-
-/** Each step has its buttons in the same position, so a new step ignores the second half of a double tap. */
-const DOUBLE_TAP_MS = 400;
+import { ignoreSecondTap } from '@/stores/double-tap.store';
 
 const STEP_COMPONENTS: Record<SetupStep, ComponentType<SetupStepProps>> = {
   signal: SignalStep,
@@ -40,7 +36,8 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
 
   const goBackOneStep = () => goToPreviousStep(camera.id, step);
   useHardwareBack(isFirstStep ? undefined : goBackOneStep);
-  const isStepNew = useHasJustChanged(step, DOUBLE_TAP_MS);
+  // Each step has its buttons in the same position.
+  useEffect(() => ignoreSecondTap, [step]);
 
   const header = (
     <>
@@ -67,14 +64,9 @@ const CurrentStep = ({ camera, step }: { camera: Camera; step: SetupStep }) => {
       ? finishSetup(camera.id)
       : goToNextStep(camera.id, step);
   return (
-    <View
-      className="flex-1"
-      style={{ pointerEvents: isStepNew ? 'none' : 'auto' }}
-    >
-      <Screen header={header} scrollable={false}>
-        <Step camera={camera} onContinue={completeStep} onLeave={goBack} />
-      </Screen>
-    </View>
+    <Screen header={header} scrollable={false}>
+      <Step camera={camera} onContinue={completeStep} onLeave={goBack} />
+    </Screen>
   );
 };
 

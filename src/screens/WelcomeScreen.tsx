@@ -9,6 +9,7 @@ import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
 import { useIsNarrowScreen } from '@/hooks/use-screen-space';
 import { useSelectedCamera } from '@/hooks/use-selected-camera';
+import { ignoreSecondTap } from '@/stores/double-tap.store';
 
 import logo from '../../assets/brand/icon.png';
 import landscape from '../../assets/illustrations/welcome.jpg';
@@ -21,6 +22,11 @@ const BENEFITS = [
     text: 'Runs on sun and 4G. No Wi-Fi needed',
   },
 ] as const;
+
+const openAddCamera = () => {
+  ignoreSecondTap();
+  router.push('/add-camera');
+};
 
 export const WelcomeScreen = () => {
   const insets = useSafeAreaInsets();
@@ -78,10 +84,7 @@ export const WelcomeScreen = () => {
         </View>
       </ScrollView>
       <View className="gap-2 px-4 pb-3">
-        <Button
-          label="Add a camera"
-          onPress={() => router.push('/add-camera')}
-        />
+        <Button label="Add a camera" onPress={openAddCamera} />
         <Text variant="small" color="muted" className="text-center">
           No account. No password.
         </Text>
