@@ -69,10 +69,10 @@ export const LevelControl = ({
                 void selectionAsync();
                 onChange(option);
               }}
-              className={`min-h-11 flex-row items-center justify-center gap-1 rounded-thumbnail border ${isLargeText ? '' : 'flex-1'} ${className}`}
+              className={`min-h-11 flex-row items-center justify-center gap-0.5 rounded-thumbnail border ${isLargeText ? '' : 'flex-1'} ${className}`}
             >
               {option === confirmedLevel && (
-                <Icon name="check" size={16} color={color} />
+                <Icon name="check" size={14} color={color} />
               )}
               <Text variant="small" weight="semibold" color={color}>
                 {LEVEL_DISPLAY[option].label}

@@ -101,26 +101,28 @@ export const PassageView = ({
         </>
       }
       leftRail={
+        <IconButton
+          icon="fullscreen-exit"
+          label="Exit full screen"
+          size="large"
+          onPress={exitFullScreen}
+        />
+      }
+      rightRail={
         <>
-          <IconButton
-            icon="fullscreen-exit"
-            label="Exit full screen"
-            size="large"
-            onPress={exitFullScreen}
-          />
+          {' '}
           {renderStepButton(
             'chevron-left',
             'Previous passage',
             oldestFirst[index - 1],
           )}
-          <View className="size-14" />
+          {renderStepButton(
+            'chevron-right',
+            'Next passage',
+            oldestFirst[index + 1],
+          )}
         </>
       }
-      rightRail={renderStepButton(
-        'chevron-right',
-        'Next passage',
-        oldestFirst[index + 1],
-      )}
     >
       <ScrollContent spacingClassName="gap-5 pb-3 pt-5">
         <View className="grow">

@@ -52,11 +52,14 @@ export const PlayerLayout = ({
         className={
           isFullScreen ? 'flex-1 items-center justify-center bg-black' : ''
         }
+        style={isLandscape && { paddingBottom: insets.bottom }}
       >
         <View className="aspect-video max-h-full w-full">{picture}</View>
       </View>
       {isFullScreen ? (
-        <View className={`${railClassName} justify-center`}>{rightRail}</View>
+        <View className={`${railClassName} justify-center gap-4`}>
+          {rightRail}
+        </View>
       ) : (
         children
       )}

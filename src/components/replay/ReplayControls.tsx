@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { MuteButton } from '@/components/player/MuteButton';
@@ -21,13 +20,11 @@ export const ReplayControls = ({
   fullScreen: { isFullScreen, enterFullScreen },
 }: ReplayControlsProps) => {
   const { position, restriction, controller, isMuted, toggleMute } = playback;
-  const insets = useSafeAreaInsets();
   if (position === undefined || restriction) return null;
 
   return (
     <View
       className={`absolute inset-x-0 bottom-0 flex-row items-center ${isFullScreen ? 'px-4' : 'px-1'}`}
-      style={{ paddingBottom: isFullScreen ? insets.bottom : 0 }}
     >
       <Scrim className="-top-6 bottom-0 opacity-85" />
       {!isFullScreen && <PlayPauseButton playback={playback} variant="plain" />}

@@ -22,12 +22,14 @@ interface ReplayLayoutProps extends PropsWithChildren {
 export const ReplayLayout = ({ playback, children }: ReplayLayoutProps) => {
   const fullScreen = useFullScreen();
   const insets = useSafeAreaInsets();
-  // In portrait the tab's frame and the tab bar have already taken the safe areas.
+  // The tab's frame has taken the top safe area, and the tab bar, while shown, the bottom one.
   return (
     <SafeAreaInsetsContext.Provider
-      value={
-        fullScreen.isFullScreen ? insets : { ...insets, top: 0, bottom: 0 }
-      }
+      value={{
+        ...insets,
+        top: 0,
+        bottom: fullScreen.isFullScreen ? insets.bottom : 0,
+      }}
     >
       <PlayerLayout
         isFullScreen={fullScreen.isFullScreen}
