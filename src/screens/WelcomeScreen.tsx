@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
 import { Icon } from '@/components/Icon';
 import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
@@ -40,6 +41,7 @@ export const WelcomeScreen = () => {
       style={{ paddingBottom: insets.bottom }}
     >
       <ScrollView
+        tabIndex={0}
         bounces={false}
         showsVerticalScrollIndicator={false}
         contentContainerClassName="grow"
@@ -53,7 +55,7 @@ export const WelcomeScreen = () => {
           />
           <Scrim className="bottom-0 h-1/5" />
         </View>
-        <View className={`pb-4 ${isNarrow ? 'gap-2 px-4' : 'gap-3 px-6'}`}>
+        <View className={`pb-2 ${isNarrow ? 'gap-2 px-4' : 'gap-3 px-6'}`}>
           <View className="-ml-1 flex-row items-center gap-1.5">
             <Image
               source={logo}
@@ -83,12 +85,12 @@ export const WelcomeScreen = () => {
           ))}
         </View>
       </ScrollView>
-      <View className="gap-2 px-4 pb-3">
+      <Footer>
         <Button label="Add a camera" onPress={openAddCamera} />
         <Text variant="small" color="muted" className="text-center">
           No account. No password.
         </Text>
-      </View>
+      </Footer>
     </View>
   );
 };

@@ -61,7 +61,7 @@ export const CameraCard = ({ camera }: CameraCardProps) => {
         <Scrim className="bottom-0 h-2/5 opacity-80" />
         <StatusBadge {...onlineDisplay} className="self-start" />
         <View
-          className={`gap-2 ${isLargeText ? 'items-start' : 'flex-row items-end justify-between'}`}
+          className={`gap-2 ${isLargeText ? 'flex-col-reverse items-end' : 'flex-row items-end justify-between'}`}
         >
           <Text variant="caption" limitScale className="shrink px-0.5">
             {lastPassage && `Last photo ${formatAge(lastPassage.at, now)}`}
