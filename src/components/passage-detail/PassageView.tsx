@@ -110,7 +110,6 @@ export const PassageView = ({
       }
       rightRail={
         <>
-          {' '}
           {renderStepButton(
             'chevron-left',
             'Previous passage',
